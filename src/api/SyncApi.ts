@@ -1,0 +1,57 @@
+import type { AnyRecord } from '../domain/entities';
+import type { SentItem } from '../domain/outboxItem';
+import type { User } from '../domain/records/people';
+import type {
+  ErrorBody,
+  FileText,
+  LoginBody,
+  LoginReply,
+  SyncPage,
+  Tokens,
+} from '../domain/wire';
+import type { ByteRange } from '../services/ports';
+
+/** No reply arrived. */
+export class UnreachableError extends Error {}
+
+/** The server answered, and not with success. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly body: ErrorBody,
+  ) {
+    super(body.message);
+  }
+}
+
+/** The one refresh after a 401 was refused. Only `revoked` wipes the device. */
+export class SignedOutError extends Error {
+  constructor(readonly revoked: boolean) {
+    super(revoked ? 'This device was revoked' : 'The sign-in has expired');
+  }
+}
+
+/** Where the tokens live between calls. `login` and each refresh write to it. */
+export interface TokenKeeper {
+  read(): Tokens | undefined;
+  write(tokens: Tokens): Promise<void>;
+}
+
+export interface SyncApi {
+  login(body: LoginBody): Promise<LoginReply>;
+  logout(): Promise<void>;
+  me(): Promise<User>;
+  sync(since: string | null): Promise<SyncPage>;
+  /** Resolves to the stored record; for a delete, to its id. */
+  push(item: SentItem): Promise<AnyRecord | { id: string }>;
+  uploadMedia(bytes: Uint8Array, type: string): Promise<string>;
+  downloadMedia(mediaKey: string): Promise<Uint8Array>;
+  download(
+    fileKey: string,
+    range: ByteRange,
+  ): Promise<{ bytes: Uint8Array; size: number }>;
+  /** Resolves to `null` while the server is still reading the file. */
+  fileText(fileKey: string): Promise<FileText | null>;
+  /** Calls back whenever the server says "pull now", until the returned function is called. */
+  watch(onChange: () => void): () => void;
+}

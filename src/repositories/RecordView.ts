@@ -1,0 +1,21 @@
+import type { Change, Entity, RecordReader, Records } from '../domain/entities';
+
+/**
+ * The server's records with the pending outbox items applied on top: all that screens read.
+ *
+ * Records and lists are immutable, and keep their identity until they change.
+ *
+ * Archived documents, and what hangs from them, load only after `openArchive`. Until then reads
+ * may miss them, except those closed on this device or touched since it was unlocked.
+ */
+export interface RecordView extends RecordReader {
+  all<E extends Entity>(entity: E): readonly Records[E][];
+  /** Grows whenever a record of the entity changes. */
+  revision(entity: Entity): number;
+  /** The listener runs after each batch of changes, and with none once the archive has opened. */
+  subscribe(listener: (changes: readonly Change[]) => void): () => void;
+  openArchive(): Promise<void>;
+  isArchiveOpen(): boolean;
+  /** Known without opening the archive. */
+  archiveCount(): { all: number; forwarded: number };
+}
