@@ -1,0 +1,12 @@
+/** Ink colours are stored with the strokes, and always lie on white paper, whatever the theme. */
+export const INK_COLOURS = {
+  blue: '#1d4ed8',
+  black: '#111827',
+  red: '#b91c1c',
+  green: '#007a3a',
+} as const;
+export type InkColour = keyof typeof INK_COLOURS;
+
+/** In the units of a sheet. */
+export const INK_WIDTHS = { fine: 2, medium: 3.25, bold: 5.5 } as const;
+export type InkWidth = keyof typeof INK_WIDTHS;
