@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, type ColourName } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Txt } from './Txt';
+
+interface Props extends Omit<TapProps, 'children'> {
+  title: string;
+  subtitle?: string;
+  /** The current setting, drawn at the end. */
+  value?: string;
+  icon?: IconName;
+  tone?: ColourName;
+  leading?: ReactNode;
+  /** Drawn inside the row's own target. */
+  trailing?: ReactNode;
+  /** Controls of their own, beside the row's target. */
+  actions?: ReactNode;
+  chevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  actions,
+  chevron,
+  style,
+  ...tap
+}: Props) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} tone={tone ?? 'secondary'} />}
+      <View style={styles.words}>
+        <Txt tone={tone} bold={tap.selected}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Txt size="small" tone="faint">
+            {subtitle}
+          </Txt>
+        ) : null}
+      </View>
+      {value ? (
+        <Txt size="small" tone="faint" style={styles.value}>
+          {value}
+        </Txt>
+      ) : null}
+      {trailing}
+      {tap.selected && <Icon name="check" tone="brand" />}
+      {chevron && <Icon name="chevron-right" size={20} tone="faint" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, actions ? styles.withActions : null, style]}>
+      {tap.onPress ? (
+        <Tap
+          aria-label={title}
+          accessibilityHint={subtitle ?? value}
+          {...tap}
+          style={styles.main}
+        >
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  withActions: { paddingRight: space.sm },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+}));
