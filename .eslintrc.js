@@ -1,7 +1,7 @@
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist', 'android', 'ios', 'test-results'],
+  ignorePatterns: ['dist', 'android', 'ios', 'test-results', 'generated'],
   rules: {
     'react/react-in-jsx-scope': 'off',
     'no-void': ['error', { allowAsStatement: true }],

@@ -1,0 +1,35 @@
+import { mkdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { root, run } from './run.mjs';
+
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const hermesc = join(
+  root,
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC[process.platform],
+);
+
+for (const platform of ['ios', 'android']) {
+  const folder = join(root, 'dist/bundles', platform);
+  const [script, bytecode] = ['main.js', 'main.hbc'].map(name =>
+    join(folder, name),
+  );
+  mkdirSync(folder, { recursive: true });
+  run('react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${script}`,
+    `--assets-dest=${folder}`,
+  ]);
+  run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+  console.log(
+    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
+  );
+}

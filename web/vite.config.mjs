@@ -1,0 +1,71 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const fromHere = path => fileURLToPath(new URL(path, import.meta.url));
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+/** Gesture and animation callbacks do nothing, without an error, unless they pass through this. */
+const worklets = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: { include: /\.tsx?$/, exclude: /node_modules/ },
+      code: /worklet|react-native-(reanimated|gesture-handler)/,
+    },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['react-native-worklets/plugin'],
+      }),
+  },
+};
+
+export default defineConfig({
+  root: fromHere('.'),
+  logLevel: 'warn',
+  define: { global: 'globalThis', __DEV__: 'false' },
+  resolve: {
+    alias: [
+      { find: /^react-native$/, replacement: fromHere('reactNative.js') },
+    ],
+    extensions: [
+      ...extensions.map(extension => `.web${extension}`),
+      ...extensions,
+      '.json',
+    ],
+  },
+  build: {
+    outDir: fromHere('../dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 8000,
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false },
+    },
+  },
+  plugins: [
+    worklets,
+    VitePWA({
+      injectRegister: 'script-defer',
+      manifest: {
+        name: 'ExecDocs',
+        short_name: 'ExecDocs',
+        theme_color: '#007A3A',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+      // Only the app's own files are kept: documents never pass through this cache.
+      workbox: {
+        globPatterns: ['**/*'],
+        maximumFileSizeToCacheInBytes: 20e6,
+        navigateFallbackAllowlist: [/^\/$/],
+        clientsClaim: true,
+      },
+    }),
+  ],
+});
