@@ -1,0 +1,30 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getDeviceName, getUniqueId } from 'react-native-device-info';
+import { MMKVLoader } from 'react-native-mmkv-storage';
+import { serverAddress } from '../../app.json';
+import type { Host } from './DeviceServices';
+import { createSignal } from './createSignal';
+
+export function createHost(): Host {
+  // The library would probe a Google address. Whether our own server answers is for sync to find.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const connected = createSignal(true);
+  NetInfo.addEventListener(state => connected.set(state.isConnected !== false));
+
+  const plain = new MMKVLoader().withInstanceID('preferences-1').initialize();
+
+  return {
+    connected,
+    preferences: {
+      get: name => plain.getString(name) ?? undefined,
+      set: (name, value) => void plain.setString(name, value),
+      remove: name => void plain.removeItem(name),
+    },
+    server: { address: serverAddress, fixed: false },
+    identify: async () => ({
+      id: await getUniqueId(),
+      name: await getDeviceName(),
+    }),
+    claimStorage: async () => undefined,
+  };
+}

@@ -1,0 +1,7 @@
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import { install } from 'react-native-quick-crypto';
+import { Utf8Decoder } from './Utf8Decoder';
+
+install();
+Object.assign(globalThis, { TextDecoder: Utf8Decoder });

@@ -1,0 +1,35 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+import { pour, safeFileName, type SharedContent } from './sharedContent';
+import { appendToTempFile, removeTempFile, tempPath } from './tempFiles';
+
+/** Android answers as soon as an app is chosen, before that app has read the file. */
+const ANDROID_READING_MS = 2 * 60_000;
+
+/** Opens the share sheet with a plain copy, which is then removed. Cancelling is no error. */
+export async function shareFile(
+  content: SharedContent,
+  name: string,
+  type: string,
+): Promise<void> {
+  const folder = await tempPath('share');
+  const path = `${folder}/${safeFileName(name)}`;
+  let stillNeeded = false;
+  try {
+    await mkdir(folder);
+    await pour(content, bytes => appendToTempFile(path, bytes));
+    const { success } = await Share.open({
+      url: `file://${encodeURI(path)}`,
+      type,
+      failOnCancel: false,
+    });
+    stillNeeded = success && Platform.OS === 'android';
+  } finally {
+    if (stillNeeded) {
+      setTimeout(() => void removeTempFile(folder), ANDROID_READING_MS);
+    } else {
+      await removeTempFile(folder);
+    }
+  }
+}

@@ -1,0 +1,54 @@
+import type { OpenStorage } from '../DeviceServices';
+import type { SealedStorage, TextStore } from '../ports';
+
+/** Lets storage be closed, so that work still under way cannot write anything after a Wipe. */
+export function closable({ openStore, files }: SealedStorage): OpenStorage {
+  const writing = new Set<Promise<unknown>>();
+  const stores = new Map<string, Promise<TextStore>>();
+  let closed = false;
+
+  async function guarded<T>(write: () => Promise<T>): Promise<T> {
+    if (closed) {
+      throw new Error('The storage is closed');
+    }
+    const result = write();
+    writing.add(result);
+    try {
+      return await result;
+    } finally {
+      writing.delete(result);
+    }
+  }
+
+  async function openGuarded(name: string): Promise<TextStore> {
+    const store = await guarded(() => openStore(name));
+    return {
+      get: key => store.get(key),
+      set: (key, value) => guarded(() => store.set(key, value)),
+      remove: key => guarded(() => store.remove(key)),
+    };
+  }
+
+  return {
+    openStore(name) {
+      const store = stores.get(name) ?? openGuarded(name);
+      stores.set(name, store);
+      return store;
+    },
+    files: {
+      ...files,
+      async create(name) {
+        const writer = await guarded(() => files.create(name));
+        return {
+          append: bytes => guarded(() => writer.append(bytes)),
+          commit: () => guarded(() => writer.commit()),
+          abort: () => writer.abort(),
+        };
+      },
+    },
+    async close() {
+      closed = true;
+      await Promise.allSettled([...writing]);
+    },
+  };
+}
