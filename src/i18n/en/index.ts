@@ -5,6 +5,7 @@ import { sync } from './sync';
 import { folders } from './folders';
 import { documents } from './documents';
 import { viewer } from './viewer';
+import { pickers } from './pickers';
 import { resolutions } from './resolutions';
 import { search } from './search';
 import { templates } from './templates';
@@ -18,6 +19,7 @@ export const en = {
   folders,
   documents,
   viewer,
+  pickers,
   resolutions,
   search,
   templates,

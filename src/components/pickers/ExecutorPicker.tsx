@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNames, useRankedContacts } from '../../hooks/useContacts';
+import { Pill, PillRow, Txt } from '../ui';
+import { ExecutorSheet } from './ExecutorSheet';
+
+interface Props {
+  /** The first is the responsible one. */
+  value: readonly string[];
+  onChange(value: string[]): void;
+  error?: string | null;
+  /** One line that scrolls sideways. */
+  scroll?: boolean;
+}
+
+const OFFERED = 3;
+
+export function ExecutorPicker({ value, onChange, error, scroll }: Props) {
+  const { t } = useTranslation();
+  const contacts = useRankedContacts();
+  const names = useNames();
+  const [choosing, setChoosing] = useState(false);
+  const shown = new Set([
+    ...contacts.slice(0, OFFERED).map(contact => contact.id),
+    ...value,
+  ]);
+  const toggle = (id: string) =>
+    onChange(
+      value.includes(id) ? value.filter(other => other !== id) : [...value, id],
+    );
+  return (
+    <>
+      <PillRow role="group" aria-label={t('pickers.executors')} scroll={scroll}>
+        {[...shown].map(id => (
+          <Pill
+            key={id}
+            label={names([id])}
+            icon={id === value[0] ? 'star' : undefined}
+            accessibilityHint={
+              id === value[0] ? t('pickers.responsible') : undefined
+            }
+            selected={value.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+        <Pill
+          iconOnly
+          icon="plus"
+          label={t('pickers.addExecutor')}
+          onPress={() => setChoosing(true)}
+        />
+      </PillRow>
+      {error ? (
+        <Txt role="alert" size="small" tone="danger">
+          {error}
+        </Txt>
+      ) : null}
+      {choosing && (
+        <ExecutorSheet
+          contacts={contacts}
+          value={value}
+          onToggle={toggle}
+          onLead={id => onChange([id, ...value.filter(other => other !== id)])}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { addBusinessDays, addDays, isWeekend, previousFriday } from 'date-fns';
+import { dayOf } from '../due';
+import type { Deadline } from '../records/template';
+
+function aimOf(
+  deadline: Deadline,
+  now: Date,
+  documentDue?: string | null,
+): Date | undefined {
+  if (deadline.unit === 'documentDue') {
+    return documentDue ? new Date(documentDue) : undefined;
+  }
+  return (deadline.unit === 'workingDays' ? addBusinessDays : addDays)(
+    now,
+    deadline.days,
+  );
+}
+
+/**
+ * The day that a relative deadline means today, or `null` if it needs a due date that the
+ * document lacks. A weekend gives the Friday before, unless that has passed. It is never in the past.
+ */
+export function dueDayOf(
+  deadline: Deadline,
+  now: Date,
+  documentDue?: string | null,
+): string | null {
+  const aim = aimOf(deadline, now, documentDue);
+  if (!aim) {
+    return null;
+  }
+  const today = dayOf(now);
+  const choices = isWeekend(aim) ? [previousFriday(aim), aim] : [aim];
+  return choices.map(dayOf).find(day => day >= today) ?? today;
+}
