@@ -6,6 +6,8 @@ const lightColours = {
   secondary: '#374151',
   faint: '#5F6875',
   line: '#E5E7EB',
+  /** A border that has no fill to help it. */
+  outline: '#9CA3AF',
   brand: '#007A3A',
   onBrand: '#FFFFFF',
   familiarise: '#1D4ED8',
@@ -41,6 +43,7 @@ const darkColours: Colours = {
   secondary: '#D1D5DB',
   faint: '#B0B7C3',
   line: '#374151',
+  outline: '#6B7280',
   brand: '#00C75F',
   onBrand: '#06210F',
   familiarise: '#60A5FA',

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTapsHeld } from '../../store/tapGuard';
 import { makeStyles, useLook } from '../../theme';
 import { Button } from './Button';
 import { LockedContext } from './environment';
@@ -21,6 +22,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const { space } = useLook();
   const insets = useSafeAreaInsets();
   const locked = useContext(LockedContext);
+  // Undo appears under the finger, where the second tap of a double tap would hit it.
+  const held = useTapsHeld();
   const [toast, setToast] = useState<Toast | null>(null);
   const [reserved, setReserved] = useState<ReadonlyMap<string, number>>(
     new Map(),
@@ -68,7 +71,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
         {children}
         <View
           aria-live="polite"
-          pointerEvents="box-none"
+          pointerEvents={held ? 'none' : 'box-none'}
           style={[styles.dock, { bottom }]}
         >
           {toast && !locked && (

@@ -1,3 +1,4 @@
 import type { ScreenSet } from '../screenSet';
+import { FoldersScreen } from './FoldersScreen';
 
-export const foldersScreens: ScreenSet = {};
+export const foldersScreens: ScreenSet = { Folders: FoldersScreen };
