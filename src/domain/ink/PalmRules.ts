@@ -44,6 +44,12 @@ interface Touch {
   at: Spot;
 }
 
+/** Only a pen's pressure is real. On a phone, only the report of its landing says what a pointer is. */
+const sampleOf = (
+  { x, y, time, pressure }: Sample,
+  tool: Touch['tool'],
+): Sample => ({ x, y, time, pressure: tool === 'pen' ? pressure : undefined });
+
 /** Decides what each pointer on a writing surface does: draw, move the paper, or nothing. */
 export class PalmRules {
   private readonly touches = new Map<number, Touch>();
@@ -70,7 +76,7 @@ export class PalmRules {
     const { id, tool } = report;
     this.touches.set(id, { tool, role, landed: report, at: report });
     if (role === 'drawing') {
-      this.host.onDraw({ phase: 'start', sample: report });
+      this.host.onDraw({ phase: 'start', sample: sampleOf(report, tool) });
     }
   }
 
@@ -106,7 +112,7 @@ export class PalmRules {
       this.retire(touch, 'resting');
     }
     if (touch.role === 'drawing') {
-      this.host.onDraw({ phase: 'move', sample: report });
+      this.host.onDraw({ phase: 'move', sample: sampleOf(report, touch.tool) });
     } else if (touch.role === 'moving') {
       this.movePaper(touch, report);
     } else if (
