@@ -43,6 +43,8 @@ export interface SealedStorage {
   /** Opening costs time in proportion to the store's size, so rarely used data gets its own. */
   openStore(name: string): Promise<TextStore>;
   files: SealedFiles;
+  /** Page text, one file a document. Kept apart, so that listing `files` stays quick. */
+  texts: SealedFiles;
 }
 
 export interface Sha256 {

@@ -1,14 +1,15 @@
 import { keysUnder, rethrowDiskFull, type Database } from './database.web';
-import type { BlockFiles } from './sealedFiles';
+import { SHELVES, type BlockFiles, type Shelf } from './sealedFiles';
 
 /** Points a name at new blocks, or at none, and drops the old ones in the same transaction. */
 async function replace(
   db: Database,
+  shelf: Shelf,
   name: string,
   file?: { id: string; size: number },
 ) {
-  const change = db.transaction(['files', 'blocks'], 'readwrite');
-  const files = change.objectStore('files');
+  const change = db.transaction([shelf, 'blocks'], 'readwrite');
+  const files = change.objectStore(shelf);
   const old = await files.get(name);
   await Promise.all([
     old && change.objectStore('blocks').delete(keysUnder(old.id)),
@@ -17,8 +18,8 @@ async function replace(
   ]).catch(rethrowDiskFull);
 }
 
-export const browserBlocks = (db: Database): BlockFiles => ({
-  list: () => db.getAll('files'),
+export const browserBlocks = (db: Database, shelf: Shelf): BlockFiles => ({
+  list: () => db.getAll(shelf),
 
   async create(name) {
     const id = crypto.randomUUID();
@@ -29,9 +30,9 @@ export const browserBlocks = (db: Database): BlockFiles => ({
         await db.put('blocks', block, [id, count++]).catch(rethrowDiskFull);
         size += block.length;
       },
-      commit: () => replace(db, name, { id, size }),
+      commit: () => replace(db, shelf, name, { id, size }),
       async abort() {
-        if ((await db.get('files', name))?.id !== id) {
+        if ((await db.get(shelf, name))?.id !== id) {
           await db.delete('blocks', keysUnder(id));
         }
       },
@@ -39,7 +40,7 @@ export const browserBlocks = (db: Database): BlockFiles => ({
   },
 
   async open(name) {
-    const file = await db.get('files', name);
+    const file = await db.get(shelf, name);
     if (!file) {
       throw new Error(`No file is named ${name}`);
     }
@@ -55,13 +56,13 @@ export const browserBlocks = (db: Database): BlockFiles => ({
     };
   },
 
-  remove: name => replace(db, name),
+  remove: name => replace(db, shelf, name),
 });
 
 export async function dropUnfinishedBlocks(db: Database) {
   const ids = new Set((await db.getAllKeys('blocks')).map(([id]) => id));
-  for (const { id } of await db.getAll('files')) {
-    ids.delete(id);
+  for (const shelf of SHELVES) {
+    (await db.getAll(shelf)).forEach(({ id }) => ids.delete(id));
   }
   for (const id of ids) {
     await db.delete('blocks', keysUnder(id));

@@ -15,7 +15,7 @@ export async function openBrowserStore(
   const stored = new Map<string, string | undefined>();
   const unwritten = new Map<string, { value: string | undefined }>();
 
-  const { store } = db.transaction('text');
+  const { store } = db.transaction('entries');
   const [keys, values] = await Promise.all([
     store.getAllKeys(keysUnder(name)),
     store.getAll(keysUnder(name)),
@@ -32,10 +32,10 @@ export async function openBrowserStore(
     return inTurn(async () => {
       try {
         if (value === undefined) {
-          await db.delete('text', [name, key]);
+          await db.delete('entries', [name, key]);
         } else {
           const sealed = await sealer.seal(toUtf8(value), labelOf(key));
-          await db.put('text', sealed, [name, key]).catch(rethrowDiskFull);
+          await db.put('entries', sealed, [name, key]).catch(rethrowDiskFull);
         }
         stored.set(key, value);
       } finally {

@@ -1,8 +1,8 @@
 import type { OpenStorage } from '../DeviceServices';
-import type { SealedStorage, TextStore } from '../ports';
+import type { SealedFiles, SealedStorage, TextStore } from '../ports';
 
 /** Lets storage be closed, so that work still under way cannot write anything after a Wipe. */
-export function closable({ openStore, files }: SealedStorage): OpenStorage {
+export function closable(storage: SealedStorage): OpenStorage {
   const writing = new Set<Promise<unknown>>();
   const stores = new Map<string, Promise<TextStore>>();
   let closed = false;
@@ -21,7 +21,7 @@ export function closable({ openStore, files }: SealedStorage): OpenStorage {
   }
 
   async function openGuarded(name: string): Promise<TextStore> {
-    const store = await guarded(() => openStore(name));
+    const store = await guarded(() => storage.openStore(name));
     return {
       get: key => store.get(key),
       set: (key, value) => guarded(() => store.set(key, value)),
@@ -29,23 +29,26 @@ export function closable({ openStore, files }: SealedStorage): OpenStorage {
     };
   }
 
+  const guardFiles = (files: SealedFiles): SealedFiles => ({
+    ...files,
+    async create(name) {
+      const writer = await guarded(() => files.create(name));
+      return {
+        append: bytes => guarded(() => writer.append(bytes)),
+        commit: () => guarded(() => writer.commit()),
+        abort: () => writer.abort(),
+      };
+    },
+  });
+
   return {
     openStore(name) {
       const store = stores.get(name) ?? openGuarded(name);
       stores.set(name, store);
       return store;
     },
-    files: {
-      ...files,
-      async create(name) {
-        const writer = await guarded(() => files.create(name));
-        return {
-          append: bytes => guarded(() => writer.append(bytes)),
-          commit: () => guarded(() => writer.commit()),
-          abort: () => writer.abort(),
-        };
-      },
-    },
+    files: guardFiles(storage.files),
+    texts: guardFiles(storage.texts),
     async close() {
       closed = true;
       await Promise.allSettled([...writing]);

@@ -1,10 +1,17 @@
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import { DiskFullError } from '../ports';
+import { SHELVES } from './sealedFiles';
+
+type FileList = {
+  key: string;
+  value: { name: string; id: string; size: number };
+};
 
 interface Schema extends DBSchema {
   /** By store and key. */
-  text: { key: [string, string]; value: Uint8Array };
-  files: { key: string; value: { name: string; id: string; size: number } };
+  entries: { key: [string, string]; value: Uint8Array };
+  files: FileList;
+  texts: FileList;
   /** By file id and index. */
   blocks: { key: [string, number]; value: Uint8Array };
   secrets: { key: string; value: { key: CryptoKey; sealed: Uint8Array } };
@@ -17,7 +24,12 @@ let opened: Promise<Database> | undefined;
 export const database = () =>
   (opened ??= openDB<Schema>('execdocs', 1, {
     upgrade(db) {
-      for (const name of ['text', 'files', 'blocks', 'secrets'] as const) {
+      for (const name of [
+        'entries',
+        'blocks',
+        'secrets',
+        ...SHELVES,
+      ] as const) {
         db.createObjectStore(name);
       }
     },

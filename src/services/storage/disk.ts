@@ -23,7 +23,8 @@ export const disk: Disk = {
     const sealer = await createSealer(await subkey(key, 'files'));
     return closable({
       openStore: name => openPhoneStore(key, name),
-      files: sealedFiles(await openPhoneBlocks(), sealer),
+      files: sealedFiles(await openPhoneBlocks('files'), sealer),
+      texts: sealedFiles(await openPhoneBlocks('texts'), sealer),
     });
   },
   sweep,
@@ -33,7 +34,7 @@ export const disk: Disk = {
         await removePath(path);
       }
     }
-    await removePath(FOLDERS.files);
+    await removePath(FOLDERS.sealed);
     await sweep();
     await removePath(FOLDERS.webView);
   },

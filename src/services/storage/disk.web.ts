@@ -6,7 +6,7 @@ import { browserBlocks, dropUnfinishedBlocks } from './browserBlocks.web';
 import { openBrowserStore } from './browserStore.web';
 import { closable } from './closable';
 import { database } from './database.web';
-import { sealedFiles } from './sealedFiles';
+import { SHELVES, sealedFiles } from './sealedFiles';
 
 export const disk: Disk = {
   async open(key) {
@@ -18,13 +18,14 @@ export const disk: Disk = {
     void navigator.storage.persist();
     return closable({
       openStore: name => openBrowserStore(db, text, inTurn, name),
-      files: sealedFiles(browserBlocks(db), files),
+      files: sealedFiles(browserBlocks(db, 'files'), files),
+      texts: sealedFiles(browserBlocks(db, 'texts'), files),
     });
   },
   sweep: async () => dropUnfinishedBlocks(await database()),
   async erase() {
     const db = await database();
-    for (const name of ['text', 'files', 'blocks'] as const) {
+    for (const name of ['entries', 'blocks', ...SHELVES] as const) {
       await db.clear(name);
     }
   },

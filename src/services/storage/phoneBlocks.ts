@@ -15,18 +15,18 @@ import {
   removePath,
   rethrowDiskFull,
 } from './phoneFolders';
-import { BLOCK_BYTES, type BlockFiles } from './sealedFiles';
+import { BLOCK_BYTES, type BlockFiles, type Shelf } from './sealedFiles';
 
-/** In hex, no name can leave the folder or be read as a URL. */
-const pathOf = (name: string) => `${FOLDERS.files}/${bytesToHex(toUtf8(name))}`;
-
-export async function openPhoneBlocks(): Promise<BlockFiles> {
-  for (const folder of [FOLDERS.files, FOLDERS.unfinished]) {
+export async function openPhoneBlocks(shelf: Shelf): Promise<BlockFiles> {
+  const home = `${FOLDERS.sealed}/${shelf}`;
+  // In hex, no name can leave the folder or be read as a URL.
+  const pathOf = (name: string) => `${home}/${bytesToHex(toUtf8(name))}`;
+  for (const folder of [home, FOLDERS.unfinished]) {
     await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
   }
   return {
     list: async () =>
-      (await entriesOf(FOLDERS.files)).map(({ name, size }) => ({
+      (await entriesOf(home)).map(({ name, size }) => ({
         name: fromUtf8(hexToBytes(name)),
         size,
       })),

@@ -18,7 +18,7 @@ const HOME = IOS ? LibraryDirectoryPath : DocumentDirectoryPath;
 export const FOLDERS = {
   /** Where react-native-mmkv-storage puts its files. */
   stores: `${HOME}/mmkv`,
-  files: `${HOME}/sealed`,
+  sealed: `${HOME}/sealed`,
   unfinished: `${HOME}/unfinished`,
   /** Android shares files only from the cache. */
   plain: `${CachesDirectoryPath}/plain`,

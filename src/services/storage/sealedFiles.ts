@@ -5,6 +5,9 @@ import type { SealedFiles, SealedFileWriter } from '../ports';
 export const CHUNK_BYTES = 256 * 1024;
 export const BLOCK_BYTES = CHUNK_BYTES + SEAL_OVERHEAD;
 
+export const SHELVES = ['files', 'texts'] as const;
+export type Shelf = (typeof SHELVES)[number];
+
 /** Files as rows of blocks, each `BLOCK_BYTES` long but the last. Sizes count the stored bytes. */
 export interface BlockFiles {
   list(): Promise<{ name: string; size: number }[]>;

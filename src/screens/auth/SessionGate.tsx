@@ -1,0 +1,59 @@
+import { useEffect, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { useStore } from 'zustand';
+import { SessionContext, useSessionState } from '../../hooks/useSession';
+import { WorkspaceContext } from '../../hooks/useWorkspace';
+import { LanguageProvider } from '../../i18n';
+import { LookProvider, useLook } from '../../theme';
+import { lockWhenAway } from '../../usecases/session/lockWhenAway';
+import type { Session } from '../../usecases/session/Session';
+import { startSession } from '../../usecases/session/startSession';
+import { EntryScreen } from './EntryScreen';
+import { LockCover } from './LockCover';
+
+interface Props {
+  session: Session;
+  children: ReactNode;
+}
+
+/** Shows its children once a workspace is open, and until then whatever the user must do first. */
+export function SessionGate({ session, children }: Props) {
+  const look = useStore(session.state, state => state.look);
+  const language = useStore(session.state, state => state.language);
+
+  useEffect(() => {
+    if (session.state.getState().phase === 'starting') {
+      void startSession(session);
+    }
+    return lockWhenAway(session);
+  }, [session]);
+
+  return (
+    <SessionContext value={session}>
+      <LookProvider mode={look}>
+        <LanguageProvider language={language}>
+          <Gate>{children}</Gate>
+        </LanguageProvider>
+      </LookProvider>
+    </SessionContext>
+  );
+}
+
+function Gate({ children }: { children: ReactNode }) {
+  const phase = useSessionState('phase');
+  const workspace = useSessionState('workspace');
+  const dark = useLook().scheme === 'dark';
+  const entry = phase !== 'open' && <EntryScreen phase={phase} />;
+  return (
+    <>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {workspace ? (
+        <LockCover cover={entry}>
+          <WorkspaceContext value={workspace}>{children}</WorkspaceContext>
+        </LockCover>
+      ) : (
+        entry
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { isPin } from '../../domain/credentials';
+import { PIN_ATTEMPTS } from '../../domain/records/people';
+import type { SensorPrompt } from '../../services/DeviceServices';
+import { sendUnsent } from './sendUnsent';
+import type { Session } from './Session';
+import { wipe } from './wipe';
+
+/** The key that a right PIN or a face has just released. */
+export interface Proof {
+  dataKey: Uint8Array;
+}
+
+/** Every PIN prompt comes here, so all of them count towards the Wipe. */
+export const confirmPin = (session: Session, pin: string) =>
+  session.inTurn(async (): Promise<Proof | undefined> => {
+    const { device, state, vault } = session;
+    const { phase, workspace } = state.getState();
+    if (!isPin(pin) || (phase !== 'locked' && phase !== 'open')) {
+      return undefined;
+    }
+    const { key, attemptsLeft } = await vault.tryPin(pin);
+    if (attemptsLeft === 0) {
+      await wipe(session, 'wrongPin');
+      return undefined;
+    }
+    state.setState({ attemptsLeft });
+    if (attemptsLeft === 1) {
+      void sendUnsent(device.clock, workspace);
+    }
+    return key && { dataKey: key };
+  });
+
+/** A face that fails is not counted. */
+export async function confirmFace(
+  session: Session,
+  prompt: SensorPrompt,
+): Promise<Proof | undefined> {
+  const { device, state, vault } = session;
+  // Outside the turn: a prompt that is left open must not hold up the PIN or a Wipe.
+  const dataKey = await device.biometrics.release(prompt);
+  return session.inTurn(async () => {
+    if (!dataKey || !state.getState().faceUnlock) {
+      return undefined;
+    }
+    await vault.resetAttempts();
+    state.setState({ attemptsLeft: PIN_ATTEMPTS });
+    return { dataKey };
+  });
+}

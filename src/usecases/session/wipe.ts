@@ -1,0 +1,50 @@
+import { PIN_ATTEMPTS } from '../../domain/records/people';
+import { rememberUnsent } from './preferences';
+import { sendUnsent } from './sendUnsent';
+import type { Session, SignOutCause } from './Session';
+
+/**
+ * Deletes the keys, then all that they protected. The vault goes first, and a start that finds no
+ * vault runs this again, so a Wipe that is cut short is finished.
+ */
+export async function erase(session: Session, lastWords?: () => Promise<void>) {
+  const { device, held, vault, state } = session;
+  await vault.destroy();
+  await device.biometrics.forget();
+  await lastWords?.();
+  await held.close?.();
+  held.dataKey = undefined;
+  held.signedIn = undefined;
+  await device.keychain.clear();
+  await device.disk.erase();
+  rememberUnsent(session, 0);
+  state.setState({
+    owner: undefined,
+    certificate: undefined,
+    attemptsLeft: PIN_ATTEMPTS,
+    faceUnlock: false,
+  });
+}
+
+/** Erases the device's data and returns to Sign-in. Needs no network. */
+export async function wipe(session: Session, cause?: SignOutCause) {
+  const { device, state, held } = session;
+  const { workspace } = state.getState();
+  state.setState({ phase: 'wiping', workspace: undefined, cause });
+  try {
+    await erase(session, async () => {
+      if (cause !== 'revoked') {
+        await sendUnsent(device.clock, workspace);
+        workspace?.api.logout().catch(() => undefined);
+      }
+    });
+    state.setState({ phase: 'signedOut' });
+  } catch {
+    state.setState({ phase: 'unreadable' });
+    held.dataKey = undefined;
+    await held.close?.();
+  }
+}
+
+export const signOut = (session: Session) =>
+  session.inTurn(() => wipe(session));
