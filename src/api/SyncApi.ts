@@ -24,6 +24,9 @@ export class HttpError extends Error {
   }
 }
 
+/** The server answered with success, but not in the agreed shape. Nothing of it is stored. */
+export class BadReplyError extends Error {}
+
 /** The one refresh after a 401 was refused. Only `revoked` wipes the device. */
 export class SignedOutError extends Error {
   constructor(readonly revoked: boolean) {
@@ -45,7 +48,7 @@ export interface SyncApi {
   /** Resolves to the stored record; for a delete, to its id. */
   push(item: SentItem): Promise<AnyRecord | { id: string }>;
   uploadMedia(bytes: Uint8Array, type: string): Promise<string>;
-  downloadMedia(mediaKey: string): Promise<Uint8Array>;
+  downloadMedia(mediaKey: string): Promise<{ bytes: Uint8Array; type: string }>;
   download(
     fileKey: string,
     range: ByteRange,

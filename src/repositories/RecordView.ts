@@ -5,8 +5,8 @@ import type { Change, Entity, RecordReader, Records } from '../domain/entities';
  *
  * Records and lists are immutable, and keep their identity until they change.
  *
- * Archived documents, and what hangs from them, load only after `openArchive`. Until then reads
- * may miss them, except those closed on this device or touched since it was unlocked.
+ * Older archived documents, and what hangs from them, load only after `openArchive`. Always loaded
+ * are the most recently received, and those with an open assignment or a transcript still to come.
  */
 export interface RecordView extends RecordReader {
   all<E extends Entity>(entity: E): readonly Records[E][];
@@ -18,4 +18,6 @@ export interface RecordView extends RecordReader {
   isArchiveOpen(): boolean;
   /** Known without opening the archive. */
   archiveCount(): { all: number; forwarded: number };
+  /** Survives a restart, and changes whenever the part behind `openArchive` is written. */
+  archiveVersion(): number;
 }

@@ -1,8 +1,7 @@
 import type { SyncApi } from '../api/SyncApi';
-import type { Entity } from '../domain/entities';
-import type { Op } from '../domain/outboxItem';
 import type { Doc } from '../domain/records/document';
 import type { User } from '../domain/records/people';
+import type { Entry, Overtaken } from '../repositories/outboxFile';
 import type { RecordView } from '../repositories/RecordView';
 import type {
   ByteRange,
@@ -10,13 +9,11 @@ import type {
   Signal,
   TextStore,
 } from '../services/ports';
+import type { Readiness } from '../sync/Downloads';
+import type { Intent } from '../sync/entries';
+import type { SyncSummary } from '../sync/SyncLoop';
 
-/** An action to record. The outbox adds the item's id, `updatedAt` and, to a create, `createdAt`. */
-export interface Intent {
-  entity: Entity;
-  op: Op;
-  payload: { id: string } & Record<string, unknown>;
-}
+export type { Intent, SyncSummary };
 
 export interface Outbox {
   /**
@@ -30,15 +27,17 @@ export interface Outbox {
   ): Promise<string[]>;
   /** Drops the items if none has been sent or is a signature. Resolves to whether it did. */
   undo(itemIds: readonly string[]): Promise<boolean>;
-}
-
-export interface SyncSummary {
-  online: boolean;
-  /** Unsent actions. Marking a document opened is not counted. */
-  pending: number;
-  failed: boolean;
-  /** Whether the first pull has finished. */
-  loaded: boolean;
+  /** Whether this device closed the document, by an item that waits or was sent since unlock. */
+  closes(documentId: string): boolean;
+  /** The unsent actions, in order. Marking a document opened is left out. */
+  waiting: Signal<readonly Entry[]>;
+  /** Gives a failed item a new round of attempts. */
+  retry(itemId: string): void;
+  /** Drops an item that has failed, with the items that build on it. */
+  discard(itemId: string): Promise<void>;
+  /** Decisions that came second, kept until the user dismisses them. */
+  overtaken: Signal<readonly Overtaken[]>;
+  dismiss(documentIds: readonly string[]): Promise<void>;
 }
 
 export interface SyncControl {
@@ -63,6 +62,7 @@ export interface FileShelf {
   releaseMedia(mediaKey: string): Promise<void>;
   /** Calls back when a file arrives or leaves. */
   subscribe(listener: () => void): () => void;
+  readiness: Signal<Readiness>;
 }
 
 /** One unlocked account on one device: what every use case works on. */
@@ -78,7 +78,7 @@ export interface Workspace {
   local: TextStore;
   api: SyncApi;
   ports: DevicePorts;
-  /** Runs `stop` when the workspace closes. */
-  onClose(stop: () => void): void;
+  /** Runs `stop` when the workspace closes. Storage works until it has finished. */
+  onClose(stop: () => unknown): void;
   close(): Promise<void>;
 }

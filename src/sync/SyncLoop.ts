@@ -1,0 +1,224 @@
+import { SignedOutError, UnreachableError } from '../api/SyncApi';
+import { isAlike } from '../repositories/change';
+import type { Entry } from '../repositories/outboxFile';
+import { DiskFullError } from '../services/ports';
+import { coalesce } from './coalesce';
+import { Downloads } from './Downloads';
+import { hasFailed, isQuiet, isStalled } from './entries';
+import { steadySignal } from './steadySignal';
+import { pull } from './pull';
+import { Sender } from './Sender';
+import type { SyncParts } from './SyncParts';
+import { POLL_MS, POLL_UNREACHABLE_MS } from './timing';
+
+export interface SyncSummary {
+  /** Whether the device has a network and the server last answered. */
+  online: boolean;
+  /** Unsent actions. Marking a document opened is not counted. */
+  pending: number;
+  failed: boolean;
+  /** Whether the first pull has finished. */
+  loaded: boolean;
+  /** Why the last pull brought nothing, though the server answered. */
+  pullProblem?: 'diskFull' | 'failing';
+}
+
+type PullOutcome = 'done' | 'unreachable' | 'diskFull' | 'failing';
+
+/** Decides when to pull, send and download. */
+export class SyncLoop {
+  readonly summary;
+  readonly downloads: Downloads;
+  private readonly sender: Sender;
+  private lastPull: PullOutcome = 'done';
+  private stopped = false;
+  private cancelPoll?: () => void;
+  private cancelSend?: () => void;
+  private unwatch?: () => void;
+  private subscriptions: (() => void)[] = [];
+
+  constructor(
+    private readonly parts: SyncParts,
+    private readonly onSignedOut: (error: SignedOutError) => void,
+  ) {
+    this.sender = new Sender(parts);
+    this.downloads = new Downloads(parts, error => this.signOut(error));
+    this.summary = steadySignal(this.summarise(), isAlike);
+  }
+
+  start() {
+    const { ports, queue } = this.parts;
+    this.subscriptions = [
+      queue.waiting.subscribe(this.publish),
+      ports.connected.subscribe(() => this.networkChanged()),
+      ports.foreground.subscribe(shown => {
+        if (!shown) {
+          this.endHolds();
+        }
+        void this.run();
+      }),
+    ];
+    this.networkChanged();
+  }
+
+  stop() {
+    this.stopped = true;
+    this.downloads.stop();
+    [
+      this.cancelPoll,
+      this.cancelSend,
+      this.unwatch,
+      ...this.subscriptions,
+    ].forEach(cancel => cancel?.());
+  }
+
+  readonly run = coalesce(async () => {
+    try {
+      await this.round();
+    } catch (error) {
+      if (error instanceof SignedOutError) {
+        this.signOut(error);
+      }
+    }
+    this.publish();
+    this.schedule();
+  });
+
+  readonly flush = async () => {
+    await this.parts.queue.saved();
+    this.endHolds();
+    this.parts.queue.revive(entry => !!entry.problem);
+    this.downloads.forgive();
+    await this.run();
+  };
+
+  /** Sets the timer for the next item that falls due. */
+  readonly wake = () => {
+    const { clock } = this.parts.ports;
+    this.cancelSend?.();
+    const due = this.nextDue(() => true);
+    if (!this.isLive() || due === Infinity) {
+      return;
+    }
+    if (due <= clock.now()) {
+      void this.run();
+    } else {
+      this.cancelSend = clock.after(due - clock.now(), this.run);
+    }
+  };
+
+  /**
+   * The pull comes first. It finds a restored server and a wrong clock before anything is sent,
+   * and an item stays undoable for as long as the server is out of reach.
+   */
+  private async round() {
+    if (!this.isLive()) {
+      return;
+    }
+    await this.pull();
+    if (this.lastPull === 'unreachable') {
+      const { entries } = this.parts.queue;
+      this.sender.stall({ kind: 'unreachable' });
+      if (entries !== this.parts.queue.entries) {
+        await this.parts.queue.saveIfPossible();
+      }
+      return;
+    }
+    void this.downloads.prefetch();
+    if (await this.sender.sendDue(this.isLive)) {
+      await this.pull();
+    }
+  }
+
+  private async pull() {
+    const before = this.lastPull;
+    try {
+      await this.downloads.withRoom(() => pull(this.parts, this.publish));
+      this.lastPull = 'done';
+    } catch (error) {
+      if (error instanceof SignedOutError) {
+        throw error;
+      }
+      const other = error instanceof DiskFullError ? 'diskFull' : 'failing';
+      this.lastPull = error instanceof UnreachableError ? 'unreachable' : other;
+    }
+    if (this.lastPull === 'done' && before !== 'done') {
+      this.parts.queue.revive(isStalled);
+    }
+    this.publish();
+  }
+
+  private schedule() {
+    const { clock } = this.parts.ports;
+    this.cancelPoll?.();
+    this.cancelSend?.();
+    if (!this.isLive()) {
+      return;
+    }
+    this.cancelPoll = clock.after(
+      this.lastPull === 'unreachable' ? POLL_UNREACHABLE_MS : POLL_MS,
+      this.run,
+    );
+    // A quiet item counts no attempts, so it would be tried without a pause. It waits for the poll.
+    const due = this.nextDue(entry => !isQuiet(entry));
+    if (due < Infinity) {
+      this.cancelSend = clock.after(Math.max(0, due - clock.now()), this.run);
+    }
+  }
+
+  private nextDue(counts: (entry: Entry) => boolean) {
+    let next = Infinity;
+    for (const { entry, due } of this.sender.line()) {
+      next = counts(entry) ? Math.min(next, due) : next;
+    }
+    return next;
+  }
+
+  private networkChanged() {
+    this.unwatch?.();
+    this.unwatch = undefined;
+    if (this.isLive()) {
+      this.parts.queue.revive(isStalled);
+      this.unwatch = this.parts.api.watch(this.run);
+    }
+    this.publish();
+    void this.run();
+  }
+
+  private endHolds() {
+    const { queue } = this.parts;
+    for (const { id, problem } of queue.entries) {
+      // Infinity marks an entry that is not saved yet.
+      if (!problem && queue.notBefore.get(id) !== Infinity) {
+        queue.notBefore.delete(id);
+      }
+    }
+  }
+
+  private signOut(error: SignedOutError) {
+    if (!this.stopped) {
+      this.stop();
+      this.onSignedOut(error);
+    }
+  }
+
+  private readonly isLive = () =>
+    !this.stopped && this.parts.ports.connected.current();
+
+  private readonly publish = () => this.summary.set(this.summarise());
+
+  private summarise(): SyncSummary {
+    const { queue, ports, bookmark } = this.parts;
+    const { lastPull } = this;
+    const waiting = queue.waiting.current();
+    return {
+      online: ports.connected.current() && lastPull !== 'unreachable',
+      pending: waiting.length,
+      failed: waiting.some(hasFailed),
+      loaded: bookmark.place.loaded,
+      ...((lastPull === 'diskFull' || lastPull === 'failing') && {
+        pullProblem: lastPull,
+      }),
+    };
+  }
+}
