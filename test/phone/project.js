@@ -1,7 +1,42 @@
+const fake = name => `<rootDir>/test/phone/fakes/${name}.ts`;
+
+/** Packages that ship JSX, Flow, TypeScript or ES modules. */
+const UNCOMPILED = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@noble',
+  'standard-navigation',
+  'uuid',
+];
+
 /** The Jest project that runs the phone's own modules with one platform's settings. */
 module.exports = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: ['<rootDir>/{src,test}/**/*.phone.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|bench)/'],
+  testEnvironment: '<rootDir>/test/phone/environment.js',
+  resolver: '<rootDir>/test/phone/resolver.js',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  moduleNameMapper: {
+    '^@dr.pogodin/react-native-fs$': fake('fs'),
+    '^@react-native-community/netinfo$': fake('netInfo'),
+    '^react-native-biometrics$': fake('biometrics'),
+    '^react-native-blob-util$': fake('blobUtil'),
+    '^react-native-device-info$': fake('deviceInfo'),
+    '^react-native-keychain$': fake('keychain'),
+    '^react-native-quick-base64$': fake('quickBase64'),
+    '^react-native-quick-crypto$': fake('quickCrypto'),
+    '^react-native-share$': fake('share'),
+  },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOwnerCheck } from '../../hooks/useOwnerCheck';
@@ -7,7 +7,7 @@ import { useSession, useSessionState } from '../../hooks/useSession';
 import { useSignal } from '../../hooks/useSignal';
 import { makeStyles } from '../../theme';
 import type { Proof } from '../../usecases/session/confirmOwner';
-import { Button, Txt } from '../ui';
+import { Button, LockedContext, Txt } from '../ui';
 import { LastAttemptNotice } from './LastAttemptNotice';
 import { PinField } from './PinField';
 
@@ -34,7 +34,8 @@ export function PinConfirm({
   const check = useOwnerCheck(onConfirmed);
   const attemptsLeft = useSessionState('attemptsLeft');
   const faceUnlock = useSessionState('faceUnlock');
-  const inFront = useSignal(useSession().device.foreground);
+  const covered = useContext(LockedContext);
+  const inFront = useSignal(useSession().device.foreground) && !covered;
   const found = useSensor();
   const sensor = faceUnlock && face !== 'none' ? found : undefined;
 

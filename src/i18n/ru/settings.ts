@@ -1,1 +1,31 @@
-export const settings = {};
+import type { settings as en } from '../en/settings';
+import type { Translation } from '../translation';
+
+export const settings: Translation<typeof en> = {
+  title: 'Настройки',
+  role: { manager: 'Руководитель', assistant: 'Помощник' },
+  server: 'Сервер: {{server}}',
+  documents: 'Документы',
+  folders: 'Папки',
+  foldersHint: 'Названия, значки, цвета, порядок и сортировка',
+  buttons: 'Кнопки',
+  buttonsHint: 'Какие действия и инструменты показывать',
+  templates: 'Шаблоны',
+  templatesHint: 'Тексты резолюций и поручений',
+  appearance: 'Оформление',
+  theme: 'Тема',
+  light: 'Светлая',
+  dark: 'Тёмная',
+  language: 'Язык',
+  asSystem: 'Как на устройстве',
+  security: 'Безопасность',
+  lockHint: 'Приложение блокируется при каждом запуске и после минуты в фоне.',
+  faceHint: 'Для разблокировки и подписи',
+  turnOnTitle: 'Подтвердите, что это вы',
+  turnOn: 'Включить',
+  faceNotOn: 'Не включено: устройство не подтвердило личность.',
+  changePin: 'Сменить ПИН-код',
+  currentPin: 'Текущий ПИН-код',
+  newPin: 'Новый ПИН-код',
+  pinChanged: 'ПИН-код изменён',
+};

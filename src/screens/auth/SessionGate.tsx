@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { Appearance, Platform, StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { SessionContext, useSessionState } from '../../hooks/useSession';
 import { WorkspaceContext } from '../../hooks/useWorkspace';
@@ -27,6 +27,13 @@ export function SessionGate({ session, children }: Props) {
     }
     return lockWhenAway(session);
   }, [session]);
+
+  useEffect(() => {
+    // So that the system's own pickers and sheets follow the choice too.
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(look === 'system' ? 'unspecified' : look);
+    }
+  }, [look]);
 
   return (
     <SessionContext value={session}>

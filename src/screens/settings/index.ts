@@ -1,3 +1,8 @@
 import type { ScreenSet } from '../screenSet';
+import { ChangePinScreen } from './ChangePinScreen';
+import { SettingsScreen } from './SettingsScreen';
 
-export const settingsScreens: ScreenSet = {};
+export const settingsScreens: ScreenSet = {
+  Settings: SettingsScreen,
+  ChangePin: ChangePinScreen,
+};

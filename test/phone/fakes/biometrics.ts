@@ -1,0 +1,16 @@
+import { handset } from './handset';
+
+export const BiometryTypes = {
+  TouchID: 'TouchID',
+  FaceID: 'FaceID',
+  Biometrics: 'Biometrics',
+};
+
+export default class Sensor {
+  isSensorAvailable = async () => ({
+    available: handset.sensor !== undefined,
+    biometryType: handset.sensor,
+  });
+
+  simplePrompt = async () => ({ success: handset.ownerPresent });
+}

@@ -1,0 +1,3 @@
+export const getUniqueId = async () => 'fake-handset';
+export const getDeviceName = async () => 'Test phone';
+export const isPinOrFingerprintSet = async () => true;

@@ -1,0 +1,36 @@
+import type { Buffer } from 'node:buffer';
+
+export interface KeychainItem {
+  username: string;
+  password: string;
+  accessible?: string;
+  accessControl?: string;
+  storage?: string;
+}
+
+const factoryNew = () => ({
+  files: new Map<string, Buffer>(),
+  folders: new Set<string>(),
+  keychain: new Map<string, KeychainItem>(),
+  diskFull: false,
+  /** What react-native-biometrics would report, or `undefined` with no sensor. */
+  sensor: undefined as 'FaceID' | 'TouchID' | 'Biometrics' | undefined,
+  ownerPresent: true,
+  /** What each share sheet was given. */
+  shared: [] as { path: string; type?: string; bytes: Buffer }[],
+  shareCancelled: false,
+  /** Runs before each change to a file or keychain item. Throwing stands for a kill. */
+  beforeChange: () => {},
+});
+
+/** The phone under the fake libraries. It outlives the app, as storage does. */
+export const handset = factoryNew();
+
+export const resetHandset = () => Object.assign(handset, factoryNew());
+
+/** Every byte that the phone holds, in files and in the keychain, as Latin-1 text. */
+export const everythingStored = () =>
+  [
+    ...[...handset.files].map(([path, data]) => path + data.toString('latin1')),
+    ...[...handset.keychain].map(item => JSON.stringify(item)),
+  ].join('\n');

@@ -1,0 +1,7 @@
+import { Buffer } from 'node:buffer';
+
+export const fromByteArray = (bytes: Uint8Array) =>
+  Buffer.from(bytes).toString('base64');
+
+export const toByteArray = (text: string) =>
+  new Uint8Array(Buffer.from(text, 'base64'));
