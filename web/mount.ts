@@ -1,3 +1,4 @@
+import '../src/services/polyfills';
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';

@@ -1,6 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { ComponentProps, ComponentType } from 'react';
+import { CrashGuard, useStillness } from '../components/ui';
 import type { Routes } from '../config/routes';
 import { assignmentsScreens } from '../screens/assignments';
 import { documentsScreens } from '../screens/documents';
@@ -10,6 +15,7 @@ import { searchScreens } from '../screens/search';
 import { settingsScreens } from '../screens/settings';
 import { templatesScreens } from '../screens/templates';
 import { waitingScreens } from '../screens/waiting';
+import { useLook } from '../theme';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -24,10 +30,32 @@ const SCREENS = Object.entries({
   ...settingsScreens,
 }) as [keyof Routes, ComponentType][];
 
+const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
+  navigation,
+  children,
+}) => (
+  <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+    {children}
+  </CrashGuard>
+);
+
 export function MainStack() {
+  const { scheme, colours } = useLook();
+  const still = useStillness();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
+    >
+      <Stack.Navigator
+        initialRouteName="Folders"
+        screenOptions={{
+          headerShown: false,
+          animation: still ? 'none' : 'default',
+        }}
+        screenLayout={guarded}
+      >
         {SCREENS.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

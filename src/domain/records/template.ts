@@ -6,10 +6,12 @@ import { editable, idSchema } from './fields';
 export const templateKindSchema = z.enum(['resolution', 'assignment']);
 export type TemplateKind = z.infer<typeof templateKindSchema>;
 
+export const DEADLINE_DAYS = 365;
+
 export const deadlineSchema = z.union([
   z.object({
     unit: z.enum(['calendarDays', 'workingDays']),
-    days: z.number().int().min(0).max(365),
+    days: z.number().int().min(0).max(DEADLINE_DAYS),
   }),
   z.object({ unit: z.literal('documentDue') }),
 ]);

@@ -44,7 +44,8 @@ export function firstBlank(text: string): TextRange | undefined {
 
 const isWordy = (character = '') => /[\p{L}\p{N}]/u.test(character);
 
-function splitAtWhole(text: string, value: string): string[] {
+/** Splits the text wherever `value` stands on its own, and not inside a word or number. */
+export function splitAtWhole(text: string, value: string): string[] {
   const parts: string[] = [];
   let from = 0;
   for (

@@ -1,1 +1,51 @@
-export const assignments = {};
+import type { assignments as en } from '../en/assignments';
+import type { Translation } from '../translation';
+
+export const assignments: Translation<typeof en> = {
+  title: 'Поручения',
+  one: 'Поручение',
+  new: 'Новое поручение',
+  gone: 'Этого поручения больше нет',
+  tab: { issued: 'Выданные мной', toMe: 'Мне' },
+  empty: 'Поручений нет',
+  emptyHint: {
+    issued: 'Нажмите + или укажите исполнителя в резолюции.',
+    toMe: 'Здесь появятся поручения, выданные вам.',
+  },
+  status: {
+    issued: 'Выдано',
+    inProgress: 'В работе',
+    done: 'Исполнено',
+    cancelled: 'Отменено',
+  },
+  due: 'Срок: {{date}}',
+  overdueSince: 'Просрочено · {{date}}',
+  fromName: 'Автор: {{name}}',
+  toNames: 'Кому: {{names}}',
+  issuedTo: 'Поручено: {{names}}',
+  titleField: 'Заголовок',
+  comment: 'Комментарий',
+  saveComment: 'Сохранить комментарий',
+  cancel: 'Отменить поручение',
+  close: 'Закрыть',
+  reopen: 'Вернуть в работу',
+  attachments: 'Вложения',
+  attach: 'Приложить из галереи',
+  removeAttachment: 'Убрать {{name}}',
+  pictureAway: 'Будет доступно в сети',
+  problem: {
+    title: 'Дайте поручению заголовок.',
+    titleLong: 'В заголовке может быть не больше 200 знаков.',
+    text: 'В тексте может быть не больше 4000 знаков.',
+    comment: 'В комментарии может быть не больше 2000 знаков.',
+    executors: 'Выберите хотя бы одного исполнителя.',
+    tooLarge: 'Файл {{name}} больше 10 МБ.',
+    tooMany: 'Файл {{name}} не добавлен: можно приложить 10 изображений.',
+    notImage: 'Файл {{name}} — не изображение JPEG, PNG, WebP или GIF.',
+    attach:
+      'Не удалось приложить изображение. Проверьте свободное место и повторите.',
+  },
+  forwardedOnly: 'Только документы, переданные помощником',
+  forwardedOnlyHint: 'Помощник по-прежнему видит всё.',
+  noAssistant: 'Выключено: у вас нет помощника.',
+};
