@@ -1,0 +1,22 @@
+import type { Readable } from 'node:stream';
+
+export type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+/** Both ends are included, as in HTTP. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface StoredBlob {
+  /** The SHA-256 of the bytes. */
+  key: string;
+  size: number;
+}
+
+/** PDFs and media, named by their content and so never changed. */
+export interface BlobStore {
+  /** Resolves once the bytes are durable. If `chunks` throws, nothing is kept. */
+  add(chunks: Chunks): Promise<StoredBlob>;
+  read(key: string, span?: Span): Promise<Readable>;
+}

@@ -1,0 +1,50 @@
+import { Option, type Command } from 'commander';
+import {
+  openOrganisation,
+  type Location,
+  type Organisation,
+} from '../organisation';
+import type { Report } from './output';
+
+export interface CommonOptions extends Location {
+  json?: boolean;
+}
+
+/** The options that every command takes, before or after its name. */
+export const commonOptions = (): Option[] => [
+  new Option('--data <dir>', 'the data folder')
+    .env('EXECDOCS_DATA')
+    .default('execdocs-data'),
+  new Option(
+    '--database-url <url>',
+    'use PostgreSQL in place of SQLite, e.g. postgres://user@host/execdocs',
+  ).env('EXECDOCS_DATABASE_URL'),
+  new Option('--json', 'print the result as JSON'),
+];
+
+export function print({ json }: CommonOptions, report: Report): void {
+  console.log(json ? JSON.stringify(report.json) : report.text);
+}
+
+/** Gives a command its action: open the organisation, do the work, print the report, close. */
+export function perform<Options>(
+  command: Command,
+  work: (
+    org: Organisation,
+    options: Options & CommonOptions,
+    argument: string,
+  ) => Promise<Report | undefined>,
+): void {
+  command.action(async () => {
+    const options = command.optsWithGlobals() as Options & CommonOptions;
+    const org = await openOrganisation(options);
+    try {
+      const report = await work(org, options, command.args[0] ?? '');
+      if (report) {
+        print(options, report);
+      }
+    } finally {
+      await org.close();
+    }
+  });
+}

@@ -1,0 +1,83 @@
+import { Option, type Command } from 'commander';
+import { format } from 'date-fns/format';
+import { purposeSchema, type Purpose } from '../../src/domain/records/document';
+import { listDocuments, withdrawDocument } from '../documents/documents';
+import { loadDocument } from '../documents/loadDocument';
+import { parseDue } from '../documents/parseDue';
+import { readPdf } from '../documents/readPdf';
+import { perform } from './command';
+import { table } from './output';
+
+const MANAGER = ['--manager <email>', 'whose documents'] as const;
+
+interface LoadOptions {
+  manager: string;
+  purpose: Purpose;
+  number: string;
+  title: string;
+  sender: string;
+  due?: string;
+}
+
+export function addDocumentCommands(program: Command): void {
+  const documents = program.command('document').description('manage documents');
+
+  perform<LoadOptions>(
+    documents
+      .command('load')
+      .description('send one PDF to a manager')
+      .argument('<file>', 'the PDF')
+      .requiredOption(...MANAGER)
+      .addOption(
+        new Option('--purpose <purpose>', 'what the manager is to do')
+          .choices(purposeSchema.options)
+          .makeOptionMandatory(),
+      )
+      .requiredOption('--number <number>', 'the registration number')
+      .requiredOption('--title <title>', 'the title')
+      .requiredOption('--sender <sender>', 'who it is from')
+      .option('--due <date>', 'e.g. 2027-03-31 or 2027-03-31T12:00+03:00'),
+    async (org, options, file) => {
+      const dueAt = options.due ? parseDue(options.due) : null;
+      const document = await loadDocument(org, await readPdf(file), {
+        ...options,
+        dueAt,
+      });
+      return {
+        json: document,
+        text: `Loaded ${document.number} (${document.id})`,
+      };
+    },
+  );
+
+  perform<{ manager: string }>(
+    documents
+      .command('list')
+      .description("list a manager's documents")
+      .requiredOption(...MANAGER),
+    async (org, { manager }) =>
+      table(
+        await listDocuments(org, manager),
+        {
+          ID: document => document.id,
+          NUMBER: document => document.number,
+          TITLE: document => document.title,
+          PURPOSE: document => document.purpose,
+          STATUS: document => document.outcome ?? document.status,
+          DUE: ({ dueAt }) => dueAt && format(dueAt, 'yyyy-MM-dd'),
+        },
+        'No documents. Add one with "execdocs document load".',
+      ),
+  );
+
+  perform(
+    documents
+      .command('withdraw')
+      .description('take a wrong document off every device')
+      .argument('<id>', 'from "document list"'),
+    async (org, _options, id) => {
+      const document = await withdrawDocument(org, id);
+      return { json: document, text: `Withdrew ${document.number}` };
+    },
+  );
+}

@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../package.json';
+import { causeOf } from '../causeOf';
+import { commonOptions } from './command';
+import { addContactCommands } from './contactCommands';
+import { addDeviceCommands } from './deviceCommands';
+import { addDocumentCommands } from './documentCommands';
+import { oneLine } from './output';
+import { addServeCommands } from './serveCommands';
+import { addUserCommands } from './userCommands';
+
+const complain = (cause: string) =>
+  console.error(`execdocs: ${oneLine(cause.replace(/^error: /, ''))}`);
+
+const program = new Command('execdocs')
+  .description("The server and back office of one organisation's documents")
+  .version(version)
+  .configureHelp({ showGlobalOptions: true })
+  .configureOutput({ outputError: complain });
+commonOptions().forEach(option => program.addOption(option));
+addServeCommands(program);
+addUserCommands(program);
+addContactCommands(program);
+addDocumentCommands(program);
+addDeviceCommands(program);
+
+program.parseAsync().catch((error: unknown) => {
+  complain(causeOf(error));
+  process.exitCode = 1;
+});

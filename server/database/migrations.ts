@@ -1,0 +1,138 @@
+import { randomBytes } from 'node:crypto';
+import { Migrator, type Migration } from 'kysely';
+import type { Db } from './tables';
+
+type Columns = Record<string, `${'text' | 'bigint'}${'' | '?'}`>;
+
+/** Text and 64-bit integers mean the same in SQLite and PostgreSQL. `?` allows null. */
+function createTable(db: Db, name: string, key: string[], columns: Columns) {
+  return Object.entries(columns)
+    .reduce(
+      (table, [column, type]) =>
+        table.addColumn(
+          column,
+          type.startsWith('text') ? 'text' : 'bigint',
+          definition =>
+            type.endsWith('?') ? definition : definition.notNull(),
+        ),
+      db.schema.createTable<string>(name) as ReturnType<
+        ReturnType<Db['schema']['createTable']>['addColumn']
+      >,
+    )
+    .addPrimaryKeyConstraint(`${name}_key`, key)
+    .execute();
+}
+
+const index = (db: Db, table: string, ...columns: string[]) =>
+  db.schema
+    .createIndex([table, ...columns].join('_'))
+    .on(table)
+    .columns(columns);
+
+export const newEpoch = () => randomBytes(6).toString('hex');
+
+async function start(db: Db) {
+  await createTable(db, 'head', ['id'], {
+    id: 'bigint',
+    epoch: 'text',
+    seq: 'bigint',
+  });
+  await createTable(db, 'secrets', ['name'], { name: 'text', value: 'text' });
+  await createTable(db, 'records', ['entity', 'id'], {
+    entity: 'text',
+    id: 'text',
+    parent: 'text?',
+    audience: 'text',
+    body: 'text?',
+  });
+  await index(db, 'records', 'entity', 'parent').execute();
+  await createTable(db, 'feed', ['audience', 'entity', 'id'], {
+    audience: 'text',
+    entity: 'text',
+    id: 'text',
+    seq: 'bigint',
+  });
+  await index(db, 'feed', 'audience', 'seq').execute();
+  await index(db, 'feed', 'seq').execute();
+  await createTable(db, 'receipts', ['itemId', 'userId'], {
+    userId: 'text',
+    itemId: 'text',
+    reply: 'text',
+  });
+  await createTable(db, 'blobs', ['key'], {
+    key: 'text',
+    size: 'bigint',
+    type: 'text',
+  });
+  await createTable(db, 'uploads', ['key', 'desk'], {
+    key: 'text',
+    desk: 'text',
+  });
+  await createTable(db, 'mentions', ['entity', 'id', 'key'], {
+    entity: 'text',
+    id: 'text',
+    key: 'text',
+  });
+  await index(db, 'mentions', 'key').execute();
+  await createTable(db, 'texts', ['key'], {
+    key: 'text',
+    body: 'text?',
+    attempts: 'bigint',
+    leaseEnd: 'bigint',
+  });
+  await index(db, 'texts', 'leaseEnd').execute();
+  await createTable(db, 'accounts', ['id'], {
+    id: 'text',
+    email: 'text',
+    passwordHash: 'text',
+    disabledAt: 'bigint?',
+  });
+  await index(db, 'accounts', 'email').unique().execute();
+  await createTable(db, 'sessions', ['id'], {
+    id: 'text',
+    userId: 'text',
+    deviceId: 'text',
+    deviceName: 'text',
+    refreshHash: 'text',
+    startedAt: 'bigint',
+    renewedAt: 'bigint',
+    ended: 'text?',
+  });
+  await index(db, 'sessions', 'refreshHash').unique().execute();
+  await index(db, 'sessions', 'userId').execute();
+  await createTable(db, 'accessTokens', ['hash'], {
+    hash: 'text',
+    sessionId: 'text',
+    expiresAt: 'bigint',
+  });
+  await index(db, 'accessTokens', 'expiresAt').execute();
+  await createTable(db, 'certificates', ['serial'], {
+    serial: 'text',
+    userId: 'text',
+    pem: 'text',
+  });
+  await createTable(db, 'signInFailures', ['key'], {
+    key: 'text',
+    count: 'bigint',
+    expiresAt: 'bigint',
+  });
+  await db
+    .insertInto('head')
+    .values({ id: 1, epoch: newEpoch(), seq: 0 })
+    .execute();
+}
+
+const migrations: Record<string, Migration> = { '001-start': { up: start } };
+
+/** The name of the newest migration: the format version of the database. */
+export const SCHEMA_VERSION = Object.keys(migrations).at(-1) ?? '';
+
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

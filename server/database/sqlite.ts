@@ -1,0 +1,46 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import type { Database } from './Database';
+import { migrate } from './migrations';
+import type { Tables } from './tables';
+
+const BUSY_TIMEOUT_MS = 60_000;
+const POLL_MS = 100;
+
+export async function openSqlite(file: string): Promise<Database> {
+  const connection = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: connection }),
+  });
+  try {
+    connection.pragma('journal_mode = WAL');
+    // A commit returns only once it is on disk.
+    connection.pragma('synchronous = FULL');
+    connection.pragma('fullfsync = ON');
+    // Kysely takes no lock to migrate SQLite, and two commands may start on a new folder at once.
+    connection.exec('BEGIN IMMEDIATE');
+    await migrate(db);
+    connection.exec('COMMIT');
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  const version = () => connection.pragma('data_version', { simple: true });
+
+  return {
+    db,
+    announce: async () => {},
+    snapshot: read => db.transaction().execute(read),
+    async listen(onCommit) {
+      let seen = version();
+      const timer = setInterval(() => {
+        const current = version();
+        if (current !== seen) {
+          seen = current;
+          onCommit();
+        }
+      }, POLL_MS);
+      return async () => clearInterval(timer);
+    },
+  };
+}
