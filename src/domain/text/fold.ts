@@ -43,6 +43,11 @@ function translate(text: string, table: Record<string, string>): string {
 export const mergeTwins = (folded: string): string =>
   translate(folded, TO_LATIN);
 
+const ALL_TWINS = new RegExp(`^[${LATIN_TWINS}]+$`);
+
+/** Whether a key could have been written in either alphabet. */
+export const isAllTwins = (key: string): boolean => ALL_TWINS.test(key);
+
 export const isCyrillic = (folded: string): boolean => /[а-я]/.test(folded);
 
 /** Mends a folded word typed in two alphabets, such as "дoговор" with a Latin o. */

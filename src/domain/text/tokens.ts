@@ -22,7 +22,6 @@ export interface Token extends Span {
 }
 
 const LONGEST_KEY = 40;
-const REMEMBERED_WORDS = 20_000;
 /** A table row can chain any number of digit groups; a reference has few. */
 const MOST_GROUPS = 8;
 
@@ -54,12 +53,12 @@ export function wordOf(text: string): Word {
 export type WordReader = (text: string) => Word;
 
 /** `wordOf` with a memory, for text in which words repeat. */
-export function createWordReader(): WordReader {
+export function createWordReader(capacity = 20_000): WordReader {
   const known = new Map<string, Word>();
   return text => {
     let word = known.get(text);
     if (!word) {
-      if (known.size >= REMEMBERED_WORDS) {
+      if (known.size >= capacity) {
         known.clear();
       }
       word = wordOf(text);
@@ -121,4 +120,20 @@ export function findableTokens(
     before = token;
   }
   return tokens;
+}
+
+const PIECE = 2000;
+
+/** Cuts a long text at spaces into pieces that each take a moment to read. */
+export function piecesOf(text: string): string[] {
+  const pieces: string[] = [];
+  for (let start = 0; start < text.length;) {
+    const gap = text
+      .slice(start + PIECE, start + 2 * PIECE)
+      .search(/ |[^-\r]\n/);
+    const end = start + (gap < 0 ? 2 * PIECE : PIECE + gap + 1);
+    pieces.push(text.slice(start, end));
+    start = end;
+  }
+  return pieces;
 }

@@ -1,0 +1,41 @@
+/**
+ * The keys of a segment's one sorted table. The first character says what kind of row it is.
+ * Both closing marks sort before any letter or digit, so a row precedes all that extend its text.
+ */
+export const LINK = 'l';
+export const STEM = 's';
+export const WORD = 'w';
+export const NUMBER = 'x';
+
+/** Closes a row that covers every longer key too. */
+export const BRANCH = '!';
+/** Closes a whole word, or a part of a number below which nothing is stored. */
+export const LEAF = '#';
+/** Sorts after everything. */
+export const BEYOND = '\uffff';
+
+const SURROGATE = /[\ud800-\udfff]/;
+const SURROGATES = /[\ud800-\udfff]/g;
+
+/** Keys get cut at any length, and half a surrogate pair would not survive the store. */
+export const storable = (text: string): string =>
+  SURROGATE.test(text)
+    ? text.replace(SURROGATES, half =>
+        String.fromCharCode(half.charCodeAt(0) + 0x800),
+      )
+    : text;
+
+/** FNV-1a. */
+export function hashOf(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) {
+    hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  }
+  return hash >>> 2;
+}
+
+const LINK_BUCKETS = 4096;
+
+/** The row that lists, among a few others, the entries with this id, link or whole number. */
+export const linkKey = (value: string): string =>
+  LINK + (hashOf(value) % LINK_BUCKETS).toString(36);
