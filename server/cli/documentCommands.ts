@@ -1,14 +1,13 @@
 import { Option, type Command } from 'commander';
-import { format } from 'date-fns/format';
 import { purposeSchema, type Purpose } from '../../src/domain/records/document';
 import { listDocuments, withdrawDocument } from '../documents/documents';
 import { loadDocument } from '../documents/loadDocument';
-import { parseDue } from '../documents/parseDue';
+import { parseDue, type DateOrder } from '../documents/parseDue';
 import { readPdf } from '../documents/readPdf';
 import { perform } from './command';
+import { dateOrderOption, dueColumn, MANAGER } from './documentParts';
+import { addImportCommand } from './importCommand';
 import { table } from './output';
-
-const MANAGER = ['--manager <email>', 'whose documents'] as const;
 
 interface LoadOptions {
   manager: string;
@@ -17,6 +16,7 @@ interface LoadOptions {
   title: string;
   sender: string;
   due?: string;
+  dateOrder?: DateOrder;
 }
 
 export function addDocumentCommands(program: Command): void {
@@ -36,9 +36,12 @@ export function addDocumentCommands(program: Command): void {
       .requiredOption('--number <number>', 'the registration number')
       .requiredOption('--title <title>', 'the title')
       .requiredOption('--sender <sender>', 'who it is from')
-      .option('--due <date>', 'e.g. 2027-03-31 or 2027-03-31T12:00+03:00'),
+      .option('--due <date>', 'e.g. 2027-03-31 or 2027-03-31T12:00+03:00')
+      .addOption(dateOrderOption()),
     async (org, options, file) => {
-      const dueAt = options.due ? parseDue(options.due) : null;
+      const dueAt = options.due
+        ? parseDue(options.due, options.dateOrder)
+        : null;
       const document = await loadDocument(org, await readPdf(file), {
         ...options,
         dueAt,
@@ -49,6 +52,8 @@ export function addDocumentCommands(program: Command): void {
       };
     },
   );
+
+  addImportCommand(documents);
 
   perform<{ manager: string }>(
     documents
@@ -64,7 +69,7 @@ export function addDocumentCommands(program: Command): void {
           TITLE: document => document.title,
           PURPOSE: document => document.purpose,
           STATUS: document => document.outcome ?? document.status,
-          DUE: ({ dueAt }) => dueAt && format(dueAt, 'yyyy-MM-dd'),
+          DUE: dueColumn,
         },
         'No documents. Add one with "execdocs document load".',
       ),

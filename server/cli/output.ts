@@ -43,3 +43,6 @@ export function table<T>(
   );
   return { json: rows, text: rows.length > 0 ? lines.join('\n') : empty };
 }
+
+export const counted = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -14,7 +14,10 @@ export const particularsSchema = z.object({
   number: lineUpTo(100),
   title: lineUpTo(1000),
   sender: lineUpTo(500),
-  purpose: purposeSchema,
+  purpose: z.enum(
+    purposeSchema.options,
+    `Must be one of ${purposeSchema.options.join(', ')}`,
+  ),
   dueAt: instantSchema.nullish().transform(dueAt => dueAt ?? null),
   receivedAt: instantSchema.optional(),
 });

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { LIMITS } from '../../src/domain/limits';
@@ -75,7 +75,7 @@ function createApp({ tls, trustProxy, log }: ServerOptions) {
     https: tls ?? null,
     trustProxy,
     logger: loggerFor(log),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.outboxItemBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
