@@ -1,0 +1,160 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { PDFDocument, degrees } from '@cantoo/pdf-lib';
+import { build } from 'esbuild';
+import { mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { PNG } from 'pngjs';
+import { sharedFile } from '../../test/support/shared';
+import { TextReader, type TextReaderOptions } from './TextReader';
+
+const modules = resolve(__dirname, '../../node_modules');
+const never = new AbortController().signal;
+let folder: string;
+let reader: TextReader;
+
+const readerWith = (options: TextReaderOptions) =>
+  new TextReader({
+    script: pathToFileURL(join(folder, 'text.worker.mjs')),
+    ...options,
+  });
+
+beforeAll(async () => {
+  folder = await mkdtemp(join(tmpdir(), 'text-reader-'));
+  await symlink(modules, join(folder, 'node_modules'));
+  await symlink(join(modules, 'pdfjs-dist/cmaps'), join(folder, 'cmaps'));
+  await build({
+    entryPoints: [join(__dirname, 'text.worker.ts')],
+    outdir: folder,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    packages: 'external',
+  });
+  reader = readerWith({});
+});
+
+afterAll(async () => {
+  reader.close();
+  await rm(folder, { recursive: true });
+});
+
+async function typed(...lines: string[]) {
+  const pdf = await PDFDocument.create();
+  for (const line of lines) {
+    pdf.addPage([400, 100]).drawText(line, { x: 20, y: 50, size: 16 });
+  }
+  return pdf.save();
+}
+
+/** A typed page, then a picture of one, the same picture upside down, and a blank page. */
+async function partlyScanned() {
+  const pdfium = await PDFiumLibrary.init();
+  const original = await pdfium.loadDocument(
+    await typed('The warehouse lease ends in March'),
+  );
+  const { width, height, data } = await original
+    .getPage(0)
+    .render({ scale: 3, render: 'bitmap' });
+  const png = Object.assign(new PNG({ width, height }), {
+    data: Buffer.from(data),
+  });
+  const pdf = await PDFDocument.load(await typed('Covering letter'));
+  const picture = await pdf.embedPng(new Uint8Array(PNG.sync.write(png)));
+  for (const angle of [0, 180]) {
+    const page = pdf.addPage([400, 100]);
+    page.drawImage(picture, { width: 400, height: 100 });
+    page.setRotation(degrees(angle));
+  }
+  pdf.addPage([400, 100]);
+  return pdf.save();
+}
+
+async function withReader<T>(
+  options: TextReaderOptions,
+  use: (own: TextReader) => Promise<T>,
+) {
+  const own = readerWith(options);
+  try {
+    return await use(own);
+  } finally {
+    own.close();
+  }
+}
+
+test('reads text layers, and recognises the pages that have none, whichever way up', async () => {
+  expect((await reader.read(await partlyScanned(), never)).pages).toEqual([
+    { text: 'Covering letter', source: 'text' },
+    { text: 'The warehouse lease ends in March', source: 'ocr' },
+    { text: 'The warehouse lease ends in March', source: 'ocr' },
+    { text: '', source: 'none' },
+  ]);
+});
+
+test('refuses a file that is no PDF, and goes on to the next', async () => {
+  await expect(reader.read(Buffer.from('not a PDF'), never)).rejects.toThrow(
+    'Invalid PDF',
+  );
+  expect((await reader.read(await typed('Next'), never)).pages[0]?.text).toBe(
+    'Next',
+  );
+});
+
+test.each([
+  [{ memoryBytes: 1 }, 'more memory than is allowed'],
+  [{ stepMs: 1 }, 'longer than is allowed'],
+])('stops at the cap %j', async (caps, cause) => {
+  const pdf = await typed('Any');
+  await expect(
+    withReader({ caps }, own => own.read(pdf, never)),
+  ).rejects.toThrow(cause);
+});
+
+test('keeps what it has read when OCR fails or the text is too long', async () => {
+  const skipped: number[] = [];
+  const options = {
+    ocrFolder: join(folder, 'absent'),
+    caps: { failures: 1, pageChars: 8 },
+    onSkipped: (page: number) => skipped.push(page),
+  };
+  const pdf = await partlyScanned();
+  const { pages } = await withReader(options, own => own.read(pdf, never));
+  expect(pages.map(({ text }) => text)).toEqual(['Covering', '', '', '']);
+  expect(skipped).toEqual([2, 3]);
+});
+
+test('stops when told to', async () => {
+  const stopping = new AbortController();
+  const reading = reader.read(await typed('Any'), stopping.signal);
+  stopping.abort(new Error('Shutting down'));
+  await expect(reading).rejects.toThrow('Shutting down');
+});
+
+const corpus = sharedFile('corpus/pdf');
+const sample = (name: string) => readFile(join(corpus!, name));
+
+(corpus ? describe : describe.skip)(
+  'public samples (skipped without ../shared/corpus)',
+  () => {
+    test.each([
+      ['cyrillic-drawing.pdf', 'Масштаб'],
+      ['cjk-noembed-sjis.pdf', 'あいうえお'],
+      ['libreoffice-letter.pdf', 'Lorem ipsum'],
+    ])('%s has %s', async (name, words) => {
+      const { pages } = await reader.read(await sample(name), never);
+      expect(pages[0]).toEqual({
+        text: expect.stringContaining(words),
+        source: 'text',
+      });
+    });
+
+    test('a file with a password has no pages', async () => {
+      expect(
+        await reader.read(await sample('password-user.pdf'), never),
+      ).toEqual({ pages: [] });
+    });
+  },
+);

@@ -1,0 +1,44 @@
+import { fileURLToPath } from 'node:url';
+import { getDocumentProxy } from 'unpdf';
+
+export interface TextLayer {
+  pages: number;
+  read(page: number): Promise<string>;
+  close(): Promise<void>;
+}
+
+/** Without these, text in a Chinese, Japanese or Korean font that is not embedded comes out empty. */
+const CMAPS = fileURLToPath(new URL('./cmaps/', import.meta.url));
+
+/** Resolves to `undefined` for a file that needs a password. */
+export async function openTextLayer(
+  pdf: Uint8Array,
+): Promise<TextLayer | undefined> {
+  // pdf.js takes the buffer over, and OCR may still need the file.
+  const document = await getDocumentProxy(new Uint8Array(pdf), {
+    cMapUrl: CMAPS,
+    cMapPacked: true,
+    standardFontDataUrl: undefined,
+    verbosity: 0,
+  }).catch((error: Error) => {
+    if (error.name !== 'PasswordException') {
+      throw error;
+    }
+  });
+  return document
+    ? {
+        pages: document.numPages,
+        async read(number) {
+          const page = await document.getPage(number + 1);
+          const { items } = await page.getTextContent();
+          page.cleanup();
+          return items
+            .map(item =>
+              'str' in item ? item.str + (item.hasEOL ? '\n' : '') : '',
+            )
+            .join('');
+        },
+        close: () => document.loadingTask.destroy(),
+      }
+    : undefined;
+}
