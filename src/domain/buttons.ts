@@ -3,9 +3,10 @@ import { isForwarded } from './desk';
 import type { Doc, Purpose } from './records/document';
 import type { Role } from './records/people';
 
-/** The names under which the two swipes are hidden in Settings. */
-export const SWIPES = ['swipeAction', 'swipeMove'] as const;
-export type Swipe = (typeof SWIPES)[number];
+/** The names under which the swipes and keyboard shortcuts are hidden in Settings. */
+export const SWIPE_ACTION = 'swipeAction';
+export const SWIPE_MOVE = 'swipeMove';
+export const SHORTCUTS = 'shortcuts';
 
 /** Whatever takes a document off a user's own pile. */
 export type QuickAction = DocumentAction | 'forward';
@@ -41,3 +42,11 @@ export function offerFor(
   const main = shown.find(action => action !== 'reject');
   return { main, others: shown.filter(action => action !== main) };
 }
+
+export type Commentable = 'approve' | 'endorse';
+
+/** The offered actions that take an optional comment, the main one first. */
+export const commentable = ({ main, others }: Offer): Commentable[] =>
+  [main, ...others].filter(
+    action => action === 'approve' || action === 'endorse',
+  );

@@ -13,7 +13,12 @@ const releaseWhenSettled = () => setTimeout(() => change(-1), SETTLE_MS);
 
 export const useTapsHeld = () => useHolds(({ count }) => count > 0);
 
-export const areTapsHeld = () => useHolds.getState().count > 0;
+/** Runs `act` unless taps are held: for input that `Guarded` cannot stop, such as keys. */
+export function unlessHeld(act: () => void): void {
+  if (useHolds.getState().count === 0) {
+    act();
+  }
+}
 
 /** Ignores taps for a moment, because something new has just come under the finger. */
 export function holdTaps(): void {

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Doc } from '../../domain/records/document';
+import { useFolderName } from '../../hooks/useFolders';
+import { useRecord } from '../../hooks/useRecords';
+import { useDates } from '../../i18n';
+import { makeStyles } from '../../theme';
+import { PurposeChip, Row, Section, Sheet, Txt } from '../ui';
+import { useActionsHost } from './actionsHost';
+import { Aside } from './Aside';
+import { DueLabel, useDue } from './DueLabel';
+import { History } from './History';
+
+const KB = 1024;
+const MB = KB * KB;
+
+export function DetailsSheet({ opened }: { opened: Doc }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dates = useDates();
+  const { dismiss } = useActionsHost();
+  const document = useRecord('document', opened.id) ?? opened;
+  const due = useDue(document);
+  const { pages, size, dueAt } = document;
+
+  const file = [
+    pages && t('documents.details.pages', { count: pages }),
+    size &&
+      (size < MB
+        ? t('documents.details.kilobytes', { size: Math.ceil(size / KB) })
+        : t('documents.details.megabytes', {
+            size: Math.round((size / MB) * 10) / 10,
+          })),
+  ];
+  const facts = [
+    ['number', document.number],
+    ['sender', document.sender],
+    ['due', dueAt && dates.dayAndTime(dueAt)],
+    ['folder', useFolderName()(document.folderId)],
+    ['file', file.filter(Boolean).join(' · ')],
+  ] as const;
+
+  return (
+    <Sheet title={t('documents.menu.details')} onClose={dismiss}>
+      <View style={styles.group}>
+        <Row wrap>
+          <PurposeChip purpose={document.purpose} />
+          {due && <DueLabel due={due} />}
+        </Row>
+        <Txt selectable bold>
+          {document.title}
+        </Txt>
+      </View>
+      <View style={styles.group}>
+        {facts.map(([name, value]) =>
+          value ? (
+            <Row key={name} style={styles.fact}>
+              <Txt size="small" tone="faint" style={styles.name}>
+                {t(`documents.details.${name}`)}
+              </Txt>
+              <Txt selectable size="small" style={styles.value}>
+                {value}
+              </Txt>
+            </Row>
+          ) : null,
+        )}
+      </View>
+      {document.note ? (
+        <Section title={t('documents.viewer.noteFrom')}>
+          <Aside>{document.note}</Aside>
+        </Section>
+      ) : null}
+      <Section title={t('documents.details.history')}>
+        <History document={document} />
+      </Section>
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  group: { gap: space.sm },
+  fact: { alignItems: 'flex-start' },
+  name: { flex: 1 },
+  value: { flex: 2.4 },
+}));

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import type { Doc } from '../../domain/records/document';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import {
+  recentReasons,
+  rememberReason,
+} from '../../usecases/documents/recentReasons';
+import { Pill, PillRow, Section } from '../ui';
+import { ACTION_ICONS } from './looks';
+import { RemarkSheet } from './RemarkSheet';
+import { useDecide } from './useDecide';
+
+const COMMON_REASONS = ['rework', 'figures', 'visas'] as const;
+
+export function RejectSheet({ document }: { document: Doc }) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const decide = useDecide();
+  const recent = recentReasons(workspace);
+  const reasons = recent.length
+    ? recent
+    : COMMON_REASONS.map(key => t(`documents.remark.${key}`));
+
+  return (
+    <RemarkSheet
+      title={`${t('documents.action.reject')} ${document.number}`}
+      subject={document.title}
+      label={t('documents.remark.reason')}
+      needed={t('documents.remark.reasonNeeded')}
+      suggest={(text, choose) => (
+        <Section
+          title={t(
+            `documents.remark.${recent.length ? 'recent' : 'suggested'}`,
+          )}
+        >
+          <PillRow>
+            {reasons.map(reason => (
+              <Pill
+                key={reason}
+                label={reason}
+                selected={reason === text}
+                onPress={() => choose(reason)}
+              />
+            ))}
+          </PillRow>
+        </Section>
+      )}
+      choices={[
+        {
+          label: t('documents.action.reject'),
+          icon: ACTION_ICONS.reject,
+          variant: 'danger',
+          async save(reason, onFailure) {
+            if (await decide(document, 'reject', reason, onFailure)) {
+              await rememberReason(workspace, reason);
+            }
+          },
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fitsIn } from '../../domain/characters';
+import { LIMITS } from '../../domain/limits';
+import { Button, ConfirmDialog, Field, Row, Sheet, Txt } from '../ui';
+import type { ButtonProps } from '../ui/Button';
+import { useActionsHost } from './actionsHost';
+
+export interface RemarkChoice extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'variant'
+> {
+  save(text: string, onFailure: (why: string) => void): void;
+}
+
+interface Props {
+  title: string;
+  /** Which document or documents it is for. */
+  subject: string;
+  label: string;
+  initial?: string;
+  /** What to say when it is left blank. Without this, blank is allowed. */
+  needed?: string;
+  /** Ready-made texts, in place of opening the keyboard at once. */
+  suggest?(text: string, choose: (text: string) => void): ReactNode;
+  choices: RemarkChoice[];
+}
+
+/** An action that carries a few words: a reason, a comment or a note. */
+export function RemarkSheet({
+  title,
+  subject,
+  label,
+  initial = '',
+  needed,
+  suggest,
+  choices,
+}: Props) {
+  const { t } = useTranslation();
+  const { dismiss } = useActionsHost();
+  const [text, setText] = useState(initial);
+  const [error, setError] = useState<string>();
+  const [typed, setTyped] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+
+  const change = (next: string, byHand = false) => {
+    setText(next);
+    setTyped(byHand && next.trim() !== '');
+    setError(undefined);
+  };
+  const submit = (choice: RemarkChoice) => {
+    const words = text.trim();
+    if (needed && !words) {
+      setError(needed);
+    } else if (!fitsIn(words, LIMITS.comment)) {
+      setError(t('documents.remark.tooLong', { max: LIMITS.comment }));
+    } else {
+      choice.save(words, setError);
+    }
+  };
+
+  return (
+    <Sheet
+      title={title}
+      onClose={typed ? () => setLeaving(true) : dismiss}
+      footer={
+        <Row wrap>
+          {choices.map(choice => (
+            <Button
+              key={choice.label}
+              grow
+              label={choice.label}
+              icon={choice.icon}
+              variant={choice.variant}
+              onPress={() => submit(choice)}
+            />
+          ))}
+        </Row>
+      }
+    >
+      <Txt size="small" tone="secondary" numberOfLines={2}>
+        {subject}
+      </Txt>
+      {suggest?.(text, change)}
+      <Field
+        multiline
+        autoFocus={!suggest}
+        label={label}
+        hint={needed ? undefined : t('documents.remark.optional')}
+        limit={text.length > LIMITS.comment / 2 ? LIMITS.comment : undefined}
+        value={text}
+        error={error}
+        onChangeText={next => change(next, true)}
+      />
+      <ConfirmDialog
+        danger
+        visible={leaving}
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
+        onConfirm={dismiss}
+        onCancel={() => setLeaving(false)}
+      />
+    </Sheet>
+  );
+}

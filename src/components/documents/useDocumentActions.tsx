@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { commentable, type QuickAction } from '../../domain/buttons';
+import { isForwarded } from '../../domain/desk';
+import type { Doc } from '../../domain/records/document';
+import { useGo } from '../../hooks/useGo';
+import { useMe } from '../../hooks/useRecords';
+import { useActionsHost } from './actionsHost';
+import { CommentSheet } from './CommentSheet';
+import { DetailsSheet } from './DetailsSheet';
+import { ForwardSheet } from './ForwardSheet';
+import { ACTION_ICONS } from './looks';
+import { MenuSheet, type MenuItem } from './MenuSheet';
+import { MoveDocumentsSheet } from './MoveDocumentsSheet';
+import { RejectSheet } from './RejectSheet';
+import { SignSheet } from './SignSheet';
+import { useDecide } from './useDecide';
+import { useForward } from './useForward';
+import { useOffer } from './useOffer';
+
+/** Opens the resolution editor somewhere other than on a screen of its own. */
+export type Resolve = (document: Doc) => void;
+
+/** All that can be done to one document, alike from a card, a swipe, a key and the viewer. */
+export function useDocumentActions(document: Doc, onResolve?: Resolve) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { role } = useMe();
+  const { present } = useActionsHost();
+  const decide = useDecide();
+  const forward = useForward();
+  const offer = useOffer(document);
+  const documentId = document.id;
+  const open = document.status !== 'done';
+
+  const resolve = () =>
+    onResolve
+      ? onResolve(document)
+      : go.navigate('ResolutionEditor', { documentId });
+
+  function perform(action: QuickAction) {
+    switch (action) {
+      case 'resolution':
+        return resolve();
+      case 'reject':
+        return present(<RejectSheet document={document} />);
+      case 'sign':
+        return present(<SignSheet documents={[document]} />);
+      case 'forward':
+        return void forward([document]);
+      default:
+        return void decide(document, action);
+    }
+  }
+
+  const itemFor = (action: QuickAction): MenuItem => ({
+    label: t(`documents.action.${action}`),
+    icon: ACTION_ICONS[action],
+    run: () => perform(action),
+  });
+
+  const withComment = commentable(offer);
+  const comment: MenuItem | undefined =
+    role === 'assistant'
+      ? {
+          label: t(
+            `documents.menu.${isForwarded(document) ? 'note' : 'forwardWithNote'}`,
+          ),
+          icon: 'message-text-outline',
+          run: () => present(<ForwardSheet documents={[document]} />),
+        }
+      : withComment.length > 0
+        ? {
+            label: t('documents.menu.comment'),
+            icon: 'message-text-outline',
+            run: () =>
+              present(
+                <CommentSheet document={document} actions={withComment} />,
+              ),
+          }
+        : undefined;
+  const draft: MenuItem | undefined =
+    role === 'assistant' && document.purpose === 'review'
+      ? {
+          label: t('documents.menu.draft'),
+          icon: ACTION_ICONS.resolution,
+          run: resolve,
+        }
+      : undefined;
+  const move: MenuItem = {
+    label: t('documents.menu.move'),
+    icon: 'folder-move-outline',
+    run: () => present(<MoveDocumentsSheet documents={[document]} />),
+  };
+  const assign: MenuItem = {
+    label: t('documents.menu.assign'),
+    icon: 'clipboard-plus-outline',
+    run: () => go.navigate('NewAssignment', { documentId }),
+  };
+  const details: MenuItem = {
+    label: t('documents.menu.details'),
+    icon: 'information-outline',
+    run: () => present(<DetailsSheet opened={document} />),
+  };
+
+  return {
+    main: offer.main && itemFor(offer.main),
+    others: [...offer.others.map(itemFor), ...(draft ? [draft] : [])],
+    comment,
+    move,
+    details,
+    /** Shows a menu: the given items, then those that every document has. */
+    showMenu: (first: readonly MenuItem[], last: readonly MenuItem[] = []) =>
+      present(
+        <MenuSheet
+          title={document.number}
+          items={[...first, ...(open ? [move] : []), assign, details, ...last]}
+        />,
+      ),
+  };
+}
+
+export type DocumentActions = ReturnType<typeof useDocumentActions>;
