@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 const source = dirname(fileURLToPath(import.meta.url));
 const root = dirname(source);
-const outdir = join(root, 'dist', 'server');
+const outdir = process.argv[2] ?? join(root, 'dist', 'server');
 
 const { dependencies } = JSON.parse(
   await readFile(join(root, 'package.json'), 'utf8'),
@@ -49,6 +49,7 @@ await build({
   logLevel: 'warning',
 });
 await chmod(join(outdir, 'execdocs.mjs'), 0o755);
-for (const assets of paths.filter(path => basename(path) === 'assets')) {
-  await cp(assets, join(outdir, 'assets'), { recursive: true });
-}
+// Without these, the text of a CJK file cannot be read.
+await cp(join(root, 'node_modules/pdfjs-dist/cmaps'), join(outdir, 'cmaps'), {
+  recursive: true,
+});

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { chmod, mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { argon2Passwords, type Passwords } from './accounts/passwords';
 import type { BlobStore } from './blobs/BlobStore';
-import { diskBlobs } from './blobs/diskBlobs';
+import { openBlobs } from './blobs/openBlobs';
 import type { Database } from './database/Database';
 import type { Db } from './database/tables';
 import { Ledger } from './ledger/Ledger';
+import { makePrivateFolder } from './privateFolder';
 
 /** Everything that one organisation keeps. Requests and commands are functions of it. */
 export interface Organisation {
@@ -23,6 +24,7 @@ export interface Organisation {
 export interface Location {
   data: string;
   databaseUrl?: string;
+  s3Url?: string;
 }
 
 export function assemble(
@@ -43,6 +45,9 @@ export function assemble(
 
 async function openDatabase({ data, databaseUrl }: Location) {
   if (databaseUrl) {
+    if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
+      throw new Error('--database-url must start with postgres://');
+    }
     return (await import('./database/postgres')).openPostgres(databaseUrl);
   }
   const file = join(data, 'execdocs.sqlite');
@@ -54,14 +59,19 @@ async function openDatabase({ data, databaseUrl }: Location) {
 export async function openOrganisation(
   location: Location,
 ): Promise<Organisation> {
-  const { data } = location;
-  await mkdir(data, { recursive: true });
-  await chmod(data, 0o700);
-  return assemble({
-    blobs: diskBlobs(join(data, 'blobs'), join(data, 'scratch')),
-    database: await openDatabase(location),
-    passwords: argon2Passwords,
-    now: Date.now,
-    newId: randomUUID,
-  });
+  const { data, s3Url } = location;
+  await makePrivateFolder(data);
+  const database = await openDatabase(location);
+  try {
+    return assemble({
+      database,
+      blobs: await openBlobs(database.db, data, s3Url),
+      passwords: argon2Passwords,
+      now: Date.now,
+      newId: randomUUID,
+    });
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
 }

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import type { BlobStore } from './BlobStore';
 import { spool } from './spool';
 
-async function flush(path: string, flags: 'r' | 'r+') {
+export async function flush(path: string, flags: 'r' | 'r+') {
   const handle = await open(path, flags);
   await handle.sync().finally(() => handle.close());
 }

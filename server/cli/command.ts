@@ -19,6 +19,10 @@ export const commonOptions = (): Option[] => [
     '--database-url <url>',
     'use PostgreSQL in place of SQLite, e.g. postgres://user@host/execdocs',
   ).env('EXECDOCS_DATABASE_URL'),
+  new Option(
+    '--s3-url <url>',
+    'keep files in an S3 bucket, e.g. https://s3.example.com/execdocs',
+  ).env('EXECDOCS_S3_URL'),
   new Option('--json', 'print the result as JSON'),
 ];
 

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { causeOf } from '../causeOf';
+import { addBackupCommands } from './backupCommands';
 import { commonOptions } from './command';
 import { addContactCommands } from './contactCommands';
 import { addDeviceCommands } from './deviceCommands';
@@ -24,6 +25,7 @@ addUserCommands(program);
 addContactCommands(program);
 addDocumentCommands(program);
 addDeviceCommands(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   complain(causeOf(error));

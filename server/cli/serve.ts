@@ -1,8 +1,11 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { TextQueue } from '../documents/TextQueue';
 import { startServer } from '../http/startServer';
 import type { Organisation } from '../organisation';
+import { TextReader } from '../text/TextReader';
 
 export interface ServeOptions {
   host: string;
@@ -11,16 +14,17 @@ export interface ServeOptions {
   tlsKey?: string;
   trustProxy?: string;
   logLevel: string;
+  ocrData?: string;
 }
 
 const SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 /** Resolves at the first signal. A second one finds no handler, and ends the process at once. */
 const stopRequested = () =>
-  new Promise<void>(resolve => {
+  new Promise<void>(done => {
     function stop() {
       SIGNALS.forEach(signal => process.off(signal, stop));
-      resolve();
+      done();
     }
     SIGNALS.forEach(signal => process.on(signal, stop));
   });
@@ -41,8 +45,12 @@ export async function serve(
   options: ServeOptions,
   onReady: (url: string) => void,
 ): Promise<void> {
-  const { host, port, trustProxy, logLevel } = options;
+  const { host, port, trustProxy, logLevel, ocrData } = options;
+  if (ocrData) {
+    await readdir(ocrData);
+  }
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
+  let texts: TextQueue | undefined;
   const server = await startServer(org, {
     host,
     port,
@@ -50,10 +58,24 @@ export async function serve(
     tls: await readTls(options),
     webRoot: existsSync(webRoot) ? webRoot : undefined,
     log: { level: logLevel, stream: process.stderr },
+    onNews: () => texts?.wake(),
   });
+  const { log } = server;
+  const reader = new TextReader({
+    ocrFolder: ocrData && resolve(ocrData),
+    onSkipped: (page, err) => log.warn({ page, err }, "skipped a page's text"),
+  });
+  texts = new TextQueue(
+    org,
+    (pdf, signal) => reader.read(pdf, signal),
+    err => log.warn({ err }, "could not read a file's text"),
+  );
+  void texts.wake();
+
   const stopped = stopRequested();
   onReady(server.url);
   await stopped;
-  server.log.info('stopping');
-  await server.close();
+  log.info('stopping');
+  await Promise.all([server.close(), texts.stop()]);
+  reader.close();
 }

@@ -36,6 +36,7 @@ async function start(db: Db) {
     id: 'bigint',
     epoch: 'text',
     seq: 'bigint',
+    store: 'text',
   });
   await createTable(db, 'secrets', ['name'], { name: 'text', value: 'text' });
   await createTable(db, 'records', ['entity', 'id'], {
@@ -118,7 +119,7 @@ async function start(db: Db) {
   });
   await db
     .insertInto('head')
-    .values({ id: 1, epoch: newEpoch(), seq: 0 })
+    .values({ id: 1, epoch: newEpoch(), seq: 0, store: 'disk' })
     .execute();
 }
 

@@ -4,7 +4,7 @@ import type { Entity } from '../../src/domain/entities';
 /** Times are milliseconds since 1970, and hashes are lower-case hex SHA-256. */
 export interface Tables {
   /** One row. Every writer locks it first, so `seq` counts changes in commit order. */
-  head: { id: number; epoch: string; seq: number };
+  head: { id: number; epoch: string; seq: number; store: 'disk' | 's3' };
   secrets: { name: string; value: string };
   /** `body` is the record's JSON, or null once it is deleted. `audience` is space-separated. */
   records: {
@@ -53,18 +53,22 @@ export interface Tables {
 
 export type Db = Kysely<Tables>;
 
-/** Every table that a backup holds as it is. `head` is made anew by a restore. */
-export const COPIED_TABLES = [
-  'secrets',
-  'records',
-  'feed',
-  'receipts',
-  'blobs',
-  'uploads',
-  'mentions',
-  'texts',
-  'accounts',
-  'sessions',
-  'accessTokens',
-  'certificates',
-] as const satisfies readonly (keyof Tables)[];
+/** The primary key of each table that a backup holds. A restore makes `head` anew. */
+export const TABLE_KEYS = {
+  secrets: ['name'],
+  records: ['entity', 'id'],
+  feed: ['audience', 'entity', 'id'],
+  receipts: ['itemId', 'userId'],
+  blobs: ['key'],
+  uploads: ['key', 'desk'],
+  mentions: ['entity', 'id', 'key'],
+  texts: ['key'],
+  accounts: ['id'],
+  sessions: ['id'],
+  accessTokens: ['hash'],
+  certificates: ['serial'],
+  signInFailures: ['key'],
+} as const satisfies { [T in CopiedTable]: readonly (keyof Tables[T])[] };
+
+export type CopiedTable = Exclude<keyof Tables, 'head'>;
+export const COPIED_TABLES = Object.keys(TABLE_KEYS) as CopiedTable[];

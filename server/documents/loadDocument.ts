@@ -61,7 +61,13 @@ export async function admit(
     await writing.db
       .insertInto('texts')
       .values(
-        files.map(({ key }) => ({ key, body: null, attempts: 0, leaseEnd: 0 })),
+        // Any past time is due, and jobs are taken in its order: so small files go first.
+        files.map(({ key, size }) => ({
+          key,
+          body: null,
+          attempts: 0,
+          leaseEnd: size,
+        })),
       )
       .onConflict(conflict => conflict.doNothing())
       .execute();

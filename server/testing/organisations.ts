@@ -1,9 +1,15 @@
 import type { Passwords } from '../accounts/passwords';
 import { openSqlite } from '../database/sqlite';
-import { startServer } from '../http/startServer';
-import { assemble, type Organisation } from '../organisation';
+import { startServer, type ServerOptions } from '../http/startServer';
+import {
+  assemble,
+  openOrganisation,
+  type Location,
+  type Organisation,
+} from '../organisation';
 import { sha256 } from '../sha256';
 import { memoryBlobs } from './memoryBlobs';
+import { testLocation } from './testLocation';
 
 export type TestOptions = Partial<Pick<Organisation, 'now' | 'newId'>>;
 
@@ -29,16 +35,38 @@ export const openMemoryOrganisation = async (
     newId: options.newId ?? countingIds(),
   });
 
-/** Real HTTP on a free loopback port. */
-export async function startTestServer(options: TestOptions = {}) {
-  const org = await openMemoryOrganisation(options);
-  const server = await startServer(org, { host: '127.0.0.1', port: 0 });
+export interface TestServerOptions extends TestOptions {
+  /** Joins the organisation that is there. Otherwise it gets a new place, removed on `close`. */
+  location?: Location;
+  http?: Partial<ServerOptions>;
+}
+
+/** Real HTTP on a free loopback port, over real storage, with quick passwords. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const own = options.location ? undefined : await testLocation();
+  const location = (options.location ?? own) as Location;
+  const opened = await openOrganisation(location);
+  const org = assemble({
+    ...opened,
+    passwords: cheapPasswords,
+    now: options.now ?? opened.now,
+    newId: options.newId ?? opened.newId,
+  });
+  const server = await startServer(org, {
+    host: '127.0.0.1',
+    port: 0,
+    ...options.http,
+  });
   return {
     url: server.url,
     org,
+    location,
     async close() {
       await server.close();
       await org.close();
+      await own?.remove();
     },
   };
 }
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
