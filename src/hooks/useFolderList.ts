@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { seesOnlyForwarded } from '../domain/desk';
 import { groupByDate } from '../domain/folders/headings';
@@ -45,9 +45,15 @@ export function useFolderList(
     view => folder?.system === 'archive' && !view.isArchiveOpen(),
   );
 
+  const [, raise] = useState();
   useEffect(() => {
     if (loading) {
-      void records.openArchive();
+      // Thrown from a state update, a failure reaches the screen's error boundary and its Retry.
+      records.openArchive().catch(error =>
+        raise(() => {
+          throw error;
+        }),
+      );
     }
   }, [loading, records]);
 

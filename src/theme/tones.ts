@@ -1,11 +1,12 @@
 import { ICON_CONTRAST, TEXT_CONTRAST, inkOn, legible, wash } from './contrast';
+import { inScheme } from './folderPalette';
 import type { Look } from './tokens';
 
-/** The ways one colour is drawn, each legible on the page, a card, a field and `wash`. */
+/** The ways one colour is drawn, whatever it is. */
 export interface Tones {
-  /** Icons and edges: at least 3:1. */
+  /** Icons and edges: at least 3:1 on the page and on a card. */
   icon: string;
-  /** Words: at least 4.5:1. */
+  /** Words: at least 4.5:1 on those, on a field and on `wash`. */
   text: string;
   /** A pale ground. */
   wash: string;
@@ -20,10 +21,15 @@ export function tonesOf(colour: string, { scheme, colours }: Look): Tones {
   const key = scheme + colour;
   let tones = known.get(key);
   if (!tones) {
-    const pale = wash(colour, colours.card);
-    const grounds = [colours.page, colours.card, colours.field, pale];
-    const icon = legible(colour, grounds, ICON_CONTRAST);
-    const text = legible(colour, grounds, TEXT_CONTRAST);
+    const base = inScheme(colour, scheme);
+    const pale = wash(base, colours.card);
+    const grounds = [colours.page, colours.card];
+    const icon = legible(base, grounds, ICON_CONTRAST);
+    const text = legible(
+      base,
+      [...grounds, colours.field, pale],
+      TEXT_CONTRAST,
+    );
     tones = { icon, text, wash: pale, onIcon: inkOn(icon) };
     if (known.size >= KNOWN_LIMIT) {
       known.clear();

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { FolderCounts } from '../../domain/folders/counts';
 import type { Folder } from '../../domain/records/folder';
 import { makeStyles, tonesOf, useLook } from '../../theme';
-import { Card, Row, Txt } from '../ui';
+import { Card, Row, Txt, useTextScale } from '../ui';
 import { FolderIcon } from './FolderIcon';
 import { useCountsText } from './useCountsText';
 import { WaitingLine } from './WaitingLine';
@@ -27,6 +27,8 @@ export function FolderFace({
   const look = useLook();
   const styles = useStyles();
   const { figure, unit, waiting, overdue } = useCountsText(folder, counts);
+  // Large text leaves no room for the count beside the name.
+  const stacked = useTextScale() > 1.4;
   const edge = dimmed ? undefined : tonesOf(folder.colour, look).icon;
   const drawn = dimmed ? { ...folder, colour: look.colours.faint } : folder;
   const quiet = figure === 0 || folder.system === 'archive';
@@ -71,9 +73,14 @@ export function FolderFace({
       <FolderIcon folder={drawn} size={28} />
       <View style={styles.words}>
         {title}
+        {stacked && (
+          <Row wrap style={styles.count}>
+            {count}
+          </Row>
+        )}
         {waiting && <WaitingLine waiting={waiting} overdue={overdue} />}
       </View>
-      <View style={styles.end}>{count}</View>
+      {!stacked && <View style={styles.end}>{count}</View>}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { naturalSort, type Sort } from '../../domain/folders/sorting';
 import { sortFieldSchema } from '../../domain/records/folder';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { sortFolder } from '../../usecases/folders/sortFolder';
+import { changeFolder } from '../../usecases/folders/changeFolder';
 import { Button, Notice, Select, Sheet } from '../ui';
 import { SortDirection } from './SortDirection';
 
@@ -23,7 +23,7 @@ export function SortSheet({ folderId, onClose }: Props) {
     return null;
   }
   const change = (sort: Sort) =>
-    sortFolder(workspace, folderId, sort).then(
+    changeFolder(workspace, folderId, sort).then(
       () => setFailed(false),
       () => setFailed(true),
     );

@@ -1,7 +1,7 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { IconName } from '../ui';
 
-const isIconName = (name: string): name is IconName =>
+export const isIconName = (name: string): name is IconName =>
   Object.prototype.hasOwnProperty.call(glyphs, name);
 
 /** A newer app may have chosen an icon that this one lacks. */

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTextScale } from '../ui';
 
 export const HOME_WIDTH = 1120;
 const MARGINS = 32;
@@ -8,7 +9,8 @@ const LEAST_WIDTH = { tiles: 140, wideTiles: 190, rows: 330 };
 
 /** How many folders fit side by side. Larger text gets wider, and so fewer, columns. */
 export function useFolderColumns(layout: 'tiles' | 'rows'): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { left, right } = useSafeAreaInsets();
   const room = Math.min(width - left - right, HOME_WIDTH) - MARGINS;
   const least =

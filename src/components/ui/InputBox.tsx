@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useLook } from '../../theme';
+import { atTextScale } from './textScale';
 
 export interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -67,7 +68,7 @@ const useStyles = makeStyles(({ colours, space, radius, target, type }) => ({
     minHeight: target,
     paddingHorizontal: 10,
     paddingVertical: space.sm,
-    fontSize: type.body.fontSize,
+    ...atTextScale({ fontSize: type.body.fontSize }, 2),
     color: colours.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { Platform, View } from 'react-native';
 import { makeStyles, useLook } from '../../theme';
+import { atTextScale } from './textScale';
 import { Txt } from './Txt';
 
 interface Props<Value extends string> {
@@ -55,7 +56,7 @@ const useStyles = makeStyles(({ colours, space, radius, type }) => ({
   picker: {
     minHeight: 48,
     borderWidth: 0,
-    fontSize: type.body.fontSize,
+    ...atTextScale({ fontSize: type.body.fontSize }, 2),
     color: colours.text,
     backgroundColor: colours.field,
   },

@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import { makeStyles, useLook, type ColourName, type Look } from '../../theme';
+import { atTextScale } from './textScale';
 
 export interface TxtProps extends TextProps {
   size?: keyof Look['type'];
@@ -14,6 +15,7 @@ export function Txt({
   tone = 'text',
   bold,
   centred,
+  maxFontSizeMultiplier = 2,
   style,
   ...rest
 }: TxtProps) {
@@ -21,10 +23,11 @@ export function Txt({
   const styles = useStyles();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...rest}
       style={[
-        type[size],
+        styles.base,
+        atTextScale(type[size], maxFontSizeMultiplier || 2),
         { color: colours[tone] },
         bold && styles.bold,
         centred && styles.centred,
@@ -35,6 +38,8 @@ export function Txt({
 }
 
 const useStyles = makeStyles(() => ({
+  // Without it, a browser lets one long word push out of a row and not break.
+  base: { minWidth: 0 },
   bold: { fontWeight: '600' },
   centred: { textAlign: 'center' },
 }));

@@ -12,6 +12,10 @@ import type { RecordView } from '../../repositories/RecordView';
 export const orderedFolders = (records: RecordView, user: User): Folder[] =>
   [...records.children('folder', deskOf(user))].sort(byFolderOrder);
 
+/** All but Archive, which is always last. */
+export const movableFolders = (records: RecordView, user: User): Folder[] =>
+  orderedFolders(records, user).filter(({ system }) => system !== 'archive');
+
 /** What `user` sees in a folder. Archive is counted without being read, so its size costs nothing. */
 export function countsOf(
   records: RecordView,

@@ -3,14 +3,18 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FolderGrid } from '../../components/folders/FolderGrid';
 import { HomeHeader } from '../../components/folders/HomeHeader';
+import { StartRunButton } from '../../components/folders/StartRunButton';
 import { HOME_WIDTH } from '../../components/folders/useFolderColumns';
 import {
+  Card,
   IconButton,
+  ListRow,
   Screen,
   Skeleton,
   useToastClearance,
 } from '../../components/ui';
 import { useFolderSummaries } from '../../hooks/useFolders';
+import { useMe } from '../../hooks/useRecords';
 import { makeStyles, useLook } from '../../theme';
 import type { ScreenProps } from '../screenSet';
 
@@ -22,6 +26,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
   const { space } = useLook();
   const insets = useSafeAreaInsets();
   const onButtonLayout = useToastClearance();
+  const { role } = useMe();
   const summaries = useFolderSummaries();
   const sum = (count: 'waiting' | 'overdue') =>
     summaries.reduce((total, { counts }) => total + counts[count], 0);
@@ -35,6 +40,17 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
         }}
       >
         <HomeHeader waiting={sum('waiting')} overdue={sum('overdue')} />
+        <StartRunButton />
+        {role === 'assistant' && (
+          <Card flush>
+            <ListRow
+              chevron
+              icon="account-tie-outline"
+              title={t('folders.lists.title')}
+              onPress={() => navigation.navigate('ManagerLists')}
+            />
+          </Card>
+        )}
         {summaries.length ? <FolderGrid summaries={summaries} /> : <Skeleton />}
       </Screen>
       <View

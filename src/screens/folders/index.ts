@@ -1,4 +1,12 @@
 import type { ScreenSet } from '../screenSet';
+import { FolderEditorScreen } from './FolderEditorScreen';
+import { FolderSettingsScreen } from './FolderSettingsScreen';
 import { FoldersScreen } from './FoldersScreen';
+import { ManagerListsScreen } from './ManagerListsScreen';
 
-export const foldersScreens: ScreenSet = { Folders: FoldersScreen };
+export const foldersScreens: ScreenSet = {
+  Folders: FoldersScreen,
+  FolderEditor: FolderEditorScreen,
+  FolderSettings: FolderSettingsScreen,
+  ManagerLists: ManagerListsScreen,
+};

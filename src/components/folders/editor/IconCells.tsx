@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n';
+import { makeStyles, tonesOf, useLook } from '../../../theme';
+import { Icon, Tap, type IconName } from '../../ui';
+import { Columns } from '../Columns';
+import { iconLabel } from './iconSearch';
+
+export interface IconChoiceProps {
+  value: string;
+  /** The folder's colour, which fills the chosen cell. */
+  colour: string;
+  onChange(icon: IconName): void;
+}
+
+export const ICONS_PER_ROW = 6;
+
+export function IconCells({
+  icons,
+  value,
+  colour,
+  onChange,
+}: IconChoiceProps & { icons: readonly IconName[] }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const look = useLook();
+  const styles = useStyles();
+  const tones = tonesOf(colour, look);
+  return (
+    <Columns count={ICONS_PER_ROW} gap={look.space.sm}>
+      {icons.map(icon => {
+        const selected = icon === value;
+        return (
+          <Tap
+            key={icon}
+            role="radio"
+            aria-label={t('folders.icon.named', {
+              name: iconLabel(icon, language),
+            })}
+            selected={selected}
+            hitSlop={look.space.xs}
+            onPress={() => onChange(icon)}
+            style={[styles.cell, selected && { backgroundColor: tones.icon }]}
+          >
+            <Icon name={icon} colour={selected ? tones.onIcon : undefined} />
+          </Tap>
+        );
+      })}
+    </Columns>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, target }) => ({
+  cell: {
+    height: target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colours.field,
+  },
+}));
