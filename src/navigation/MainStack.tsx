@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ComponentType } from 'react';
+import { DocumentActionsHost } from '../components/documents/DocumentActionsHost';
 import { CrashGuard, useStillness } from '../components/ui';
 import type { Routes } from '../config/routes';
 import { assignmentsScreens } from '../screens/assignments';
@@ -48,18 +49,20 @@ export function MainStack() {
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
     >
-      <Stack.Navigator
-        initialRouteName="Folders"
-        screenOptions={{
-          headerShown: false,
-          animation: still ? 'none' : 'default',
-        }}
-        screenLayout={guarded}
-      >
-        {SCREENS.map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <DocumentActionsHost>
+        <Stack.Navigator
+          initialRouteName="Folders"
+          screenOptions={{
+            headerShown: false,
+            animation: still ? 'none' : 'default',
+          }}
+          screenLayout={guarded}
+        >
+          {SCREENS.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </DocumentActionsHost>
     </NavigationContainer>
   );
 }

@@ -1,3 +1,10 @@
 import type { ScreenSet } from '../screenSet';
+import { AssignmentDetailScreen } from './AssignmentDetailScreen';
+import { AssignmentsScreen } from './AssignmentsScreen';
+import { NewAssignmentScreen } from './NewAssignmentScreen';
 
-export const assignmentsScreens: ScreenSet = {};
+export const assignmentsScreens: ScreenSet = {
+  Assignments: AssignmentsScreen,
+  AssignmentDetail: AssignmentDetailScreen,
+  NewAssignment: NewAssignmentScreen,
+};

@@ -1,0 +1,135 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { AttachmentField } from '../../components/assignments/AttachmentField';
+import { DuePicker } from '../../components/pickers/DuePicker';
+import { ExecutorPicker } from '../../components/pickers/ExecutorPicker';
+import { TemplateField } from '../../components/templates/TemplateField';
+import { TemplateStrip } from '../../components/templates/TemplateStrip';
+import { useTemplating } from '../../components/templates/useTemplating';
+import {
+  Button,
+  DiscardGuard,
+  Field,
+  Notice,
+  Screen,
+  Section,
+} from '../../components/ui';
+import { LIMITS } from '../../domain/limits';
+import type { AttachedFile } from '../../domain/records/assignment';
+import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
+import { useNames } from '../../hooks/useContacts';
+import { useRecord } from '../../hooks/useRecords';
+import { useUndoable } from '../../components/documents/useUndoable';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import {
+  faultyFields,
+  issueAssignment,
+} from '../../usecases/assignments/issueAssignment';
+import type { ScreenProps } from '../screenSet';
+
+export function NewAssignmentScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewAssignment'>) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const undoable = useUndoable();
+  const names = useNames();
+  const document = useRecord('document', route.params?.documentId);
+  const [typedTitle, setTitle] = useState<string>();
+  const [point, setPoint] = useState(EMPTY_POINT);
+  const [attachments, setAttachments] = useState<AttachedFile[]>([]);
+  const [tried, setTried] = useState(false);
+  const leaving = useRef(false);
+  const titleInput = useRef<TextInput>(null);
+  const templating = useTemplating({
+    kind: 'assignment',
+    document,
+    points: [point],
+    onChange: ([first = point]) => setPoint(first),
+  });
+
+  const title = typedTitle ?? templating.used[0]?.name ?? '';
+  const form = {
+    ...point,
+    title,
+    attachments,
+    documentId: document?.id ?? null,
+  };
+  const faults = faultyFields(form);
+  const faulty = (field: keyof typeof form) => tried && faults.has(field);
+
+  async function save() {
+    setTried(true);
+    if (faults.has('title')) {
+      titleInput.current?.focus();
+    } else if (!templating.stopAtBlank() && faults.size === 0) {
+      const message = t('assignments.issuedTo', {
+        names: names(point.executorIds),
+      });
+      if (await undoable(() => issueAssignment(workspace, form), message)) {
+        leaving.current = true;
+        navigation.goBack();
+      }
+    }
+  }
+
+  return (
+    <Screen
+      title={t('assignments.new')}
+      onClose={navigation.goBack}
+      footer={<Button icon="check" label={t('common.save')} onPress={save} />}
+    >
+      <DiscardGuard
+        dirty={!!title || !!point.text || attachments.length > 0}
+        leaving={leaving}
+      />
+      {document && (
+        <Notice
+          icon="file-document-outline"
+          message={document.title}
+          detail={document.number}
+        />
+      )}
+      <TemplateStrip templating={templating} />
+      <Field
+        ref={titleInput}
+        label={t('assignments.titleField')}
+        limit={LIMITS.assignmentTitle}
+        value={title}
+        error={
+          faulty('title')
+            ? t(
+                title.trim()
+                  ? 'assignments.problem.titleLong'
+                  : 'assignments.problem.title',
+              )
+            : null
+        }
+        onChangeText={setTitle}
+      />
+      <TemplateField
+        templating={templating}
+        limit={LIMITS.text}
+        error={faulty('text') ? t('assignments.problem.text') : null}
+      />
+      <Section title={t('pickers.executors')}>
+        <ExecutorPicker
+          value={point.executorIds}
+          error={
+            faulty('executorIds') ? t('assignments.problem.executors') : null
+          }
+          onChange={executorIds => setPoint({ ...point, executorIds })}
+        />
+      </Section>
+      <Section title={t('pickers.dueDate')}>
+        <DuePicker
+          value={point.dueAt}
+          onChange={dueAt => setPoint({ ...point, dueAt })}
+        />
+      </Section>
+      <AttachmentField value={attachments} onChange={setAttachments} />
+    </Screen>
+  );
+}
