@@ -58,9 +58,16 @@ function toTerms(text: string, tokens: Token[]): Term[] {
   return terms;
 }
 
+/** The part of a text that is searched, never ending in half a character. */
+export const cutQuery = (typed: string): string =>
+  typed
+    .trim()
+    .slice(0, LONGEST_QUERY)
+    .replace(/[\ud800-\udbff]$/, '');
+
 /** Reads what was typed. Every term must match, and the last may be unfinished. */
 export function parseQuery(typed: string, read?: WordReader): Query {
-  const text = typed.trim().slice(0, LONGEST_QUERY);
+  const text = cutQuery(typed);
   const unsigned = text.replace(NUMBER_SIGN, sign => ' '.repeat(sign.length));
   const terms = toTerms(text, splitTokens(unsigned, read));
   let number = '';

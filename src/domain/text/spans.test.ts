@@ -1,5 +1,11 @@
 import { parseQuery } from './query';
-import { createSieve, findPhrases, matchText, spansInNumber } from './spans';
+import {
+  createSieve,
+  findPhrases,
+  hitsIn,
+  joinSpans,
+  spansInNumber,
+} from './spans';
 import type { Span } from './tokens';
 
 const cut = (text: string, spans: Span[]) =>
@@ -27,9 +33,11 @@ test.each([
   ['the manager’s desk', "manager's", ['manager']],
 ])('in %j the query %j marks its words', (text, typed, marked) => {
   const { terms } = parseQuery(typed);
-  const { spans, firsts } = matchText(text, terms);
-  expect(cut(text, spans)).toEqual(marked);
-  expect(createSieve(terms)(text)).toBeGreaterThanOrEqual(firsts.size);
+  const hits = hitsIn(text, terms);
+  expect(cut(text, joinSpans(hits))).toEqual(marked);
+  expect(createSieve(terms)(text)).toBeGreaterThanOrEqual(
+    new Set(hits.map(({ term }) => term)).size,
+  );
 });
 
 test.each([

@@ -15,9 +15,9 @@ import {
 } from './tokens';
 
 /** In order, with those that overlap or touch made one. */
-function joinSpans(spans: Span[]): Span[] {
+export function joinSpans(spans: readonly Span[]): Span[] {
   const joined: Span[] = [];
-  for (const { start, end } of spans.sort((a, b) => a.start - b.start)) {
+  for (const { start, end } of [...spans].sort((a, b) => a.start - b.start)) {
     const last = joined[joined.length - 1];
     if (last && start <= last.end) {
       last.end = Math.max(last.end, end);
@@ -88,36 +88,36 @@ export function spansInNumber(number: string, query: Query): Span[] {
   return joinSpans(findReduced(number, needles, squash));
 }
 
-export interface TextMatch {
-  spans: Span[];
-  /** Where each of the terms that matched first does. */
-  firsts: Map<Term, Span>;
+export interface Hit extends Span {
+  term: Term;
+  /** The very word that was typed, not another form or a longer word. */
+  exact: boolean;
 }
 
-/** The words of a text that the terms match. */
-export function matchText(
+/** The words of a text that the terms match, in order. */
+export function hitsIn(
   text: string,
   terms: readonly Term[],
   read?: WordReader,
-): TextMatch {
-  const spans: Span[] = [];
-  const firsts = new Map<Term, Span>();
-  for (const token of findableTokens(text, read)) {
+): Hit[] {
+  const hits: Hit[] = [];
+  for (const { word, start, end } of findableTokens(text, read)) {
     for (const term of terms) {
-      if (matchesWord(term, token.word)) {
-        spans.push(token);
-        firsts.set(term, firsts.get(term) ?? token);
+      if (matchesWord(term, word)) {
+        hits.push({ term, start, end, exact: word.key === term.word.key });
       }
     }
   }
-  return { spans: joinSpans(spans), firsts };
+  return hits.sort((a, b) => a.start - b.start);
 }
 
 /** The words of a text that a search for `words` matches, in order. */
 export const findWords = (text: string, words: readonly string[]): Span[] =>
-  matchText(text, parseQuery(words.join(' ')).terms, createWordReader()).spans;
+  joinSpans(
+    hitsIn(text, parseQuery(words.join(' ')).terms, createWordReader()),
+  );
 
-/** Gives, far more quickly than `matchText`, the most terms that a text could match. */
+/** Gives, far more quickly than `hitsIn`, the most terms that a text could match. */
 export function createSieve(terms: readonly Term[]): (text: string) => number {
   const patterns = terms.map(({ word: { key, stem } }) => {
     if (isFigure(key)) {

@@ -1,3 +1,4 @@
 import type { ScreenSet } from '../screenSet';
+import { SearchScreen } from './SearchScreen';
 
-export const searchScreens: ScreenSet = {};
+export const searchScreens: ScreenSet = { Search: SearchScreen };

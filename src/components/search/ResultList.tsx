@@ -1,0 +1,135 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  hasWords,
+  type Criteria,
+  type SearchRequest,
+} from '../../domain/search/criteria';
+import { useSearch } from '../../hooks/useSearch';
+import { useSignal } from '../../hooks/useSignal';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { makeStyles, useLook } from '../../theme';
+import { Notice, Skeleton, Txt } from '../ui';
+import { DISMISS_ON_DRAG } from './dismissOnDrag';
+import { NothingFound } from './NothingFound';
+import { ResultRow } from './ResultRow';
+import { ResultsHeading } from './ResultsHeading';
+
+interface Props {
+  search: SearchRequest;
+  onChangeFilters(filters: Criteria): void;
+  onOpen(): void;
+}
+
+const PAGE = 50;
+/** Room for the toast that follows an action on the last card. */
+const FOOT = 72;
+
+export function ResultList({ search, onChangeFilters, onOpen }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { space } = useLook();
+  const { bottom } = useSafeAreaInsets();
+  const { records, sync } = useWorkspace();
+  const { online, loaded } = useSignal(sync.summary);
+  const list = useRef<FlashListRef<string>>(null);
+  const [more, setMore] = useState({ search, limit: PAGE });
+  const limit = more.search === search ? more.limit : PAGE;
+  const { results, behind, failed, retry } = useSearch(search, limit);
+  const [archiveFailed, setArchiveFailed] = useState(false);
+
+  const openArchive = useCallback(() => {
+    setArchiveFailed(false);
+    records.openArchive().catch(() => setArchiveFailed(true));
+  }, [records]);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
+  const isFilling = !failed && (behind || (!loaded && online));
+  const retrying = (onPress: () => void) => ({
+    label: t('common.retry'),
+    onPress,
+  });
+  const header = (
+    <View style={styles.notices}>
+      {failed && (
+        <Notice
+          tone="warning"
+          message={t('search.failed')}
+          detail={t('search.failedHint')}
+          action={retrying(retry)}
+        />
+      )}
+      {archiveFailed && (
+        <Notice
+          tone="danger"
+          message={t('search.archiveFailed')}
+          action={retrying(openArchive)}
+        />
+      )}
+      {isFilling && <Notice icon="timer-sand" message={t('search.behind')} />}
+      {results && <ResultsHeading typed={search.text} results={results} />}
+    </View>
+  );
+  const footer = results && results.withoutText > 0 && (
+    <Txt size="caption" tone="faint" centred style={styles.footnote}>
+      {t('search.withoutText', { count: results.withoutText })}
+      {online ? '' : ` ${t('search.withoutTextOffline')}`}
+    </Txt>
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={results?.ids}
+      extraData={results?.query}
+      keyExtractor={id => id}
+      renderItem={({ item }) => (
+        <ResultRow
+          entryId={item}
+          query={results!.query}
+          onOpen={onOpen}
+          onNeedArchive={openArchive}
+        />
+      )}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: space.md,
+        paddingBottom: bottom + FOOT,
+      }}
+      onEndReachedThreshold={2}
+      onEndReached={() =>
+        results?.ids.length === limit &&
+        setMore({ search, limit: limit + PAGE })
+      }
+      ListHeaderComponent={header}
+      ListFooterComponent={footer || null}
+      ListEmptyComponent={
+        isFilling ? (
+          <Skeleton />
+        ) : (
+          results && (
+            <NothingFound
+              filters={search.filters}
+              hasWords={hasWords(search.text)}
+              waysOut={results.waysOut}
+              onChange={onChangeFilters}
+            />
+          )
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  notices: { gap: space.sm },
+  footnote: { paddingHorizontal: space.md },
+}));
