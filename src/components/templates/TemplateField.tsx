@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Template } from '../../domain/records/template';
 import { applyTemplate } from '../../domain/templates/applyTemplate';
 import { offerFor } from '../../domain/templates/offer';
-import { Field, Pill, Row, Txt, type FieldProps } from '../ui';
+import { Pill, Row, Txt, type FieldProps } from '../ui';
+import { CursorField } from './CursorField';
 import type { Templating } from './useTemplating';
 
 interface Props extends Partial<Omit<FieldProps, 'value' | 'onChangeText'>> {
@@ -39,8 +40,7 @@ export function TemplateField({
 
   return (
     <>
-      <Field
-        multiline
+      <CursorField
         label={t('templates.text')}
         {...field}
         ref={input => {
@@ -52,9 +52,7 @@ export function TemplateField({
           cursor?.forced ? { start: cursor.start, end: cursor.end } : undefined
         }
         onChangeText={typed => templating.type(index, typed)}
-        onSelectionChange={({ nativeEvent: { selection } }) =>
-          templating.moveCursor({ index, ...selection })
-        }
+        onCursor={selection => templating.moveCursor({ index, ...selection })}
       />
       {!refused && gap?.message ? (
         <Txt role="status" size="small" tone="warning">

@@ -9,7 +9,8 @@ import {
   type TextRange,
 } from '../../domain/templates/placeholders';
 import { ExecutorPicker } from '../pickers/ExecutorPicker';
-import { Button, Card, Field, Pill, PillRow, Section } from '../ui';
+import { Button, Card, Pill, PillRow, Section } from '../ui';
+import { CursorField } from './CursorField';
 import { DeadlinePicker } from './DeadlinePicker';
 
 interface Props {
@@ -44,8 +45,7 @@ export function TemplatePointCard({
 
   return (
     <Card>
-      <Field
-        multiline
+      <CursorField
         ref={input}
         label={
           number && number > 1
@@ -61,8 +61,8 @@ export function TemplatePointCard({
           setForced(undefined);
           onChange({ ...point, body: typed });
         }}
-        onSelectionChange={({ nativeEvent }) => {
-          cursor.current = nativeEvent.selection;
+        onCursor={range => {
+          cursor.current = range;
           setForced(undefined);
         }}
       />
