@@ -10,9 +10,10 @@ import { useBatch } from './useBatch';
 
 interface Props {
   documents: readonly Doc[];
+  onDone?(): void;
 }
 
-export function MoveDocumentsSheet({ documents }: Props) {
+export function MoveDocumentsSheet({ documents, onDone }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const nameOf = useFolderName();
@@ -24,7 +25,7 @@ export function MoveDocumentsSheet({ documents }: Props) {
       () => moveDocuments(workspace, documents, folderId),
       done =>
         sayDone(t('documents.moved', { folder: nameOf(folderId) }), done, t),
-    );
+    ).then(saved => saved && onDone?.());
   };
   return (
     <MoveSheet from={documents[0]?.folderId} onPick={move} onClose={dismiss} />

@@ -21,8 +21,13 @@ import { sayDone } from './sayDone';
 import { SignedFile } from './SignedFile';
 import { useFileChecks } from './useFileChecks';
 
+interface Props {
+  documents: readonly Doc[];
+  onDone?(): void;
+}
+
 /** Shows what will be signed and by whom. One PIN or face signs it all. */
-export function SignSheet({ documents }: { documents: readonly Doc[] }) {
+export function SignSheet({ documents, onDone }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const session = useSession();
@@ -59,6 +64,7 @@ export function SignSheet({ documents }: { documents: readonly Doc[] }) {
       ];
       const message = sayDone(t('documents.result.signed'), report.done, t);
       latestUndo.current = undefined;
+      onDone?.();
       if (unsigned.length > 0) {
         const whole = { ...report, leftOut: unsigned };
         present(<ReportSheet report={whole} message={message} />);

@@ -105,6 +105,10 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
   return {
     main: offer.main && itemFor(offer.main),
     others: [...offer.others.map(itemFor), ...(draft ? [draft] : [])],
+    offered: (action: QuickAction) =>
+      [offer.main, ...offer.others].includes(action)
+        ? itemFor(action)
+        : undefined,
     comment,
     move,
     details,

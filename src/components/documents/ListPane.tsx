@@ -1,0 +1,138 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Doc, Purpose } from '../../domain/records/document';
+import type { FolderList } from '../../hooks/useFolderList';
+import { makeStyles } from '../../theme';
+import { FolderTitle } from '../folders/FolderTitle';
+import { SortSheet } from '../folders/SortSheet';
+import { Button, EmptyState, IconButton, Screen } from '../ui';
+import { DocumentList } from './DocumentList';
+import { NoDocuments } from './NoDocuments';
+import { PurposePills } from './PurposePills';
+import { SelectionBar } from './SelectionBar';
+import { useSelection } from './useSelection';
+
+interface Props {
+  list: FolderList;
+  purpose: Purpose | null;
+  onPurposeChange(purpose: Purpose | null): void;
+  /** The document that is open beside the list. */
+  currentId?: string;
+  onOpen(document: Doc): void;
+  onResolve(document: Doc): void;
+  onBack(): void;
+}
+
+/** Keeps one identity for a handler, so that memoised rows are not redrawn for it. */
+function useSteady(handler: (document: Doc) => void) {
+  const latest = useRef(handler);
+  useLayoutEffect(() => {
+    latest.current = handler;
+  });
+  return useCallback((document: Doc) => latest.current(document), []);
+}
+
+export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { folder, all, documents, rows, loading } = list;
+  const selection = useSelection(documents);
+  const [sorting, setSorting] = useState(false);
+  const onOpen = useSteady(selection.ids ? selection.toggle : props.onOpen);
+  const onResolve = useSteady(props.onResolve);
+
+  if (!folder) {
+    return (
+      <Screen pane onBack={props.onBack}>
+        <EmptyState
+          icon="folder-remove-outline"
+          title={t('documents.list.gone')}
+          hint={t('documents.list.goneHint')}
+        />
+      </Screen>
+    );
+  }
+
+  const selectable = folder.system !== 'archive' && documents.length > 0;
+  const count = selection.picked.length;
+  const everything = count > 0 && count === documents.length;
+  const frame = selection.ids
+    ? {
+        title: t('documents.selection.count', { count }),
+        onClose: selection.end,
+        actions: (
+          <Button
+            variant="text"
+            label={t(`documents.selection.${everything ? 'none' : 'all'}`)}
+            style={styles.all}
+            onPress={() => selection.pick(everything ? [] : documents)}
+          />
+        ),
+        footer: (
+          <SelectionBar documents={selection.picked} onDone={selection.end} />
+        ),
+      }
+    : {
+        title: <FolderTitle folderId={folder.id} />,
+        onBack: props.onBack,
+        actions: (
+          <>
+            <IconButton
+              icon="sort"
+              label={t('documents.list.sort')}
+              onPress={() => setSorting(true)}
+            />
+            {selectable && (
+              <IconButton
+                icon="checkbox-multiple-outline"
+                label={t('documents.selection.start')}
+                onPress={() => selection.pick([])}
+              />
+            )}
+          </>
+        ),
+      };
+
+  return (
+    <Screen pane scroll={false} {...frame}>
+      <View style={styles.head}>
+        {all.length > 0 && (
+          <PurposePills
+            documents={all}
+            value={purpose}
+            onChange={onPurposeChange}
+          />
+        )}
+      </View>
+      <DocumentList
+        key={`${purpose} ${folder.sortField} ${folder.sortDir}`}
+        rows={rows}
+        checkedIds={selection.ids}
+        currentId={props.currentId}
+        onOpen={onOpen}
+        onLongPress={selectable ? selection.toggle : undefined}
+        onResolve={onResolve}
+        empty={
+          <NoDocuments
+            folder={folder}
+            loading={loading}
+            onShowAll={all.length > 0 ? () => onPurposeChange(null) : undefined}
+          />
+        }
+      />
+      {sorting && (
+        <SortSheet folderId={folder.id} onClose={() => setSorting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  head: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.gap,
+  },
+  all: { maxWidth: '50%' },
+}));

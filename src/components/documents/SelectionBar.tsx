@@ -1,0 +1,158 @@
+import { useTranslation } from 'react-i18next';
+import { DECISION_OF } from '../../domain/actions';
+import { shownActions } from '../../domain/buttons';
+import { isForwarded } from '../../domain/desk';
+import type { Doc } from '../../domain/records/document';
+import { useGo } from '../../hooks/useGo';
+import { useMe, useUserSettings } from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { unlessHeld } from '../../store/tapGuard';
+import { makeStyles } from '../../theme';
+import {
+  clearDocuments,
+  clearingAction,
+  clearingObjection,
+} from '../../usecases/documents/clearDocuments';
+import { PinnedTemplates } from '../templates/PinnedTemplates';
+import { Button, PillRow, Row, Txt } from '../ui';
+import { useActionsHost } from './actionsHost';
+import { ForwardSheet } from './ForwardSheet';
+import { Guarded } from './Guarded';
+import { ACTION_ICONS } from './looks';
+import type { MenuItem } from './MenuSheet';
+import { MoveDocumentsSheet } from './MoveDocumentsSheet';
+import { sayDone } from './sayDone';
+import { SignSheet } from './SignSheet';
+import { useBatch } from './useBatch';
+import { useForward } from './useForward';
+
+interface Props {
+  documents: readonly Doc[];
+  onDone(): void;
+}
+
+/** The one action that all of them get, if it is the same for all. */
+function sharedAction(documents: readonly Doc[]) {
+  const actions = new Set(documents.map(clearingAction));
+  return actions.size === 1 ? [...actions][0] : undefined;
+}
+
+/** What can be done to a selection, the main thing first. Each label counts those that it will take. */
+function useSelectionActions({ documents, onDone }: Props): MenuItem[] {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { role } = useMe();
+  const { hiddenButtons } = useUserSettings();
+  const { present } = useActionsHost();
+  const batch = useBatch();
+  const forward = useForward();
+  const finish = (saved: boolean) => saved && onDone();
+  const items: MenuItem[] = [];
+  const offer = (count: number, { label, ...item }: MenuItem) =>
+    count > 0 && items.push({ ...item, label: `${label} · ${count}` });
+
+  if (role === 'assistant') {
+    offer(documents.filter(each => !isForwarded(each)).length, {
+      label: t('documents.action.forward'),
+      icon: ACTION_ICONS.forward,
+      run: () => forward(documents).then(finish),
+    });
+    items.push({
+      label: t('documents.selection.withNote'),
+      icon: 'message-text-outline',
+      run: () =>
+        present(<ForwardSheet documents={documents} onDone={onDone} />),
+    });
+  }
+
+  const clearable = documents.filter(
+    each => !clearingObjection(each, role, hiddenButtons),
+  );
+  const action = sharedAction(clearable);
+  const sayCleared = (done: readonly Doc[]) => {
+    const taken = sharedAction(done);
+    const what = taken
+      ? t(`documents.result.${DECISION_OF[taken]}`)
+      : t('documents.selection.clearedBoth');
+    return sayDone(what, done, t);
+  };
+  offer(clearable.length, {
+    label: action
+      ? t(`documents.action.${action}`)
+      : t('documents.selection.clearBoth'),
+    icon: action ? ACTION_ICONS[action] : 'check-all',
+    run: () =>
+      batch(() => clearDocuments(workspace, documents), sayCleared).then(
+        finish,
+      ),
+  });
+
+  const signable = documents.filter(({ purpose }) =>
+    shownActions(purpose, role, hiddenButtons).includes('sign'),
+  );
+  offer(signable.length, {
+    label: t('documents.action.sign'),
+    icon: ACTION_ICONS.sign,
+    run: () => present(<SignSheet documents={documents} onDone={onDone} />),
+  });
+
+  items.push({
+    label: t('documents.selection.move'),
+    icon: 'folder-move-outline',
+    run: () =>
+      present(<MoveDocumentsSheet documents={documents} onDone={onDone} />),
+  });
+  return items;
+}
+
+export function SelectionBar(props: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const go = useGo();
+  const [main, ...others] = useSelectionActions(props);
+  if (props.documents.length === 0 || !main) {
+    return (
+      <Txt centred tone="faint" style={styles.hint}>
+        {t('documents.selection.hint')}
+      </Txt>
+    );
+  }
+  return (
+    <Guarded style={styles.bar}>
+      {props.documents.some(({ purpose }) => purpose === 'review') && (
+        <PillRow scroll bleed>
+          <PinnedTemplates
+            documents={props.documents}
+            onEdit={({ id }, templateId) =>
+              go.navigate('ResolutionEditor', { documentId: id, templateId })
+            }
+          />
+        </PillRow>
+      )}
+      {others.length > 0 && (
+        <Row wrap>
+          {others.map(({ label, icon, run }) => (
+            <Button
+              key={icon}
+              grow
+              variant="outline"
+              label={label}
+              icon={icon}
+              onPress={() => unlessHeld(run)}
+            />
+          ))}
+        </Row>
+      )}
+      <Button
+        label={main.label}
+        icon={main.icon}
+        onPress={() => unlessHeld(main.run)}
+      />
+    </Guarded>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  bar: { gap: space.sm },
+  hint: { paddingVertical: space.gap },
+}));

@@ -1,0 +1,47 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { Doc } from '../../domain/records/document';
+
+/** Picks documents from a list. Only those still in the list count as picked. */
+export function useSelection(documents: readonly Doc[]) {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const active = ids !== undefined;
+  const picked = useMemo(
+    () => (ids ? documents.filter(({ id }) => ids.has(id)) : []),
+    [documents, ids],
+  );
+  if (ids && ids.size > 0 && picked.length === 0) {
+    // All that was picked has left the list.
+    setIds(undefined);
+  }
+  const end = useCallback(() => setIds(undefined), []);
+  const toggle = useCallback(
+    ({ id }: Doc) =>
+      setIds(before => {
+        const after = new Set(before);
+        return after.delete(id) ? after : after.add(id);
+      }),
+    [],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (active && Platform.OS === 'android') {
+        return BackHandler.addEventListener('hardwareBackPress', () => {
+          end();
+          return true;
+        }).remove;
+      }
+    }, [active, end]),
+  );
+
+  return {
+    ids,
+    picked,
+    toggle,
+    end,
+    pick: (chosen: readonly Doc[]) =>
+      setIds(new Set(chosen.map(({ id }) => id))),
+  };
+}
