@@ -1,6 +1,7 @@
 import { Option, type Command } from 'commander';
 import { purposeSchema, type Purpose } from '../../src/domain/records/document';
 import { listDocuments, withdrawDocument } from '../documents/documents';
+import { exportSourceOf } from '../documents/exportSource';
 import { loadDocument } from '../documents/loadDocument';
 import { parseDue, type DateOrder } from '../documents/parseDue';
 import { readPdf } from '../documents/readPdf';
@@ -83,6 +84,21 @@ export function addDocumentCommands(program: Command): void {
     async (org, _options, id) => {
       const document = await withdrawDocument(org, id);
       return { json: document, text: `Withdrew ${document.number}` };
+    },
+  );
+
+  perform<{ out: string }>(
+    documents
+      .command('export')
+      .description(
+        'write out a document with its decision, signature and resolutions',
+      )
+      .argument('<id>', 'from "document list"')
+      .requiredOption('--out <dir>', 'the folder to write to'),
+    async (org, { out }, id) => {
+      const { exportDocument } = await import('../export/exportDocument');
+      const files = await exportDocument(await exportSourceOf(org, id), out);
+      return { json: { files }, text: files.join('\n') };
     },
   );
 }

@@ -39,16 +39,17 @@ function firstMatch(text: string, patterns: readonly string[]) {
 }
 
 function parseDay(text: string, order?: DateOrder): Date | undefined {
+  const spelled = /\p{L}{3}/u.test(text.replace(/года$/, ''));
   if (/^\d{8}$/.test(text)) {
     return firstMatch(text, ['yyyyMMdd']);
   }
   if (/^\d{4}\D/.test(text)) {
-    return firstMatch(text, ['yyyy M d', 'yyyy MMMM d']);
+    return firstMatch(text, [spelled ? 'yyyy MMMM d' : 'yyyy M d']);
   }
   if (!/\D(\d\d|\d{4})\D*$/.test(text)) {
     return undefined;
   }
-  if (/\p{L}{3}/u.test(text.replace(/года$/, ''))) {
+  if (spelled) {
     return firstMatch(text, SPELLED);
   }
   if (text.includes('.') || order) {

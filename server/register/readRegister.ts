@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { tooLarge } from '../failure';
 
 const MAX_BYTES = 50 * 1024 * 1024;
+const HEADER_WITHIN = 100;
 const DELIMITERS = [',', ';', '\t'];
 const COLUMNS = [
   'file',
@@ -47,17 +48,22 @@ function decode(bytes: Uint8Array, encoding: string): string {
   );
 }
 
-const clean = (cell: string) => cell.replace(/[\u200b\ufeff]/g, '').trim();
+/** The parser leaves a value in its quotes if spaces follow them. */
+const clean = (cell: string) =>
+  cell
+    .replace(/^"(.*)"\s+$/s, '$1')
+    .replace(/[\u200b\ufeff]/g, '')
+    .trim();
 
 /** The lines that hold anything, up to a quote that is never closed. */
-function split(text: string, delimiter: string) {
+function split(text: string, delimiter: string, firstLine: number) {
   const lines: Line[] = [];
   const problems: Problem[] = [];
-  let line = 1;
+  let line = firstLine;
   try {
     parse(text, {
       delimiter,
-      trim: true,
+      ltrim: true,
       relax_column_count: true,
       relax_quotes: true,
       on_record(record: string[], info: Info) {
@@ -65,7 +71,7 @@ function split(text: string, delimiter: string) {
         if (cells.some(Boolean)) {
           lines.push({ line, cells });
         }
-        line = info.lines + 1;
+        line = firstLine + info.lines;
         return null;
       },
     });
@@ -90,14 +96,18 @@ function columnOf(heading: string): Column | undefined {
 const columnsIn = ({ cells }: Line) =>
   new Set(cells.map(columnOf).filter(Boolean)).size;
 
-/** The header is the line that names the most columns, and it settles the delimiter. */
+/**
+ * The header is the line that names the most columns, and it settles the delimiter. Lines are
+ * tried one by one, so that nothing in a title above it can upset the rest.
+ */
 function findTable(text: string) {
+  const lines = text.split('\n');
   let best;
-  for (const delimiter of DELIMITERS) {
-    const { lines, problems } = split(text, delimiter);
-    for (const [index, header] of lines.slice(0, 100).entries()) {
-      if (columnsIn(header) > (best ? columnsIn(best.header) : 1)) {
-        best = { header, body: lines.slice(index + 1), problems };
+  for (const [index, line] of lines.slice(0, HEADER_WITHIN).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [header] = split(line, delimiter, index + 1).lines;
+      if (header && columnsIn(header) > (best ? columnsIn(best.header) : 1)) {
+        best = { header, delimiter };
       }
     }
   }
@@ -106,7 +116,9 @@ function findTable(text: string) {
       `The register has no header line with the columns ${COLUMNS.join(', ')}`,
     );
   }
-  return best;
+  const { header, delimiter } = best;
+  const rest = lines.slice(header.line).join('\n');
+  return { header, ...split(rest, delimiter, header.line + 1) };
 }
 
 function layoutOf({ line, cells }: Line) {
@@ -139,7 +151,7 @@ export async function readRegister(
     throw tooLarge('The register', MAX_BYTES);
   }
   const text = decode(await readFile(path), encoding).replace(/\r+\n?/g, '\n');
-  const { header, body, problems } = findTable(text);
+  const { header, lines: body, problems } = findTable(text);
   const layout = layoutOf(header);
   const width = header.cells.findLastIndex(Boolean) + 1;
 

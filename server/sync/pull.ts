@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { ENTITIES, type Entity } from '../../src/domain/entities';
 import { SYNC_KEY } from '../../src/domain/wire';
 import type { Caller } from '../accounts/callers';
@@ -6,7 +7,9 @@ import { audiencesWith, reaches } from '../ledger/audiences';
 import type { Organisation } from '../organisation';
 
 const PAGE_RECORDS = 1000;
-const PAGE_CHARACTERS = 2_000_000;
+const PAGE_BYTES = 2_000_000;
+/** Larger records are fetched only once they are known to fit the page. */
+const SMALL_BYTES = 4000;
 
 /** A cursor is `epoch.seq`. One from another epoch, or from the future, means a restore. */
 function startOf(since: string | null | undefined, head: Caller['head']) {
@@ -55,9 +58,38 @@ function newsFor({ db }: Organisation, { user, head }: Caller, after: number) {
         .onRef('records.entity', '=', 'news.entity')
         .onRef('records.id', '=', 'news.id'),
     )
-    .select(['news.entity', 'news.id', 'seq', 'audience', 'body'])
+    .select([
+      'news.entity',
+      'news.id',
+      'seq',
+      'audience',
+      sql<number | null>`octet_length(body)`.as('size'),
+      sql<
+        string | null
+      >`case when octet_length(body) <= ${SMALL_BYTES} then body end`.as(
+        'body',
+      ),
+    ])
     .orderBy('seq')
     .execute();
+}
+
+type Row = Awaited<ReturnType<typeof newsFor>>[number];
+
+async function fetchLarge({ db }: Organisation, rows: Row[]) {
+  const large = rows.filter(({ size }) => size && size > SMALL_BYTES);
+  for (const entity of new Set(large.map(row => row.entity))) {
+    const wanted = new Map(
+      large.filter(row => row.entity === entity).map(row => [row.id, row]),
+    );
+    const found = await db
+      .selectFrom('records')
+      .select(['id', 'audience', 'body'])
+      .where('entity', '=', entity)
+      .where('id', 'in', [...wanted.keys()])
+      .execute();
+    found.forEach(record => Object.assign(wanted.get(record.id) ?? {}, record));
+  }
 }
 
 /** One page of what has changed for the caller, as JSON. Records go out as stored, unparsed. */
@@ -71,17 +103,19 @@ export async function pull(
   const rows = after < head.seq ? await newsFor(org, caller, after) : [];
   const audiences = audiencesWith(caller.user);
 
-  const latest = new Map<string, (typeof rows)[number]>();
+  const latest = new Map<string, Row>();
   let taken = 0;
-  let characters = 0;
+  let bytes = 0;
   for (const row of rows) {
-    if (taken === PAGE_RECORDS || characters > PAGE_CHARACTERS) {
+    if (taken === PAGE_RECORDS || bytes > PAGE_BYTES) {
       break;
     }
     latest.set(`${row.entity}/${row.id}`, row);
-    characters += row.body?.length ?? 0;
+    bytes += row.size ?? 0;
     taken += 1;
   }
+
+  await fetchLarge(org, [...latest.values()]);
 
   const bodies = new Map(ENTITIES.map(entity => [entity, [] as string[]]));
   const deleted: { entity: Entity; id: string }[] = [];

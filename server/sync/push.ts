@@ -21,6 +21,15 @@ export type Outcome = string | Refusal;
 const actorOf = (records: RecordReader, { user }: Push) =>
   user.role === 'assistant' ? (records.get('user', user.id) ?? user) : user;
 
+const MAX_DEPTH = 32;
+
+/** Free-form fields could otherwise be nested until they overflow a stack, here or on a device. */
+const nestsDeeper = (value: unknown, levels: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 ||
+    Object.values(value).some(inner => nestsDeeper(inner, levels - 1)));
+
 /** The checks that the pure rules cannot make: media and signatures. */
 async function vet(writing: Writing, actor: User, { changes }: Applied) {
   const named = await writing.read(records =>
@@ -43,6 +52,12 @@ async function vet(writing: Writing, actor: User, { changes }: Applied) {
 
 async function applyOne(writing: Writing, push: Push): Promise<Outcome> {
   try {
+    if (nestsDeeper(push.item.payload, MAX_DEPTH)) {
+      throw new Refusal(
+        'invalid',
+        `The payload is nested more than ${MAX_DEPTH} deep`,
+      );
+    }
     const actor = await writing.read(records => actorOf(records, push));
     const applied = await writing.read(records =>
       applyItem(records, actor, push.item, writing.now),
