@@ -8,6 +8,7 @@ import type { ComponentProps, ComponentType } from 'react';
 import { DocumentActionsHost } from '../components/documents/DocumentActionsHost';
 import { CrashGuard, useStillness } from '../components/ui';
 import type { Routes } from '../config/routes';
+import { useSearchIndexing } from '../hooks/useSearch';
 import { assignmentsScreens } from '../screens/assignments';
 import { documentsScreens } from '../screens/documents';
 import { foldersScreens } from '../screens/folders';
@@ -43,6 +44,7 @@ const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
 export function MainStack() {
   const { scheme, colours } = useLook();
   const still = useStillness();
+  useSearchIndexing();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer

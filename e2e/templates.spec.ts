@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  shown,
+  test,
+} from './support';
+import type { Office } from './support/Office';
+
+const addTemplate = (office: Office, fields: object) =>
+  office.push('manager', 'template', 'create', {
+    kind: 'resolution',
+    ...fields,
+  });
+
+const select = (page: Page, start: number, end: number) =>
+  field(page, 'Text').evaluate(
+    (input: HTMLTextAreaElement, range) => {
+      input.focus();
+      input.setSelectionRange(range[0]!, range[1]!);
+    },
+    [start, end],
+  );
+
+async function openTemplates(page: Page) {
+  await button(page, 'Settings').click();
+  await button(page, 'Templates').click();
+}
+
+test('a template is made offline, kept up, and reaches the second device', async ({
+  office,
+  device,
+}) => {
+  await office.addContact('Head of Legal');
+  const [manager, assistant] = await Promise.all([
+    device('manager'),
+    device('assistant'),
+  ]);
+  await manager.context().setOffline(true);
+  await openTemplates(manager);
+  await button(manager, 'Add 10 starter templates').click();
+  await expect(button(manager, 'For action')).toBeVisible();
+  await expectAccessible(manager);
+
+  await button(manager, 'New template').click();
+  await button(manager, 'Save').click();
+  await expect(shown(manager, 'Give the template a name.')).toBeVisible();
+  await expect(shown(manager, 'Write the template’s text.')).toBeVisible();
+  await field(manager, 'Name').fill('Ask Legal');
+  await field(manager, 'Text').fill('Check  {today}');
+  await select(manager, 6, 6);
+  await button(manager, 'Insert Number').click();
+  await expect(shown(manager, 'Check IN-2027/0041 {today}')).toBeVisible();
+  await button(manager, 'Head of Legal').click();
+  await manager.getByRole('radio', { name: 'Working days' }).click();
+  await expectAccessible(manager);
+  await button(manager, 'Save').click();
+
+  await button(manager, 'More for Ask Legal').click();
+  await button(manager, 'Move up').click();
+  await button(manager, 'Duplicate').click();
+  await button(manager, 'More for Urgent').click();
+  await button(manager, 'Delete').click();
+  await expect(button(manager, 'Urgent')).toBeHidden();
+  await button(manager, 'Undo').click();
+  await manager.context().setOffline(false);
+
+  await openTemplates(assistant);
+  await expect(
+    button(assistant, /^(Ask Legal|Discuss with me|Urgent)/),
+  ).toHaveText([
+    /^Urgent/,
+    /^Ask LegalCheck \{number\} \{today\}\sHead of Legal · 3 working days/,
+    /^Discuss with me/,
+    /^Ask Legal \(copy\)/,
+  ]);
+});
+
+test('a template goes in at the cursor, and a blank stops Save', async ({
+  office,
+  device,
+}) => {
+  await addTemplate(office, {
+    kind: 'assignment',
+    name: 'Срочно',
+    body: 'срочно',
+  });
+  await addTemplate(office, {
+    kind: 'assignment',
+    name: 'Meeting',
+    body: 'Arrange a meeting with {blank} today',
+  });
+  const page = await device('manager');
+  const text = field(page, 'Text');
+  await button(page, 'New assignment').click();
+  await text.fill('Да 👍🏽 потом ответить');
+  await select(page, 7, 13);
+  await button(page, 'Templates').click();
+  await field(page, 'Find a template').fill('chjxyj');
+  await expect(button(page.getByRole('dialog'), 'Meeting')).toBeHidden();
+  await button(page.getByRole('dialog'), 'Срочно').click();
+  await expect(text).toHaveValue('Да 👍🏽срочно ответить');
+  await text.focus();
+  await page.keyboard.type('!');
+  await expect(text).toHaveValue('Да 👍🏽срочно! ответить');
+
+  await text.fill('');
+  await text.pressSequentially('arrange a');
+  await button(page, 'Use “Meeting”').click();
+  await button(page, 'Alex Assistant').click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Fill in the blank before saving.')).toBeVisible();
+  await page.keyboard.type('the bank');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await office.records()).assignments)
+    .toMatchObject([{ text: 'Arrange a meeting with the bank today' }]);
+});
