@@ -1,6 +1,6 @@
 /// <reference path="./roboto.d.ts" />
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
-import fontkit from '@pdf-lib/fontkit';
+import fontkit from '@cantoo/fontkit';
 import roboto from 'pdfmake/build/vfs_fonts';
 
 export interface PdfFonts {
