@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   hasWords,
@@ -11,7 +10,7 @@ import {
 import { useSearch } from '../../hooks/useSearch';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { makeStyles, useLook } from '../../theme';
+import { makeStyles } from '../../theme';
 import { Notice, Skeleton, Txt } from '../ui';
 import { DISMISS_ON_DRAG } from './dismissOnDrag';
 import { NothingFound } from './NothingFound';
@@ -28,14 +27,14 @@ const PAGE = 50;
 /** Room for the toast that follows an action on the last card. */
 const FOOT = 72;
 
+/** A `FlatList`, since recycled cells would be read out in the wrong order as results are reshuffled. */
 export function ResultList({ search, onChangeFilters, onOpen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { space } = useLook();
   const { bottom } = useSafeAreaInsets();
   const { records, sync } = useWorkspace();
   const { online, loaded } = useSignal(sync.summary);
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<FlatList<string>>(null);
   const [more, setMore] = useState({ search, limit: PAGE });
   const limit = more.search === search ? more.limit : PAGE;
   const { results, behind, failed, retry } = useSearch(search, limit);
@@ -84,7 +83,7 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={results?.ids}
       extraData={results?.query}
@@ -99,11 +98,9 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: space.md,
-        paddingBottom: bottom + FOOT,
-      }}
+      initialNumToRender={6}
+      windowSize={5}
+      contentContainerStyle={[styles.list, { paddingBottom: bottom + FOOT }]}
       onEndReachedThreshold={2}
       onEndReached={() =>
         results?.ids.length === limit &&
@@ -130,6 +127,7 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  list: { flexGrow: 1, paddingHorizontal: space.md },
   notices: { gap: space.sm },
   footnote: { paddingHorizontal: space.md },
 }));
