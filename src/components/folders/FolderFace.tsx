@@ -29,11 +29,14 @@ export function FolderFace({
   const { figure, unit, waiting, overdue } = useCountsText(folder, counts);
   // Large text leaves no room for the count beside the name.
   const stacked = useTextScale() > 1.4;
+  // A long word would be broken beside the icon, so the icon moves down a line.
+  const needsWidth = /\p{L}{12}/u.test(name);
   const edge = dimmed ? undefined : tonesOf(folder.colour, look).icon;
   const drawn = dimmed ? { ...folder, colour: look.colours.faint } : folder;
   const quiet = figure === 0 || folder.system === 'archive';
   const title = (
     <Txt
+      android_hyphenationFrequency="normal"
       bold={!dimmed}
       tone={dimmed ? 'faint' : 'text'}
       size={layout === 'tiles' ? 'small' : 'body'}
@@ -61,10 +64,13 @@ export function FolderFace({
     <Card edge={edge} edgeAt="top" style={[styles.tile, dimmed && styles.dim]}>
       <Row spread style={styles.head}>
         {title}
-        <FolderIcon folder={drawn} />
+        {!needsWidth && <FolderIcon folder={drawn} />}
       </Row>
-      <Row wrap style={styles.count}>
-        {count}
+      <Row spread>
+        <Row wrap style={[styles.count, styles.shrink]}>
+          {count}
+        </Row>
+        {needsWidth && <FolderIcon folder={drawn} />}
       </Row>
       <WaitingLine waiting={waiting} overdue={overdue} />
     </Card>

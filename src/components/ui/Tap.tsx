@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -28,6 +29,21 @@ function stateFor(role: TapProps['role'], selected: boolean | undefined) {
     : { 'aria-checked': selected };
 }
 
+type KeyPress = GestureResponderEvent & { key: string };
+
+/** In a browser, react-native-web lets the space bar press only a button. */
+const spaceBarFor = ({ role, disabled, onPress }: TapProps) =>
+  role === 'button' || disabled
+    ? undefined
+    : {
+        onKeyDown(event: KeyPress) {
+          if (event.key === ' ') {
+            event.preventDefault();
+            onPress?.(event);
+          }
+        },
+      };
+
 /** The base of every control: it has a role, and shows that it is pressed or disabled. */
 export function Tap({ role = 'button', selected, style, ...rest }: TapProps) {
   const styles = useStyles();
@@ -35,6 +51,7 @@ export function Tap({ role = 'button', selected, style, ...rest }: TapProps) {
     <Pressable
       role={role}
       {...stateFor(role, selected)}
+      {...spaceBarFor({ ...rest, role })}
       {...rest}
       style={({ pressed }) => [
         style,

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTapsHeld } from '../../store/tapGuard';
 import { makeStyles, useLook } from '../../theme';
 import { Button } from './Button';
-import { LockedContext } from './environment';
+import { LockedContext, useKeyboardHeight } from './environment';
 import { ToastContext, type Toast, type Toasts } from './toasts';
 import { Txt } from './Txt';
 
@@ -21,6 +21,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { space } = useLook();
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   const locked = useContext(LockedContext);
   // Undo appears under the finger, where the second tap of a double tap would hit it.
   const held = useTapsHeld();
@@ -64,7 +65,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const bottom = Math.max(insets.bottom, ...reserved.values()) + space.gap;
+  const bottom =
+    keyboard + Math.max(insets.bottom, ...reserved.values()) + space.gap;
   return (
     <ToastContext value={toasts}>
       <View style={styles.host}>

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Keyboard, useWindowDimensions } from 'react-native';
 
 /** True while the lock screen is up. Sheets, dialogs and toasts would lie above it, so they hide. */
 export const LockedContext = createContext(false);
@@ -21,4 +21,18 @@ export function useStillness(): boolean {
     return () => listener?.remove();
   }, []);
   return still;
+}
+
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return height;
 }

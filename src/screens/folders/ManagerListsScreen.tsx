@@ -31,6 +31,7 @@ export function ManagerListsScreen({
               message={t('folders.lists.onlyForwarded', { name: manager.name })}
             />
           )}
+          <OverdueList manager={manager} summaries={summaries} />
           <Section title={t('folders.manage.title')}>
             <Columns count={columns} gap={space.sm}>
               {summaries.map(summary => (
@@ -42,7 +43,6 @@ export function ManagerListsScreen({
               ))}
             </Columns>
           </Section>
-          <OverdueList manager={manager} summaries={summaries} />
         </>
       ) : (
         <EmptyState

@@ -44,10 +44,9 @@ export function useRowDrag(
       const { y, moved, offset } = finger.current;
       const way = y < windowHeight / 2 ? -1 : 1;
       const depth = EDGE - (way < 0 ? y : windowHeight - y);
-      const atEnd = drag.to === (way < 0 ? 0 : ids.length - 1);
       // A row picked up near an edge does not scroll until it is moved towards that edge.
       const meant = moved * way > 0 || offset !== finger.current.began;
-      if (depth > 0 && meant && !atEnd) {
+      if (depth > 0 && meant) {
         const step = way * Math.min(1, depth / EDGE) * FASTEST_STEP;
         finger.current.offset = scroll.scrollFrom(offset, step);
         follow(drag.id);
