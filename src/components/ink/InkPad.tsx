@@ -11,7 +11,7 @@ import { InkTools } from './InkTools';
 import { useInkDesk } from './useInkDesk';
 import { usePaperScroll } from './usePaperScroll';
 
-interface Props {
+export interface InkPadProps {
   strokes: readonly Stroke[];
   onChange(strokes: readonly Stroke[]): void;
   /** Told when the pen comes down, and when it lifts. */
@@ -21,7 +21,12 @@ interface Props {
 }
 
 /** Ruled paper with its tools. It grows with the writing, and scrolls once it fills most of the screen. */
-export function InkPad({ strokes, onChange, onContact, onScrollPast }: Props) {
+export function InkPad({
+  strokes,
+  onChange,
+  onContact,
+  onScrollPast,
+}: InkPadProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const window = useWindowDimensions();

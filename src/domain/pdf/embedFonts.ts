@@ -14,11 +14,16 @@ export interface PdfFonts {
  */
 export async function embedFonts(pdf: PDFDocument): Promise<PdfFonts> {
   pdf.registerFontkit(fontkit);
-  const embed = (base64: string) =>
-    // Ligatures would read back as other letters when the text is copied or searched.
-    pdf.embedFont(base64, { subset: true, features: { liga: false } });
+  const embed = (face: 'Roboto-Regular' | 'Roboto-Medium') =>
+    pdf.embedFont(roboto[`${face}.ttf`], {
+      subset: true,
+      // The name inside the font is UTF-16, which the phone has no decoder for.
+      customName: face,
+      // Ligatures would read back as other letters when the text is copied or searched.
+      features: { liga: false },
+    });
   return {
-    regular: await embed(roboto['Roboto-Regular.ttf']),
-    bold: await embed(roboto['Roboto-Medium.ttf']),
+    regular: await embed('Roboto-Regular'),
+    bold: await embed('Roboto-Medium'),
   };
 }

@@ -1,12 +1,10 @@
-import { z } from 'zod';
-import { audioInfoSchema, hashSchema, type AudioInfo } from '../records/fields';
+import type { AudioInfo } from '../records/fields';
 
 /** A saved recording. */
-export const clipSchema = z.object({
-  audioKey: hashSchema,
-  audioInfo: audioInfoSchema,
-});
-export type Clip = z.infer<typeof clipSchema>;
+export interface Clip {
+  audioKey: string;
+  audioInfo: AudioInfo;
+}
 
 /** A recording that another client may have sent with no length or waveform. */
 export interface PlayableClip {

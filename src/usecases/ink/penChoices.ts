@@ -1,22 +1,26 @@
-import { z } from 'zod';
+import type { InkColour, InkWidth } from '../../domain/ink/pens';
+import { readValue, writeValue } from '../../repositories/storedValue';
 import type { Workspace } from '../Workspace';
 
 const KEY = 'pen';
 
-const choicesSchema = z.object({
-  version: z.literal(1).default(1),
-  colour: z.enum(['blue', 'black', 'red', 'green']).default('blue'),
-  width: z.enum(['fine', 'medium', 'bold']).default('medium'),
-  penSeen: z.boolean().default(false),
+export interface PenChoices {
+  colour: InkColour;
+  width: InkWidth;
+  penSeen: boolean;
   /** Set once the user overrules the habit of fingers drawing only until a pen is seen. */
-  fingersDraw: z.boolean().optional(),
-});
-export type PenChoices = z.infer<typeof choicesSchema>;
+  fingersDraw?: boolean;
+}
+
+const FIRST_CHOICES: PenChoices = {
+  colour: 'blue',
+  width: 'medium',
+  penSeen: false,
+};
 
 /** How the user writes on this device. */
 export const penChoices = ({ local }: Workspace): PenChoices =>
-  choicesSchema.safeParse(JSON.parse(local.get(KEY) ?? '{}')).data ??
-  choicesSchema.parse({});
+  readValue<PenChoices>(local, KEY) ?? FIRST_CHOICES;
 
 export const fingersDraw = (choices: PenChoices): boolean =>
   choices.fingersDraw ?? !choices.penSeen;
@@ -27,5 +31,5 @@ export function choosePen(
 ): void {
   const choices = { ...penChoices(workspace), ...changes };
   // A choice that cannot be stored is not worth interrupting the writing for.
-  workspace.local.set(KEY, JSON.stringify(choices)).catch(() => {});
+  writeValue(workspace.local, KEY, choices).catch(() => {});
 }

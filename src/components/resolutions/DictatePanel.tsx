@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Doc } from '../../domain/records/document';
+import { wordsOf } from '../../domain/resolutions/form';
+import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
+import { firstBlank } from '../../domain/templates/placeholders';
+import { makeStyles } from '../../theme';
+import { Aside } from '../documents/Aside';
+import { ExecutorPicker } from '../pickers/ExecutorPicker';
+import { Button, IconButton, Notice, Row } from '../ui';
+import { useResolutionForm } from './useResolutionForm';
+import { VoiceField } from './VoiceField';
+
+interface Props {
+  document: Doc;
+  /** Also called after Save. What was said stays in the document's autosave. */
+  onClose(): void;
+  onEdit(): void;
+}
+
+/** Takes the place of the viewer's buttons, and records from the moment it shows. The document stays readable. */
+export function DictatePanel({ document, onClose, onEdit }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const control = useResolutionForm({ document, dictate: true });
+  const { form, change, dictation, fault, status } = control;
+  const [first = EMPTY_POINT, ...others] = form.points;
+  const { text } = wordsOf(form);
+  const alsoSent = [text, form.strokes.length > 0 && t('resolutions.ink.title')]
+    .filter(Boolean)
+    .join(' · ');
+
+  async function edit() {
+    if (await dictation.stop()) {
+      onClose();
+      onEdit();
+    }
+  }
+
+  async function save() {
+    if (firstBlank(text)) {
+      await edit();
+    } else if ((await control.save()) === 'saved') {
+      onClose();
+    }
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={t('resolutions.voice.dictate')}
+      style={styles.panel}
+    >
+      <VoiceField control={control} />
+      {status === 'failed' && (
+        <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
+      )}
+      {fault && <Notice tone="danger" message={fault.message} />}
+      {alsoSent ? (
+        <Aside icon="pencil-outline" lines={2}>
+          {alsoSent}
+        </Aside>
+      ) : null}
+      <ExecutorPicker
+        scroll
+        value={first.executorIds}
+        onChange={executorIds =>
+          change({ points: [{ ...first, executorIds }, ...others] })
+        }
+      />
+      <Row>
+        <IconButton
+          icon="close"
+          label={t('resolutions.voice.closeDictation')}
+          style={styles.side}
+          onPress={onClose}
+        />
+        <Button
+          icon="check"
+          label={t('common.save')}
+          busy={control.saving}
+          style={styles.save}
+          onPress={save}
+        />
+        <IconButton
+          icon="pencil-outline"
+          label={t('resolutions.voice.openEditor')}
+          style={styles.side}
+          onPress={edit}
+        />
+      </Row>
+      {control.studio}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours, space }) => ({
+  panel: { gap: space.gap },
+  save: { flex: 1, minHeight: 56 },
+  side: { height: 56, backgroundColor: colours.field },
+}));

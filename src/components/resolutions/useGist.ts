@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { shorten } from '../../domain/characters';
+import type { Instruction } from '../../domain/records/resolution';
+import { useNames } from '../../hooks/useContacts';
+import { useDates } from '../../i18n';
+
+/** Puts a resolution or a draft in a line: `what` it says, and `who` is to do it by when. */
+export function useGist() {
+  const { t } = useTranslation();
+  const names = useNames();
+  const dates = useDates();
+  return (record: Instruction & { transcript?: string | null }) => ({
+    what: [
+      shorten(
+        (record.text || record.transcript || '').replace(/\s+/g, ' '),
+        160,
+      ),
+      record.inkKey && t('resolutions.ink.title'),
+      record.audioKey && t('resolutions.voice.title'),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    who: [
+      names(record.executorIds),
+      record.dueAt && t('resolutions.due', { date: dates.day(record.dueAt) }),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  });
+}

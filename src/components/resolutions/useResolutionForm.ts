@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../domain/limits';
+import type { Doc } from '../../domain/records/document';
+import { faultOf, type FormFault } from '../../domain/resolutions/form';
+import type { Clip } from '../../domain/voice/clip';
+import { useMe } from '../../hooks/useRecords';
+import { useSignal } from '../../hooks/useSignal';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { draftFor } from '../../usecases/resolutions/drafts';
+import { openForm } from '../../usecases/resolutions/openForm';
+import { issueForm, submitForm } from '../../usecases/resolutions/saveForm';
+import { useInkPicture } from '../ink/useInkPicture';
+import { useToast } from '../ui';
+import { useSaving } from '../ui/useSaving';
+import { useDictation } from '../voice/useDictation';
+import { useIssuing } from './useIssuing';
+
+interface Options {
+  document: Doc;
+  draftId?: string;
+  /** Starts recording at once. */
+  dictate?: boolean;
+}
+
+export type FormControl = ReturnType<typeof useResolutionForm>;
+
+/** A document's autosaved form, with its recorder and its Save. Remount it for another document. */
+export function useResolutionForm({ document, draftId, dictate }: Options) {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { role } = useMe();
+  const toast = useToast();
+  const issuing = useIssuing(document);
+  const { saving, attempt } = useSaving();
+  const { pictureOf, studio } = useInkPicture();
+  const [refused, setRefused] = useState(false);
+
+  const [open] = useState(() => {
+    // An assistant has one draft a document, and goes on with it.
+    const own =
+      role === 'assistant'
+        ? draftFor(workspace.records, document.id, role)
+        : undefined;
+    return openForm(workspace, document.id, draftId ?? own?.id);
+  });
+  const form = useSignal(open.form);
+
+  const slot = useRef<'clip' | 'retake'>('clip');
+  const keep = (clip: Clip | null) => open.change({ [slot.current]: clip });
+  // With two recordings to choose between, a third would cost one of them.
+  const [startsAtOnce] = useState(dictate && !form.retake);
+  const dictation = useDictation(
+    {
+      onStart() {
+        slot.current = open.form.current().clip ? 'retake' : 'clip';
+      },
+      onProgress: keep,
+      onClip: keep,
+    },
+    startsAtOnce,
+  );
+
+  /** Ends any recording, then issues the resolution or submits the draft. A failure has been shown. */
+  async function save(): Promise<'saved' | FormFault | undefined> {
+    let outcome: 'saved' | FormFault | undefined;
+    await attempt(async () => {
+      if (!(await dictation.stop())) {
+        return;
+      }
+      outcome = faultOf(open.form.current());
+      if (outcome) {
+        setRefused(true);
+      } else if (role === 'manager') {
+        const issued = await issuing(untitled =>
+          issueForm(workspace, open, pictureOf, untitled),
+        );
+        outcome = issued ? 'saved' : undefined;
+      } else {
+        await submitForm(workspace, open, pictureOf);
+        toast(t('resolutions.draft.submitted'));
+        outcome = 'saved';
+      }
+    });
+    return outcome;
+  }
+
+  const fault = faultOf(form);
+  return {
+    form,
+    status: useSignal(open.status),
+    change: open.change,
+    async startOver() {
+      setRefused(false);
+      await dictation.discard();
+      await open.startOver();
+    },
+    dictation,
+    fault:
+      fault && (refused || fault.kind === 'tooLong')
+        ? {
+            index: fault.index,
+            message: t(`resolutions.editor.${fault.kind}`, {
+              number: fault.index + 1,
+              limit: LIMITS.text,
+            }),
+          }
+        : undefined,
+    saving,
+    save,
+    studio,
+  };
+}

@@ -1,0 +1,147 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InstructionView } from '../../components/resolutions/InstructionView';
+import { ShareSlipButton } from '../../components/resolutions/ShareSlipButton';
+import { TranscriptForm } from '../../components/resolutions/TranscriptForm';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  Notice,
+  Row,
+  Screen,
+  Skeleton,
+} from '../../components/ui';
+import type { Doc } from '../../domain/records/document';
+import type { Resolution } from '../../domain/records/resolution';
+import { needsTranscript } from '../../domain/resolutions/transcript';
+import { useNames } from '../../hooks/useContacts';
+import { useGo } from '../../hooks/useGo';
+import {
+  useChildren,
+  useMe,
+  useRecord,
+  useSlice,
+} from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { useDates } from '../../i18n';
+import type { ScreenProps } from '../screenSet';
+
+export function ResolutionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ResolutionDetail'>) {
+  const { t } = useTranslation();
+  const { records } = useWorkspace();
+  const resolution = useRecord('resolution', route.params.resolutionId);
+  const document = useRecord('document', resolution?.documentId);
+  const mayBeArchived = !useSlice(view => view.isArchiveOpen()) && !document;
+  useEffect(() => {
+    if (mayBeArchived) {
+      void records.openArchive();
+    }
+  }, [mayBeArchived, records]);
+
+  return resolution && document ? (
+    <Detail key={resolution.id} resolution={resolution} document={document} />
+  ) : (
+    <Screen title={t('resolutions.title')} onBack={navigation.goBack}>
+      {mayBeArchived ? (
+        <Skeleton cards={2} />
+      ) : (
+        <EmptyState
+          icon="file-remove-outline"
+          title={t('resolutions.detail.missing')}
+          hint={t('resolutions.detail.missingHint')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface DetailProps {
+  resolution: Resolution;
+  document: Doc;
+}
+
+function Detail({ resolution, document }: DetailProps) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const dates = useDates();
+  const names = useNames();
+  const { id, authorId, createdAt, inkKey, audioKey, transcript } = resolution;
+  const mayType = useMe().role === 'assistant' && !!(inkKey ?? audioKey);
+  const [awaited] = useState(mayType && needsTranscript(resolution));
+  const [typing, setTyping] = useState(awaited);
+  const rival = useChildren('resolution', document.id).find(
+    other =>
+      other.id === resolution.differsFromId || other.differsFromId === id,
+  );
+
+  return (
+    <Screen
+      title={t('resolutions.title')}
+      subtitle={`${names([authorId])} · ${dates.dayAndTime(createdAt)}`}
+      onBack={go.goBack}
+      footer={
+        !typing && (
+          <Row wrap>
+            {resolution.text.trim() !== '' && (
+              <Button
+                grow
+                variant="outline"
+                label={t('resolutions.detail.saveAsTemplate')}
+                onPress={() =>
+                  go.navigate('TemplateEditor', {
+                    from: { entity: 'resolution', id },
+                  })
+                }
+              />
+            )}
+            <ShareSlipButton resolution={resolution} document={document} />
+          </Row>
+        )
+      }
+    >
+      {rival && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          message={t('resolutions.detail.differs')}
+          action={{
+            label: t('resolutions.detail.showOther'),
+            onPress: () => go.setParams({ resolutionId: rival.id }),
+          }}
+        />
+      )}
+      <Card flush>
+        <ListRow
+          chevron
+          icon="file-document-outline"
+          title={document.title}
+          subtitle={`${document.number} · ${document.sender}`}
+          onPress={() => go.push('DocumentViewer', { documentId: document.id })}
+        />
+      </Card>
+      <InstructionView
+        record={typing ? { ...resolution, transcript: null } : resolution}
+      />
+      {typing ? (
+        <TranscriptForm
+          resolution={resolution}
+          onSaved={awaited ? go.goBack : () => setTyping(false)}
+        />
+      ) : (
+        mayType && (
+          <Button
+            variant="outline"
+            icon="keyboard-outline"
+            label={t(`resolutions.transcript.${transcript ? 'edit' : 'add'}`)}
+            onPress={() => setTyping(true)}
+          />
+        )
+      )}
+    </Screen>
+  );
+}

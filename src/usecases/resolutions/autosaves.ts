@@ -1,0 +1,78 @@
+import { decodeStrokes, encodeStrokes } from '../../domain/ink/codec';
+import type { ResolutionForm } from '../../domain/resolutions/form';
+import { readValue, writeValue } from '../../repositories/storedValue';
+import type { Workspace } from '../Workspace';
+
+/** All of a device's autosaves lie under one key, since the store cannot list its keys. */
+const KEY = 'resolutionForms';
+const ABANDONED_MS = 30 * 24 * 60 * 60 * 1000;
+
+type Autosave = Omit<ResolutionForm, 'strokes'> & { ink: string; at: number };
+type Autosaves = Record<string, Autosave>;
+
+const encoded = new WeakMap<ResolutionForm['strokes'], string>();
+
+function inkOf({ strokes }: ResolutionForm): string {
+  const ink = encoded.get(strokes) ?? encodeStrokes(strokes);
+  encoded.set(strokes, ink);
+  return ink;
+}
+
+const readAll = ({ local }: Workspace) =>
+  readValue<Autosaves>(local, KEY) ?? {};
+
+/** An autosave outlives its Save, so that Undo brings it back. It is spent while its resolution exists. */
+export const isSpent = ({ records }: Workspace, { id }: { id: string }) =>
+  !!records.get('resolution', id);
+
+export function readAutosave(
+  workspace: Workspace,
+  name: string,
+): ResolutionForm | undefined {
+  const saved = readAll(workspace)[name];
+  return saved && !isSpent(workspace, saved)
+    ? { ...saved, strokes: decodeStrokes(saved.ink) }
+    : undefined;
+}
+
+function isOver(workspace: Workspace, saved: Autosave): boolean {
+  if (isSpent(workspace, saved)) {
+    return workspace.sync.summary.current().pending === 0;
+  }
+  const document = workspace.records.get('document', saved.documentId);
+  return (
+    (!document || document.status === 'done') &&
+    workspace.now().getTime() - saved.at > ABANDONED_MS
+  );
+}
+
+const recordingsOf = (all: Autosaves) =>
+  Object.values(all).flatMap(({ clip, retake }) =>
+    [clip, retake].flatMap(one => one?.audioKey ?? []),
+  );
+
+/** Stores or removes one autosave, clears those that are over, and lets go of recordings that none names. */
+export async function writeAutosave(
+  workspace: Workspace,
+  name: string,
+  form: ResolutionForm | undefined,
+): Promise<void> {
+  const before = readAll(workspace);
+  const after = Object.fromEntries(
+    Object.entries(before).filter(
+      ([other, saved]) => other !== name && !isOver(workspace, saved),
+    ),
+  );
+  if (form) {
+    const { strokes: _, ...rest } = form;
+    after[name] = { ...rest, ink: inkOf(form), at: workspace.now().getTime() };
+  }
+  await writeValue(workspace.local, KEY, after);
+
+  const kept = recordingsOf(after);
+  for (const audioKey of recordingsOf(before)) {
+    if (!kept.includes(audioKey)) {
+      await workspace.files.releaseMedia(audioKey);
+    }
+  }
+}
