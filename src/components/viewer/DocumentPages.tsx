@@ -1,0 +1,131 @@
+import {
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Doc } from '../../domain/records/document';
+import { makeStyles } from '../../theme';
+import { FindBar } from './FindBar';
+import { PageCounter } from './PageCounter';
+import { PageFrame } from './PageFrame';
+import { PagesCover } from './PagesCover';
+import { usePageLink, useReport } from './usePageLink';
+
+export interface DocumentPagesHandle {
+  goToPage(page: number): void;
+}
+
+interface Props {
+  document: Doc;
+  /** Opened and drawn ahead, so that it shows at once when it becomes `document`. */
+  next?: Doc;
+  /** Where to open the document, counted from 1. */
+  page?: number;
+  /** A search hit's words, to mark. */
+  find?: string | readonly string[];
+  finding?: boolean;
+  onFindClose?(): void;
+  onPageChange?(page: number, pages: number): void;
+  ref?: Ref<DocumentPagesHandle>;
+}
+
+/** A document's pages with their marks and tools. Keep it mounted from one document to the next. */
+export function DocumentPages({
+  document,
+  next,
+  page,
+  find = '',
+  finding,
+  onFindClose,
+  onPageChange,
+  ref,
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id } = document;
+  const { link, frame, frameKey, backdrop, file, crashed, reopen, onGone } =
+    usePageLink(document, next, page);
+  const reported = useReport(link, id, 'stage');
+  const stage = crashed
+    ? 'failed'
+    : (file.size !== undefined && reported) || 'opening';
+  const isDrawn = stage === 'drawn';
+
+  const goToPage = (wanted: number) =>
+    link.order(id, { type: 'goTo', page: wanted });
+  useImperativeHandle(ref, () => ({ goToPage }));
+  const followPage = useEffectEvent(() => {
+    if (page && page !== link.state.getState().reports[id]?.position?.page) {
+      goToPage(page);
+    }
+  });
+  useEffect(() => followPage(), [page]);
+
+  const hit = [find].flat().join(' ');
+  const [closedHit, setClosedHit] = useState('');
+  const words = closedHit === id + hit ? '' : hit;
+  const closeFind = () => {
+    setClosedHit(id + hit);
+    onFindClose?.();
+  };
+  const isFinding = isDrawn && Boolean(finding || words);
+
+  return (
+    <View style={styles.whole}>
+      {isFinding && (
+        <FindBar
+          key={id + words}
+          link={link}
+          documentId={id}
+          words={words}
+          onClose={closeFind}
+        />
+      )}
+      <View style={[styles.pages, { backgroundColor: backdrop }]}>
+        <PageFrame
+          key={frameKey}
+          ref={frame}
+          label={t('viewer.pages')}
+          onMessage={text => link.receive(text)}
+          onGone={onGone}
+          onScroll={dy =>
+            link.order(id, {
+              type: 'nudge',
+              dx: 0,
+              dy: -dy,
+              zoom: 1,
+              x: 0,
+              y: 0,
+            })
+          }
+        />
+        {isDrawn ? (
+          <PageCounter
+            link={link}
+            documentId={id}
+            onPageChange={onPageChange}
+          />
+        ) : (
+          <PagesCover
+            key={id}
+            file={file}
+            stage={stage}
+            onPassword={password =>
+              link.order(id, { type: 'password', password })
+            }
+            onReopen={reopen}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  whole: { flex: 1 },
+  pages: { flex: 1, overflow: 'hidden' },
+}));

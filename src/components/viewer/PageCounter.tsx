@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Notice, Tap, Txt } from '../ui';
+import { GoToPageSheet } from './GoToPageSheet';
+import type { PageLink } from './PageLink';
+import { useReport } from './usePageLink';
+
+interface Props {
+  link: PageLink;
+  documentId: string;
+  onPageChange?(page: number, pages: number): void;
+}
+
+/** Says which page is in view, to the reader and to the screen, and jumps to another. */
+export function PageCounter({ link, documentId, onPageChange }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [asking, setAsking] = useState(false);
+  const position = useReport(link, documentId, 'position');
+  const { page = 1, pages = 1, broken } = position ?? {};
+
+  const report = useEffectEvent(() => onPageChange?.(page, pages));
+  useEffect(() => report(), [documentId, page, pages]);
+
+  return (
+    <>
+      {broken && (
+        <View style={styles.notice}>
+          <Notice tone="danger" message={t('viewer.brokenPage', { page })} />
+        </View>
+      )}
+      {pages > 1 && (
+        <Tap
+          aria-label={t('viewer.pageOf', { page, pages })}
+          accessibilityHint={t('viewer.goToPage')}
+          onPress={() => setAsking(true)}
+          style={styles.target}
+        >
+          <Txt size="caption" bold tone="onToast" style={styles.counter}>
+            {`${page} / ${pages}`}
+          </Txt>
+        </Tap>
+      )}
+      {asking && (
+        <GoToPageSheet
+          pages={pages}
+          onGo={wanted =>
+            link.order(documentId, { type: 'goTo', page: wanted })
+          }
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colours, space, radius, target }) => ({
+  target: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.md,
+    minHeight: target,
+    minWidth: target,
+    justifyContent: 'center',
+  },
+  counter: {
+    overflow: 'hidden',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colours.toast,
+    opacity: 0.85,
+  },
+  notice: {
+    position: 'absolute',
+    top: target + space.sm,
+    left: space.md,
+    right: space.md,
+  },
+}));

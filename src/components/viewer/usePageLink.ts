@@ -1,0 +1,82 @@
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import type { Doc } from '../../domain/records/document';
+import type { ShownFile } from '../../domain/viewerMessages';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { useLook } from '../../theme';
+import type { PageFrameHandle } from './pageFrameProps';
+import { PageLink, type Report } from './PageLink';
+import { readForPage } from './readForPage';
+import { useDocumentFile } from './useDocumentFile';
+
+/** A file that ends the page's process this often is not opened again unasked. */
+const MOST_CRASHES = 2;
+
+export const useReport = <K extends keyof Report>(
+  link: PageLink,
+  id: string,
+  part: K,
+) => useStore(link.state, ({ reports }) => reports[id]?.[part]);
+
+/** Keeps the PDF page showing `document`, with `next` opened behind it. */
+export function usePageLink(document: Doc, next?: Doc, page?: number) {
+  const workspace = useWorkspace();
+  const { colours, scheme } = useLook();
+  const frame = useRef<PageFrameHandle>(null);
+  const [shown] = useState(() => new Map<string, Doc>());
+  const [link] = useState(
+    () =>
+      new PageLink(
+        text => frame.current?.post(text),
+        source => readForPage(workspace, shown, source),
+      ),
+  );
+  const start = useStore(link.state, state => state.start);
+  const [frameKey, setFrameKey] = useState(0);
+  const [crashes, setCrashes] = useState({ id: '', count: 0 });
+  const crashed = crashes.id === document.id && crashes.count >= MOST_CRASHES;
+  const file = useDocumentFile(document);
+  const nextFile = useDocumentFile(next);
+
+  const backdrop = scheme === 'dark' ? colours.field : colours.line;
+  useLayoutEffect(() => {
+    link.send({ type: 'look', backdrop, accent: colours.ink });
+  }, [link, start, backdrop, colours.ink]);
+
+  const show = useEffectEvent(() => {
+    const offer = (one?: Doc, size?: number): ShownFile | null => {
+      if (!one || size === undefined || crashed) {
+        return null;
+      }
+      shown.set(one.id, one);
+      return { id: one.id, size, title: one.title };
+    };
+    link.send({
+      type: 'show',
+      current: offer(document, file.size),
+      next: offer(next, nextFile.size),
+      page,
+    });
+  });
+  useLayoutEffect(
+    () => show(),
+    [start, crashed, document.id, file.size, next?.id, nextFile.size],
+  );
+
+  const restart = (count: number) => {
+    link.reset();
+    setCrashes({ id: document.id, count });
+    setFrameKey(key => key + 1);
+  };
+
+  return {
+    link,
+    frame,
+    frameKey,
+    backdrop,
+    file,
+    crashed,
+    reopen: () => restart(0),
+    onGone: () => restart(crashes.id === document.id ? crashes.count + 1 : 1),
+  };
+}
