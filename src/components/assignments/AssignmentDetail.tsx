@@ -15,6 +15,7 @@ import { useUndoable } from '../documents/useUndoable';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { updateAssignment } from '../../usecases/assignments/updateAssignment';
 import { DuePicker } from '../pickers/DuePicker';
+import { InkAndVoice } from '../resolutions/InkAndVoice';
 import {
   Button,
   Card,
@@ -119,6 +120,7 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }) {
           ].join('\n')}
         </Txt>
       </Card>
+      <InkAndVoice record={assignment} />
       {documentId && isFromDesk(me, assignment) && (
         <DocumentLink documentId={documentId} />
       )}

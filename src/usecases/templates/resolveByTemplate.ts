@@ -1,9 +1,9 @@
-import { v4 as newId } from 'uuid';
 import { summarise } from '../../domain/instruction';
 import type { Doc } from '../../domain/records/document';
 import type { Filled } from '../../domain/templates/applyTemplate';
 import type { BatchReport } from '../documents/batch';
 import { submitBatch } from '../documents/submitBatch';
+import { resolutionIntent } from '../resolutions/issueResolution';
 import type { Workspace } from '../Workspace';
 import { noteTemplateUse } from './noteTemplateUse';
 
@@ -21,15 +21,11 @@ export async function resolveByTemplate(
       document.purpose !== 'review'
         ? 'notForReview'
         : fill(document).gap && 'needsResolution',
-    document => ({
-      entity: 'resolution',
-      op: 'create',
-      payload: {
-        id: newId(),
+    document =>
+      resolutionIntent({
         documentId: document.id,
         ...summarise(fill(document).points),
-      },
-    }),
+      }),
   );
   noteTemplateUse(
     workspace,
