@@ -1,11 +1,7 @@
-import { existsSync } from 'node:fs';
-import { root, run } from './run.mjs';
+import { run } from './run.mjs';
 
-for (const part of ['viewer', 'server']) {
-  if (existsSync(`${root}/${part}/build.mjs`)) {
-    run('node', [`${part}/build.mjs`]);
-  }
-}
+run('node', ['viewer/build.mjs']);
+run('node', ['server/build.mjs']);
 run('vite', [
   'build',
   '--config',

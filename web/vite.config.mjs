@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
@@ -25,6 +26,30 @@ const worklets = {
   },
 };
 
+/** The PDF frame inherits this policy on top of its own, so its one inline script is named here. */
+const contentPolicy = {
+  name: 'content-policy',
+  transformIndexHtml() {
+    const { scriptHash } = JSON.parse(
+      readFileSync(fromHere('../viewer/dist/page.json'), 'utf8'),
+    );
+    const content = [
+      "default-src 'self' blob: data:",
+      `script-src 'self' 'wasm-unsafe-eval' '${scriptHash}'`,
+      "worker-src 'self' blob:",
+      "style-src 'unsafe-inline'",
+      "object-src 'none'",
+      "base-uri 'none'",
+    ].join('; ');
+    return [
+      {
+        tag: 'meta',
+        attrs: { 'http-equiv': 'Content-Security-Policy', content },
+      },
+    ];
+  },
+};
+
 export default defineConfig({
   root: fromHere('.'),
   logLevel: 'warn',
@@ -45,12 +70,15 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 8000,
     rolldownOptions: {
+      // CanvasKit names Node's modules in a branch that a browser never takes.
+      external: ['fs', 'path'],
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false },
     },
   },
   plugins: [
     worklets,
+    contentPolicy,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {
