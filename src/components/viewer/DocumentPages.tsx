@@ -6,9 +6,9 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
-import { makeStyles } from '../../theme';
+import { MarkedPages } from '../annotations/MarkedPages';
 import { FindBar } from './FindBar';
 import { PageCounter } from './PageCounter';
 import { PageFrame } from './PageFrame';
@@ -45,7 +45,6 @@ export function DocumentPages({
   ref,
 }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { id } = document;
   const { link, frame, frameKey, backdrop, file, crashed, reopen, onGone } =
     usePageLink(document, next, page);
@@ -74,58 +73,47 @@ export function DocumentPages({
   };
   const isFinding = isDrawn && Boolean(finding || words);
 
+  const findBar = isFinding && (
+    <FindBar
+      key={id + words}
+      link={link}
+      documentId={id}
+      words={words}
+      onClose={closeFind}
+    />
+  );
+  const overPages = isDrawn ? (
+    <PageCounter link={link} documentId={id} onPageChange={onPageChange} />
+  ) : (
+    <PagesCover
+      key={id}
+      file={file}
+      stage={stage}
+      onPassword={password => link.order(id, { type: 'password', password })}
+      onReopen={reopen}
+    />
+  );
+  const scrollBy = (dy: number) =>
+    link.order(id, { type: 'nudge', dx: 0, dy: -dy, zoom: 1, x: 0, y: 0 });
+
   return (
-    <View style={styles.whole}>
-      {isFinding && (
-        <FindBar
-          key={id + words}
-          link={link}
-          documentId={id}
-          words={words}
-          onClose={closeFind}
-        />
-      )}
-      <View style={[styles.pages, { backgroundColor: backdrop }]}>
+    <MarkedPages
+      link={link}
+      documentId={id}
+      isDrawn={isDrawn}
+      above={findBar}
+      over={overPages}
+    >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
         <PageFrame
           key={frameKey}
           ref={frame}
           label={t('viewer.pages')}
           onMessage={text => link.receive(text)}
           onGone={onGone}
-          onScroll={dy =>
-            link.order(id, {
-              type: 'nudge',
-              dx: 0,
-              dy: -dy,
-              zoom: 1,
-              x: 0,
-              y: 0,
-            })
-          }
+          onScroll={scrollBy}
         />
-        {isDrawn ? (
-          <PageCounter
-            link={link}
-            documentId={id}
-            onPageChange={onPageChange}
-          />
-        ) : (
-          <PagesCover
-            key={id}
-            file={file}
-            stage={stage}
-            onPassword={password =>
-              link.order(id, { type: 'password', password })
-            }
-            onReopen={reopen}
-          />
-        )}
       </View>
-    </View>
+    </MarkedPages>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  whole: { flex: 1 },
-  pages: { flex: 1, overflow: 'hidden' },
-}));

@@ -1,0 +1,125 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { annotationTypeSchema } from '../../domain/records/annotation';
+import { useChildren, useUserSettings } from '../../hooks/useRecords';
+import { useSignal } from '../../hooks/useSignal';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { isCameraDenied } from '../../services/camera';
+import { makeStyles } from '../../theme';
+import { IconButton, Sheet, useToast } from '../ui';
+import { MicrophoneDenied } from '../voice/MicrophoneDenied';
+import { useMicrophone } from '../voice/useMicrophone';
+import { CameraDenied } from './CameraDenied';
+import { MarkListSheet } from './MarkListSheet';
+import { TOOL_ICONS } from './toolIcons';
+import type { Marking } from './useMarking';
+
+/** Looks again on each return to the app and each change of tool. */
+function useDeniedTools(cue: unknown) {
+  const inFront = useSignal(useWorkspace().ports.foreground);
+  const [photo, setPhoto] = useState(false);
+  useEffect(() => {
+    isCameraDenied().then(setPhoto, () => setPhoto(false));
+  }, [inFront, cue]);
+  return { photo, audio: useMicrophone(cue).denied };
+}
+
+export function ToolBar({
+  marking,
+  ready,
+}: {
+  marking: Marking;
+  ready: boolean;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const toast = useToast();
+  const { documentId, history, mode, setMode } = marking;
+  const { hiddenButtons } = useUserSettings();
+  const marks = useChildren('annotation', documentId);
+  const canUndo = useSignal(history.canUndo);
+  const denied = useDeniedTools(mode.tool);
+  const [sheet, setSheet] = useState<'list' | 'denied'>();
+
+  const tools = annotationTypeSchema.options.filter(
+    tool => !hiddenButtons.includes(tool),
+  );
+  if (tools.length === 0 && marks.length === 0 && !canUndo) {
+    return null;
+  }
+  const isDenied = (tool: string) =>
+    (tool === 'photo' || tool === 'audio') && denied[tool];
+  const undo = async () =>
+    (await history.undo()) || toast(t('viewer.marks.cannotUndo'));
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('viewer.marks.tools')}
+      style={styles.bar}
+    >
+      {tools.map(tool => (
+        <IconButton
+          key={tool}
+          icon={TOOL_ICONS[tool]}
+          label={t(`viewer.tools.${tool}`)}
+          tone="secondary"
+          selected={mode.tool === tool}
+          disabled={!ready || isDenied(tool)}
+          onPress={() => setMode(mode.tool === tool ? {} : { tool })}
+        />
+      ))}
+      {tools.some(isDenied) && (
+        <IconButton
+          icon="alert-circle-outline"
+          tone="warning"
+          label={t('viewer.marks.whyOff')}
+          onPress={() => setSheet('denied')}
+        />
+      )}
+      <IconButton
+        icon="undo"
+        tone="secondary"
+        label={t('viewer.marks.undo')}
+        disabled={!canUndo}
+        onPress={() => marking.showFailure(undo())}
+      />
+      <IconButton
+        icon="comment-text-multiple-outline"
+        size={22}
+        tone="secondary"
+        label={t('viewer.marks.listed', { total: marks.length })}
+        disabled={!ready || marks.length === 0}
+        onPress={() => setSheet('list')}
+      />
+      {sheet === 'list' && (
+        <MarkListSheet
+          marks={marks}
+          onPick={marking.select}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      <Sheet
+        visible={sheet === 'denied' && tools.some(isDenied)}
+        title={t('viewer.marks.whyOff')}
+        onClose={() => setSheet(undefined)}
+      >
+        {denied.photo && <CameraDenied />}
+        {denied.audio && <MicrophoneDenied />}
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.line,
+    backgroundColor: colours.page,
+  },
+}));

@@ -1,0 +1,2 @@
+export const isCameraDenied = async (): Promise<boolean> =>
+  (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
