@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { resolutionFiles } from '../../src/domain/slip/resolutionFiles';
 import type { ExportSource } from '../documents/exportSource';
 import { detachedSignature } from './detachedSignature';
 
@@ -46,6 +48,19 @@ function signatureParts(source: ExportSource): Part[] {
   ];
 }
 
+const resolutionParts = ({
+  document,
+  resolutions,
+  contacts,
+  read,
+}: ExportSource) =>
+  resolutionFiles({
+    document,
+    resolutions,
+    nameOf: id => contacts.get(id)?.name,
+    readMedia: async key => buffer(await read(key)),
+  });
+
 /** Only an earlier export of the same document may be replaced, so that two are never mixed. */
 async function refuseToMix(outDir: string, id: string, names: string[]) {
   const earlier = await readFile(join(outDir, DECISION), 'utf8')
@@ -87,7 +102,11 @@ export async function exportDocument(
   source: ExportSource,
   outDir: string,
 ): Promise<string[]> {
-  const parts = [decisionPart(source), ...signatureParts(source)];
+  const parts = [
+    decisionPart(source),
+    ...signatureParts(source),
+    ...(await resolutionParts(source)),
+  ];
   const names = [ORIGINAL, ...parts.map(({ name }) => name)];
   await refuseToMix(outDir, source.document.id, [...names, SIGNATURE]);
   await mkdir(outDir, { recursive: true, mode: 0o700 });

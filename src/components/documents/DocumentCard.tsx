@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { holdTaps, unlessHeld } from '../../store/tapGuard';
 import { makeStyles, useLook } from '../../theme';
+import { DraftLine } from '../resolutions/DraftLine';
 import { Card, Icon, PurposeChip, Row, Tap, Txt } from '../ui';
 import { Aside } from './Aside';
 import { CardFooter } from './CardFooter';
@@ -128,6 +129,9 @@ export function DocumentCard({
                 {note}
               </Aside>
             ) : null}
+            {status !== 'done' && actions.draft && (
+              <DraftLine draft={actions.draft} />
+            )}
           </View>
         </Tap>
         {/* A list reuses its cards, and a tap on its way to this one must not reach the next. */}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
@@ -10,18 +10,23 @@ import { unlessHeld } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
 import { nextIn, previousIn } from '../../usecases/documents/followRun';
 import { markOpened } from '../../usecases/documents/markOpened';
-import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { IconButton, PillRow, READING_WIDTH, Screen, Tap } from '../ui';
+import {
+  rememberedPage,
+  rememberPage,
+} from '../../usecases/documents/readingPlaces';
+import { ShareSheet } from '../annotations/ShareSheet';
+import { DictatePanel } from '../resolutions/DictatePanel';
+import { IconButton, READING_WIDTH, Screen } from '../ui';
 import type { TopBarProps } from '../ui/TopBar';
-import { ActionBar, type Steps } from './ActionBar';
+import { DocumentPages } from '../viewer/DocumentPages';
 import { useActionsHost } from './actionsHost';
-import { Aside } from './Aside';
-import { Guarded } from './Guarded';
+import type { Steps } from './MainAction';
 import type { MenuItem } from './MenuSheet';
 import { ShortcutsSheet } from './ShortcutsSheet';
 import { useDocumentActions } from './useDocumentActions';
 import type { Reading, ReadingControl } from './useReading';
 import { useShortcuts } from './useShortcuts';
+import { ViewerFooter } from './ViewerFooter';
 import { ViewerTitle } from './ViewerTitle';
 
 /** Where a search found its words. */
@@ -47,18 +52,34 @@ function useStillOffered({ id, status }: Doc): boolean {
   return status !== 'done' || (seenOpen === id && !outbox.closes(id));
 }
 
-export function DocumentPane({ document, reading, control, ...bar }: Props) {
+export function DocumentPane({
+  document,
+  reading,
+  control,
+  hit,
+  ...bar
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const workspace = useWorkspace();
   const focused = useIsFocused();
-  const { present } = useActionsHost();
-  const { id, note, status } = document;
+  const { present, dismiss } = useActionsHost();
+  const { id } = document;
   const actions = useDocumentActions(document, () => control.edit());
   const offered = useStillOffered(document);
   const next = useSlice(() => nextIn(workspace, reading));
   const previous = useSlice(() => previousIn(workspace, reading));
-  const [, setFindingIn] = useState<string>();
+  const [findingIn, setFindingIn] = useState<string>();
+  const [dictatingOn, setDictatingOn] = useState<string>();
+  if (dictatingOn && (dictatingOn !== id || reading.editor)) {
+    // Coming back to the document must not turn the microphone on by itself.
+    setDictatingOn(undefined);
+  }
+  const dictating = dictatingOn === id;
+  const page = useMemo(
+    () => hit?.page ?? rememberedPage(workspace, id),
+    [hit?.page, id, workspace],
+  );
 
   useEffect(() => {
     if (focused) {
@@ -75,6 +96,11 @@ export function DocumentPane({ document, reading, control, ...bar }: Props) {
         }
       : undefined;
   const find = () => setFindingIn(id);
+  const share: MenuItem = {
+    label: t('common.share'),
+    icon: 'share-variant-outline',
+    run: () => present(<ShareSheet document={document} onClose={dismiss} />),
+  };
   const help: MenuItem = {
     label: t('documents.menu.shortcuts'),
     icon: 'keyboard-outline',
@@ -98,7 +124,7 @@ export function DocumentPane({ document, reading, control, ...bar }: Props) {
       ArrowLeft: steps?.previous,
       Slash: help.run,
     },
-    focused && !reading.editor,
+    focused && !reading.editor && !dictating,
   );
 
   return (
@@ -118,53 +144,55 @@ export function DocumentPane({ document, reading, control, ...bar }: Props) {
           <IconButton
             icon="dots-vertical"
             label={t('common.more')}
-            onPress={() => actions.showMenu([], keys.available ? [help] : [])}
+            onPress={() =>
+              actions.showMenu([], keys.available ? [share, help] : [share])
+            }
           />
         </>
       }
       footer={
         !reading.editor && (
           <View style={styles.footer}>
-            {/* A tap on its way to this document's buttons must not reach the next one's. */}
-            <Guarded key={id} style={styles.footer}>
-              {note && offered ? (
-                <Tap
-                  aria-label={`${t('documents.viewer.noteFrom')}: ${note}`}
-                  style={styles.note}
-                  onPress={actions.details.run}
-                >
-                  <Aside icon="message-text-outline" lines={2}>
-                    {note}
-                  </Aside>
-                </Tap>
-              ) : null}
-              {document.purpose === 'review' && status !== 'done' && (
-                <PillRow scroll bleed>
-                  <PinnedTemplates
-                    documents={[document]}
-                    onEdit={(_, templateId) => control.edit({ templateId })}
-                  />
-                </PillRow>
-              )}
-              <ActionBar
+            {dictating ? (
+              <DictatePanel
+                key={id}
+                document={document}
+                onClose={() => setDictatingOn(undefined)}
+                onEdit={() => control.edit()}
+              />
+            ) : (
+              // A tap on its way to this document's buttons must not reach the next one's.
+              <ViewerFooter
+                key={id}
                 document={document}
                 actions={offered ? actions : undefined}
                 steps={steps}
+                onEdit={control.edit}
+                onDictate={() => setDictatingOn(id)}
               />
-            </Guarded>
+            )}
           </View>
         )
       }
-    ></Screen>
+    >
+      <DocumentPages
+        document={document}
+        next={next}
+        page={page}
+        find={hit?.find}
+        finding={findingIn === id}
+        onFindClose={() => setFindingIn(undefined)}
+        onPageChange={shown => rememberPage(workspace, id, shown)}
+      />
+    </Screen>
   );
 }
 
-const useStyles = makeStyles(({ space, target }) => ({
+const useStyles = makeStyles(({ space }) => ({
   footer: {
     width: '100%',
     maxWidth: READING_WIDTH,
     alignSelf: 'center',
     gap: space.sm,
   },
-  note: { minHeight: target, justifyContent: 'center' },
 }));

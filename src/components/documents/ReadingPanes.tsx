@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { nextIn } from '../../usecases/documents/followRun';
-import { EmptyState, Screen } from '../ui';
+import { ResolutionEditor } from '../resolutions/ResolutionEditor';
+import { EmptyState, Screen, useWide } from '../ui';
 import type { TopBarProps } from '../ui/TopBar';
 import { DocumentPane, type Hit } from './DocumentPane';
 import { Pane } from './Panes';
 import { RunSummary } from './RunSummary';
 import type { Reading, ReadingControl } from './useReading';
+
+const EDITOR_WIDTH = 410;
 
 interface Props extends Pick<TopBarProps, 'onBack' | 'leading'> {
   reading: Reading;
@@ -19,6 +22,7 @@ interface Props extends Pick<TopBarProps, 'onBack' | 'leading'> {
 export function ReadingPanes({ reading, control, hit, ...bar }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
+  const wide = useWide();
   const document = useRecord('document', reading.at);
 
   if (!document) {
@@ -44,15 +48,28 @@ export function ReadingPanes({ reading, control, hit, ...bar }: Props) {
     );
   }
 
+  // A tablet that is turned upright keeps the editor, which then has the whole width.
+  const { editor } = reading;
   return (
-    <Pane>
-      <DocumentPane
-        document={document}
-        reading={reading}
-        control={control}
-        hit={hit}
-        {...bar}
-      />
-    </Pane>
+    <>
+      <Pane hidden={editor && !wide}>
+        <DocumentPane
+          document={document}
+          reading={reading}
+          control={control}
+          hit={hit}
+          {...bar}
+        />
+      </Pane>
+      {editor && (
+        <Pane width={wide ? EDITOR_WIDTH : undefined}>
+          <ResolutionEditor
+            {...editor}
+            document={document}
+            onClose={control.closeEditor}
+          />
+        </Pane>
+      )}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { isForwarded } from '../../domain/desk';
 import type { Doc } from '../../domain/records/document';
 import { useGo } from '../../hooks/useGo';
 import { useMe } from '../../hooks/useRecords';
+import { useDraft } from '../resolutions/useDraft';
 import { useActionsHost } from './actionsHost';
 import { CommentSheet } from './CommentSheet';
 import { DetailsSheet } from './DetailsSheet';
@@ -29,6 +30,7 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
   const decide = useDecide();
   const forward = useForward();
   const offer = useOffer(document);
+  const { draft, issue } = useDraft(document);
   const documentId = document.id;
   const open = document.status !== 'done';
 
@@ -78,14 +80,22 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
               ),
           }
         : undefined;
-  const draft: MenuItem | undefined =
-    role === 'assistant' && document.purpose === 'review'
-      ? {
-          label: t('documents.menu.draft'),
-          icon: ACTION_ICONS.resolution,
-          run: resolve,
-        }
-      : undefined;
+  const resolves =
+    role === 'manager'
+      ? offer.main === 'resolution'
+      : document.purpose === 'review';
+  let main = offer.main && itemFor(offer.main);
+  const others = offer.others.map(itemFor);
+  if (resolves && main && issue) {
+    others.unshift(main);
+    main = issue;
+  } else if (resolves && role === 'assistant' && !draft) {
+    others.push({
+      label: t('resolutions.draft.prepare'),
+      icon: ACTION_ICONS.resolution,
+      run: resolve,
+    });
+  }
   const move: MenuItem = {
     label: t('documents.menu.move'),
     icon: 'folder-move-outline',
@@ -103,8 +113,11 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
   };
 
   return {
-    main: offer.main && itemFor(offer.main),
-    others: [...offer.others.map(itemFor), ...(draft ? [draft] : [])],
+    main,
+    others,
+    draft,
+    /** Whether the user can write a resolution, or a draft of one. */
+    resolves,
     offered: (action: QuickAction) =>
       [offer.main, ...offer.others].includes(action)
         ? itemFor(action)

@@ -7,7 +7,6 @@ export const documents = {
     endorse: 'Endorse',
     sign: 'Sign',
     forward: 'Forward',
-    issueDraft: 'Issue draft',
   },
   result: {
     acknowledged: 'Acknowledged',
@@ -41,7 +40,6 @@ export const documents = {
     move: 'Move to folder',
     details: 'Details',
     assign: 'New assignment',
-    draft: 'Draft a resolution',
     shortcuts: 'Keyboard shortcuts',
   },
   remark: {
@@ -127,7 +125,6 @@ export const documents = {
     goneHint: 'The records office may have withdrawn it.',
     allHidden: 'Every action for this document is hidden',
     openSettings: 'Open Settings',
-    withManager: 'Forwarded to the manager',
     noteFrom: 'Assistant’s note',
   },
   run: {

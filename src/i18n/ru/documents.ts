@@ -10,7 +10,6 @@ export const documents: Translation<typeof en> = {
     endorse: 'Завизировать',
     sign: 'Подписать',
     forward: 'Передать',
-    issueDraft: 'Утвердить проект',
   },
   result: {
     acknowledged: 'Прочитано',
@@ -46,7 +45,6 @@ export const documents: Translation<typeof en> = {
     move: 'Переместить в папку',
     details: 'Сведения',
     assign: 'Новое поручение',
-    draft: 'Проект резолюции',
     shortcuts: 'Сочетания клавиш',
   },
   remark: {
@@ -136,7 +134,6 @@ export const documents: Translation<typeof en> = {
     goneHint: 'Возможно, его отозвала канцелярия.',
     allHidden: 'Все действия для этого документа скрыты',
     openSettings: 'Открыть настройки',
-    withManager: 'Передан руководителю',
     noteFrom: 'Записка помощника',
   },
   run: {

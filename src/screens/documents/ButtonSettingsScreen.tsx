@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { TOOL_ICONS } from '../../components/annotations/toolIcons';
 import { ACTION_ICONS } from '../../components/documents/looks';
 import {
   ListRow,
@@ -16,6 +17,7 @@ import {
   SWIPE_ACTION,
   SWIPE_MOVE,
 } from '../../domain/buttons';
+import { annotationTypeSchema } from '../../domain/records/annotation';
 import { purposeSchema } from '../../domain/records/document';
 import { useMe, useUserSettings } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -104,6 +106,11 @@ export function ButtonSettingsScreen({
         )}
         {keys.available &&
           toggle(SHORTCUTS, t('documents.menu.shortcuts'), 'keyboard-outline')}
+      </Section>
+      <Section rows title={t('documents.settings.tools')}>
+        {annotationTypeSchema.options.map(tool =>
+          toggle(tool, t(`viewer.tools.${tool}`), TOOL_ICONS[tool]),
+        )}
       </Section>
     </Screen>
   );

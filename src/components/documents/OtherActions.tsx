@@ -1,41 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { isForwarded } from '../../domain/desk';
-import type { Doc } from '../../domain/records/document';
 import { useGo } from '../../hooks/useGo';
 import { useMe } from '../../hooks/useRecords';
 import { unlessHeld } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
 import { Button, IconButton, Notice, Row } from '../ui';
 import type { MenuItem } from './MenuSheet';
-import { Standing } from './Standing';
 import type { DocumentActions } from './useDocumentActions';
 
-export interface Steps {
-  previous?(): void;
-  skip(): void;
-}
-
-interface Props {
-  document: Doc;
-  /** Absent for a document that is known to be done. */
-  actions?: DocumentActions;
-  /** Present in a run. */
-  steps?: Steps;
-}
-
-/** The main action is the largest and the lowest, under the thumb, with the run's steps either side. */
-export function ActionBar({ document, actions, steps }: Props) {
+export function OtherActions({ actions }: { actions: DocumentActions }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const go = useGo();
   const { role } = useMe();
-  const { main, others = [], comment } = actions ?? {};
+  const { main, others, comment } = actions;
   const press = (item: MenuItem) => () => unlessHeld(item.run);
-  const withManager = role === 'assistant' && isForwarded(document);
 
   return (
     <>
-      {actions && !main && !withManager && others.length === 0 && (
+      {!main && role === 'manager' && others.length === 0 && (
         <Notice
           icon="eye-off-outline"
           message={t('documents.viewer.allHidden')}
@@ -77,43 +59,11 @@ export function ActionBar({ document, actions, steps }: Props) {
             ))}
         </Row>
       )}
-      <Row>
-        {steps && (
-          <IconButton
-            icon="chevron-left"
-            label={t('documents.viewer.previous')}
-            disabled={!steps.previous}
-            style={styles.step}
-            onPress={steps.previous}
-          />
-        )}
-        {main ? (
-          <Button
-            label={main.label}
-            icon={main.icon}
-            style={styles.main}
-            onPress={press(main)}
-          />
-        ) : (
-          <Row style={styles.standing}>
-            <Standing document={document} />
-          </Row>
-        )}
-        {steps && (
-          <IconButton
-            icon="chevron-right"
-            label={t('documents.viewer.skip')}
-            style={styles.step}
-            onPress={steps.skip}
-          />
-        )}
-      </Row>
     </>
   );
 }
 
 const useStyles = makeStyles(({ colours, space, target }) => ({
-  main: { flex: 1, minHeight: 56 },
   other: {
     flexGrow: 1,
     minWidth: '30%',
@@ -125,6 +75,4 @@ const useStyles = makeStyles(({ colours, space, target }) => ({
     borderWidth: 1,
     borderColor: colours.line,
   },
-  step: { height: 56, backgroundColor: colours.field },
-  standing: { flex: 1, minHeight: target, justifyContent: 'center' },
 }));
