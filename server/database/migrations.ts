@@ -19,7 +19,7 @@ function createTable(db: Db, name: string, key: string[], columns: Columns) {
         ReturnType<Db['schema']['createTable']>['addColumn']
       >,
     )
-    .addPrimaryKeyConstraint(`${name}_key`, key)
+    .addPrimaryKeyConstraint(`${name}_primary`, key)
     .execute();
 }
 
@@ -69,12 +69,12 @@ async function start(db: Db) {
     key: 'text',
     desk: 'text',
   });
-  await createTable(db, 'mentions', ['entity', 'id', 'key'], {
+  await createTable(db, 'mentions', ['key', 'entity', 'id'], {
     entity: 'text',
     id: 'text',
     key: 'text',
   });
-  await index(db, 'mentions', 'key').execute();
+
   await createTable(db, 'texts', ['key'], {
     key: 'text',
     body: 'text?',

@@ -1,16 +1,33 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 import type { Database } from './Database';
 import { migrate } from './migrations';
 import type { Tables } from './tables';
 
 const BUSY_TIMEOUT_MS = 60_000;
 const POLL_MS = 100;
+const CACHED_STATEMENTS = 500;
+
+/** Kysely prepares every query anew, which costs as much as running most of ours. */
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => connection.close(),
+    prepare(text) {
+      if (statements.size === CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+}
 
 export async function openSqlite(file: string): Promise<Database> {
   const connection = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   const db = new Kysely<Tables>({
-    dialect: new SqliteDialect({ database: connection }),
+    dialect: new SqliteDialect({ database: withStatementCache(connection) }),
   });
   try {
     connection.pragma('journal_mode = WAL');

@@ -61,7 +61,7 @@ export const TABLE_KEYS = {
   receipts: ['itemId', 'userId'],
   blobs: ['key'],
   uploads: ['key', 'desk'],
-  mentions: ['entity', 'id', 'key'],
+  mentions: ['key', 'entity', 'id'],
   texts: ['key'],
   accounts: ['id'],
   sessions: ['id'],

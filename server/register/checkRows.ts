@@ -29,8 +29,8 @@ async function checkRow(finder: FileFinder, row: Row, order?: DateOrder) {
   async function cell<T>(column: string, read: () => T | Promise<T>) {
     try {
       return await read();
-    } catch (error) {
-      causes.push(`${column}: ${causeOf(error)}`);
+    } catch (failure) {
+      causes.push(`${column}: ${causeOf(failure)}`);
       return undefined;
     }
   }

@@ -9,9 +9,16 @@ export interface Watcher {
   end(): void;
 }
 
+const interestOf = ({ user, sessionId }: Caller) => ({
+  userId: user.id,
+  sessionId,
+  hears: audiencesWith(user),
+});
+type Interest = ReturnType<typeof interestOf>;
+
 /** Tells connected devices when there is something for them, whichever process wrote it. */
 export class ChangeHub {
-  private readonly watchers = new Map<Watcher, Caller>();
+  private readonly watchers = new Map<Watcher, Interest>();
   private seen: Caller['head'] = { epoch: '', seq: 0 };
   private running?: Promise<void>;
   private due = false;
@@ -37,7 +44,7 @@ export class ChangeHub {
   }
 
   watch(caller: Caller, watcher: Watcher): () => void {
-    this.watchers.set(watcher, caller);
+    this.watchers.set(watcher, interestOf(caller));
     // Covers whatever changed between the device's last pull and now.
     watcher.pullNow();
     return () => this.watchers.delete(watcher);
@@ -90,17 +97,17 @@ export class ChangeHub {
     const users = new Set(
       news.filter(({ entity }) => entity === 'user').map(({ id }) => id),
     );
-    for (const [watcher, { user, sessionId }] of this.watchers) {
-      if (restored || users.has(user.id)) {
+    for (const [watcher, { userId, sessionId, hears }] of this.watchers) {
+      if (restored || users.has(userId)) {
         // Their desk may have changed, or their session ended. A pull tells them either.
         watcher.pullNow();
         const caller = await callerOfSession(this.org, sessionId);
         if (!caller) {
           watcher.end();
         } else if (this.watchers.has(watcher)) {
-          this.watchers.set(watcher, caller);
+          this.watchers.set(watcher, interestOf(caller));
         }
-      } else if (audiencesWith(user).some(name => audiences.has(name))) {
+      } else if (hears.some(name => audiences.has(name))) {
         watcher.pullNow();
       }
     }

@@ -1,4 +1,4 @@
-import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
+import { generateKeyPairSync, randomUUID, sign as signWith } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import type { Entity } from '../../src/domain/entities';
@@ -57,7 +57,7 @@ export class Client {
       throw new Error(`Sign-in answered ${status}`);
     }
     return new Client(url, id, body as LoginReply, file =>
-      sign('sha256', file, keys.privateKey).toString('base64'),
+      signWith('sha256', file, keys.privateKey).toString('base64'),
     );
   }
 
