@@ -34,6 +34,9 @@ interface Props {
   onShowDocument?(): void;
 }
 
+/** How wide the editor is beside a document. */
+export const EDITOR_WIDTH = 420;
+
 export const ResolutionEditor = (props: Props) => (
   <Editor key={`${props.document.id}/${props.draftId}`} {...props} />
 );
@@ -95,7 +98,7 @@ function Editor({
   const nobody = points.every(point => point.executorIds.length === 0);
   return (
     <Screen
-      pane={!onShowDocument}
+      pane
       title={t(
         role === 'manager'
           ? 'resolutions.title'

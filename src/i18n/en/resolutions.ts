@@ -78,6 +78,7 @@ export const resolutions = {
     removePoint: 'Remove point {{number}}',
     pointRemoved: 'Point removed',
     showDocument: 'Show the document',
+    backToEditor: 'Back to the resolution',
     startOver: 'Start over',
     startOverTitle: 'Discard this resolution?',
     startOverMessage: 'Its text, handwriting and recording will be deleted.',

@@ -86,6 +86,7 @@ export const resolutions: Translation<typeof en> = {
     removePoint: 'Удалить пункт {{number}}',
     pointRemoved: 'Пункт удалён',
     showDocument: 'Показать документ',
+    backToEditor: 'Вернуться к резолюции',
     startOver: 'Начать заново',
     startOverTitle: 'Удалить эту резолюцию?',
     startOverMessage: 'Текст, рукописная часть и запись будут удалены.',

@@ -1,16 +1,32 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ResolutionEditor } from '../../components/resolutions/ResolutionEditor';
-import { EmptyState, Screen } from '../../components/ui';
+import { Keyboard } from 'react-native';
+import { Pane, Panes } from '../../components/documents/Panes';
+import {
+  EDITOR_WIDTH,
+  ResolutionEditor,
+} from '../../components/resolutions/ResolutionEditor';
+import { Button, EmptyState, Screen, useWide } from '../../components/ui';
+import { DocumentPages } from '../../components/viewer/DocumentPages';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../screenSet';
 
+/** The editor with its document: beside it where there is room, and one tap away where there is not. */
 export function ResolutionEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ResolutionEditor'>) {
   const { t } = useTranslation();
+  const wide = useWide();
   const { documentId, ...start } = route.params;
   const document = useRecord('document', documentId);
+  // The pages are opened when first asked for, and then keep their place.
+  const [asked, setAsked] = useState<'now' | 'before'>();
+  const reading = !wide && asked === 'now' && !!document;
+  const backToEditor = () => setAsked('before');
+  usePreventRemove(reading, backToEditor);
+
   if (!document) {
     return (
       <Screen title={t('resolutions.title')} onClose={navigation.goBack}>
@@ -22,11 +38,45 @@ export function ResolutionEditorScreen({
       </Screen>
     );
   }
+
+  function showDocument() {
+    Keyboard.dismiss();
+    setAsked('now');
+  }
+
   return (
-    <ResolutionEditor
-      {...start}
-      document={document}
-      onClose={navigation.goBack}
-    />
+    <Panes>
+      {(wide || asked) && (
+        <Pane hidden={!wide && !reading}>
+          <Screen
+            pane
+            scroll={false}
+            maxWidth="none"
+            title={document.number}
+            subtitle={document.title}
+            onBack={reading ? backToEditor : undefined}
+            footer={
+              reading && (
+                <Button
+                  icon="pencil-outline"
+                  label={t('resolutions.editor.backToEditor')}
+                  onPress={backToEditor}
+                />
+              )
+            }
+          >
+            <DocumentPages document={document} />
+          </Screen>
+        </Pane>
+      )}
+      <Pane width={wide ? EDITOR_WIDTH : undefined} hidden={reading}>
+        <ResolutionEditor
+          {...start}
+          document={document}
+          onClose={navigation.goBack}
+          onShowDocument={wide ? undefined : showDocument}
+        />
+      </Pane>
+    </Panes>
   );
 }
