@@ -5,6 +5,7 @@ import { FolderGrid } from '../../components/folders/FolderGrid';
 import { HomeHeader } from '../../components/folders/HomeHeader';
 import { StartRunButton } from '../../components/folders/StartRunButton';
 import { HOME_WIDTH } from '../../components/folders/useFolderColumns';
+import { ToTranscribeTile } from '../../components/resolutions/ToTranscribeTile';
 import {
   Card,
   IconButton,
@@ -51,6 +52,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
             />
           </Card>
         )}
+        <ToTranscribeTile />
         {summaries.length ? <FolderGrid summaries={summaries} /> : <Skeleton />}
       </Screen>
       <View
