@@ -182,7 +182,9 @@ export function DocumentPane({
         find={hit?.find}
         finding={findingIn === id}
         onFindClose={() => setFindingIn(undefined)}
-        onPageChange={shown => rememberPage(workspace, id, shown)}
+        onPageChange={shown => {
+          void rememberPage(workspace, id, shown);
+        }}
       />
     </Screen>
   );
