@@ -80,18 +80,18 @@ export class Matches {
       this.left = new Int32Array(this.allowed);
     }
     const { segment, left } = this;
-    // The word being typed is last, and tends to rule out the most.
-    const others = masks.length - 1;
-    const leading = masks[others] ?? left;
+    // Most words are ruled out by two masks alone, in the tightest loop.
+    const first = masks[0] ?? left;
+    const second = masks[1] ?? left;
     const merged: Stub[] = [];
     const known = best.length;
     let kept = 0;
     for (let place = 0, end = left.length; place < end; place++) {
-      let bits = leading[place]!;
+      let bits = first[place]! & second[place]!;
       if (bits === 0) {
         continue;
       }
-      for (let at = 0; at < others; at++) {
+      for (let at = 2; at < masks.length; at++) {
         bits &= masks[at]![place]!;
       }
       if (bits === 0 || (bits &= left[place]!) === 0) {

@@ -1,5 +1,6 @@
 import { isAllTwins } from '../../../domain/text/fold';
 import type { Term } from '../../../domain/text/query';
+import { isFigure } from '../../../domain/text/tokens';
 import { FIELD_COUNT, type Stub } from './entry';
 import {
   BEYOND,
@@ -7,6 +8,7 @@ import {
   LEAF,
   linkKey,
   NUMBER,
+  RESPELT,
   STEM,
   storable,
   WORD,
@@ -26,14 +28,18 @@ export interface SegmentPlan {
   table: Table;
 }
 
-/** Enough for the words of one query, which stay the same while its last word is typed. */
-const REMEMBERED_TERMS = 24;
+/** The words of a query stay the same while its last is typed. Two alphabets and the digits fit too. */
+const REMEMBERED_TERMS = 72;
 
 /** An unchanging part of the index. Its entries sit in slots, the newest in slot 0. */
 export class Segment {
   readonly length: number;
   private readonly cursor: Cursor;
   private readonly terms = new Map<string, TermMasks>();
+  /** Every word begins as one letter, which matches the most, so those are not crowded out. */
+  private readonly initials = new Map<string, TermMasks>();
+  /** The last beginning that no word here has: the keystrokes after it need not look. */
+  private absent = BEYOND;
   private lastPart = BEYOND;
   private lastPartMask: Mask | null = null;
 
@@ -96,13 +102,14 @@ export class Segment {
 
   masksOf(term: Term): TermMasks {
     const name = `${term.word.folded}${term.open ? ' ' : '.'}${term.inNumber}`;
-    let masks = this.terms.get(name);
+    const known = term.word.key.length === 1 ? this.initials : this.terms;
+    let masks = known.get(name);
     if (!masks) {
-      if (this.terms.size >= REMEMBERED_TERMS) {
-        this.terms.clear();
+      if (known.size >= REMEMBERED_TERMS) {
+        known.clear();
       }
       masks = this.findTerm(term);
-      this.terms.set(name, masks);
+      known.set(name, masks);
     }
     return masks;
   }
@@ -146,8 +153,10 @@ export class Segment {
       inNumber === null ? null : this.numbersWith(inNumber),
       this.length,
     );
-    const stem = STEM + storable(word.stem);
-    if (cursor.seek(stem).key === stem) {
+    // When the stem itself was typed, the rows that begin with it have nearly all its words.
+    const stem =
+      (open && word.stem === word.key ? RESPELT : STEM) + storable(word.stem);
+    if (!isFigure(word.key) && cursor.seek(stem).key === stem) {
       masks.addRow(cursor);
     }
     // A whole word is under its stem, unless a text has it in the other alphabet.
@@ -155,7 +164,13 @@ export class Segment {
       return masks;
     }
     const prefix = WORD + storable(word.key) + (open ? '' : LEAF);
-    for (cursor.seek(prefix); cursor.key.startsWith(prefix);) {
+    if (prefix.startsWith(this.absent)) {
+      return masks;
+    }
+    if (!cursor.seek(prefix).key.startsWith(prefix)) {
+      this.absent = prefix;
+    }
+    while (cursor.key.startsWith(prefix)) {
       masks.addRow(cursor);
       if (!cursor.key.endsWith(BRANCH)) {
         cursor.next();

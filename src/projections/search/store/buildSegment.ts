@@ -2,11 +2,13 @@ import { squash } from '../../../domain/text/fold';
 import {
   createWordReader,
   findableTokens,
+  isFigure,
   piecesOf,
+  type Word,
 } from '../../../domain/text/tokens';
 import type { Pace } from '../pace';
 import { comesBefore, type Entry, type Stub } from './entry';
-import { LEAF, linkKey, STEM, storable, WORD } from './keys';
+import { LEAF, linkKey, RESPELT, STEM, storable, WORD } from './keys';
 import { LONGEST_NUMBER } from './numberTree';
 import type { Pages } from './Pages';
 import { encodePostings, maskLength } from './postings';
@@ -53,6 +55,17 @@ class Rows {
   }
 }
 
+function keysOf({ key, stem }: Word): string[] {
+  const keys = [WORD + key + LEAF];
+  if (!isFigure(key)) {
+    keys.push(STEM + stem);
+  }
+  if (!key.startsWith(stem)) {
+    keys.push(RESPELT + stem);
+  }
+  return keys;
+}
+
 const stubOf = ({ id, receivedAt, dueAt, number, print }: Entry): Stub => [
   id,
   receivedAt,
@@ -72,20 +85,18 @@ export async function buildSegment(
     .sort((a, b) => (comesBefore(a.stub, b.stub) ? -1 : 1));
   const rows = new Rows();
   const read = createWordReader();
-  const rowsOfWord = new Map<string, [Postings, Postings]>();
+  const rowsOfWord = new Map<string, Postings[]>();
 
   function addWords(text: string, slot: number, field: number) {
     for (const { word } of findableTokens(text, read)) {
-      let both = rowsOfWord.get(word.folded);
-      if (!both) {
-        both = [
-          rows.at(WORD + storable(word.key) + LEAF),
-          rows.at(STEM + storable(word.stem)),
-        ];
-        rowsOfWord.set(word.folded, both);
+      let lists = rowsOfWord.get(word.folded);
+      if (!lists) {
+        lists = keysOf(word).map(key => rows.at(storable(key)));
+        rowsOfWord.set(word.folded, lists);
       }
-      both[0].add(slot, field);
-      both[1].add(slot, field);
+      for (let at = 0; at < lists.length; at++) {
+        lists[at]!.add(slot, field);
+      }
     }
   }
 

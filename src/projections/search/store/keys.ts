@@ -3,6 +3,8 @@
  * Both closing marks sort before any letter or digit, so a row precedes all that extend its text.
  */
 export const LINK = 'l';
+/** The words of a stem that do not begin with it, such as "policy" for "polici". */
+export const RESPELT = 'r';
 export const STEM = 's';
 export const WORD = 'w';
 export const NUMBER = 'x';
