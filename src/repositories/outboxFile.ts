@@ -39,6 +39,8 @@ export interface Overtaken {
   kind: DecisionKind;
   comment: string | null;
   processed?: Processed;
+  /** The user has seen it. It stays for the sake of its comment. */
+  seen?: true;
 }
 
 /** One value, so that an action, or an item turning into a notice, is one write. */

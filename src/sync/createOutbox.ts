@@ -3,9 +3,9 @@ import { Refusal, type Processed } from '../domain/refusal';
 import type { Entry } from '../repositories/outboxFile';
 import { Overlay } from '../repositories/Overlay';
 import {
+  canDiscard,
   canUndo,
   enter,
-  hasFailed,
   isStalled,
   overtakenBy,
   titleFor,
@@ -121,7 +121,7 @@ export function createOutbox(
     async discard(itemId: string) {
       const gone = withDependents(
         queue.entries,
-        entry => entry.id === itemId && hasFailed(entry),
+        entry => entry.id === itemId && canDiscard(entry),
       );
       await drop(gone);
       await files.release(
@@ -129,13 +129,23 @@ export function createOutbox(
       );
     },
 
-    async dismiss(documentIds: readonly string[]) {
+    markSeen() {
       queue.overtaken.set(
         queue.overtaken
           .current()
-          .filter(({ documentId }) => !documentIds.includes(documentId)),
+          .filter(({ comment }) => comment)
+          .map(notice => ({ ...notice, seen: true })),
       );
-      await queue.saveIfPossible();
+      return queue.saveIfPossible();
+    },
+
+    forget(documentId: string) {
+      queue.overtaken.set(
+        queue.overtaken
+          .current()
+          .filter(notice => notice.documentId !== documentId),
+      );
+      return queue.saveIfPossible();
     },
   };
 }

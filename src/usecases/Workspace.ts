@@ -35,9 +35,10 @@ export interface Outbox {
   retry(itemId: string): void;
   /** Drops an item that has failed, with the items that build on it. */
   discard(itemId: string): Promise<void>;
-  /** Decisions that came second, kept until the user dismisses them. */
+  /** Decisions that came second, kept until seen or, if they have a comment, until forgotten. */
   overtaken: Signal<readonly Overtaken[]>;
-  dismiss(documentIds: readonly string[]): Promise<void>;
+  markSeen(): Promise<void>;
+  forget(documentId: string): Promise<void>;
 }
 
 export interface SyncControl {

@@ -1,3 +1,4 @@
 import type { ScreenSet } from '../screenSet';
+import { WaitingScreen } from './WaitingScreen';
 
-export const waitingScreens: ScreenSet = {};
+export const waitingScreens: ScreenSet = { Waiting: WaitingScreen };
