@@ -1,6 +1,7 @@
 import { hasAssistant } from '../domain/desk';
 import type { RecordReader } from '../domain/entities';
 import type { Doc } from '../domain/records/document';
+import { needsTranscript } from '../domain/resolutions/transcript';
 import { documentIdOf, type Row } from './change';
 
 /** How many archived documents stay loaded at least. Twice as many set off a move to the archive store. */
@@ -13,12 +14,11 @@ export function isUnfinished(records: RecordReader, row: Row): boolean {
       return row.record.status !== 'done';
     case 'assignment':
       return ['issued', 'inProgress'].includes(row.record.status);
-    case 'resolution': {
-      const { audioKey, inkKey, transcript, authorId } = row.record;
+    case 'resolution':
       return (
-        !!(audioKey ?? inkKey) && !transcript && hasAssistant(records, authorId)
+        needsTranscript(row.record) &&
+        hasAssistant(records, row.record.authorId)
       );
-    }
     default:
       return row.entity === 'resolutionDraft';
   }

@@ -3,9 +3,9 @@ import { Refusal, type Processed } from '../domain/refusal';
 import type { Entry } from '../repositories/outboxFile';
 import { Overlay } from '../repositories/Overlay';
 import {
-  canDiscard,
   canUndo,
   enter,
+  hasFailed,
   isStalled,
   overtakenBy,
   titleFor,
@@ -121,7 +121,7 @@ export function createOutbox(
     async discard(itemId: string) {
       const gone = withDependents(
         queue.entries,
-        entry => entry.id === itemId && canDiscard(entry),
+        entry => entry.id === itemId && hasFailed(entry),
       );
       await drop(gone);
       await files.release(

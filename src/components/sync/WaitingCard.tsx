@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n';
 import type { Entry } from '../../repositories/outboxFile';
-import { canDiscard, canUndo, hasFailed } from '../../sync/entries';
+import { canUndo, hasFailed } from '../../sync/entries';
 import { makeStyles, useLook } from '../../theme';
 import { Button, Card, Row, Tag, Txt } from '../ui';
 import { whatOf, whyOf, wordsOf, type Wait } from './describeEntry';
@@ -71,8 +71,8 @@ export const WaitingCard = memo(
               onPress={() => onUndo(entry)}
             />
           )}
-          <Row>
-            {canDiscard(entry) && (
+          {failed && (
+            <Row>
               <Button
                 variant="text"
                 tone="danger"
@@ -80,16 +80,14 @@ export const WaitingCard = memo(
                 aria-label={t('sync.waiting.discardOne', { what })}
                 onPress={() => onDiscard(entry)}
               />
-            )}
-            {failed && (
               <Button
                 variant="text"
                 label={t('common.retry')}
                 aria-label={t('sync.waiting.retry', { what })}
                 onPress={() => onRetry(entry)}
               />
-            )}
-          </Row>
+            </Row>
+          )}
         </Row>
       </Card>
     );
