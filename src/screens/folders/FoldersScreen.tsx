@@ -6,6 +6,7 @@ import { HomeHeader } from '../../components/folders/HomeHeader';
 import { StartRunButton } from '../../components/folders/StartRunButton';
 import { HOME_WIDTH } from '../../components/folders/useFolderColumns';
 import { ToTranscribeTile } from '../../components/resolutions/ToTranscribeTile';
+import { SyncPanel } from '../../components/sync/SyncPanel';
 import {
   Card,
   IconButton,
@@ -41,7 +42,9 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
         }}
       >
         <HomeHeader waiting={sum('waiting')} overdue={sum('overdue')} />
-        <StartRunButton />
+        <SyncPanel>
+          <StartRunButton />
+        </SyncPanel>
         {role === 'assistant' && (
           <Card flush>
             <ListRow
