@@ -11,15 +11,16 @@ import { Button, IconButton, Notice, Row, Sheet } from '../ui';
 import { Digest } from './Digest';
 import { InstructionView } from './InstructionView';
 import { ReturnDraftSheet } from './ReturnDraftSheet';
+import { UnfinishedNotice } from './UnfinishedNotice';
 import { useDraft } from './useDraft';
 import { useGist } from './useGist';
 
 interface Props {
   document: Doc;
-  onEdit(draftId: string): void;
+  onEdit(draftId?: string): void;
 }
 
-/** The assistant's draft in the viewer: to read in full, to edit, and to return or withdraw. */
+/** The assistant's draft in the viewer: to read in full, to edit, and to return or withdraw. With none, the user's own unfinished one. */
 export function DraftNotice({ document, onEdit }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,7 +31,9 @@ export function DraftNotice({ document, onEdit }: Props) {
   const { draft, issue } = useDraft(document);
   const [reading, setReading] = useState(false);
   if (!draft) {
-    return null;
+    return (
+      <UnfinishedNotice documentId={document.id} onEdit={() => onEdit()} />
+    );
   }
 
   const returned = draft.status === 'returned';

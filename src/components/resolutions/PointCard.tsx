@@ -57,6 +57,7 @@ export function PointCard({
         index={index}
         caption={null}
         error={error}
+        style={styles.text}
         {...(index > 0 && {
           label: t('resolutions.editor.pointText', { number }),
         })}
@@ -73,5 +74,6 @@ export function PointCard({
 const useStyles = makeStyles(({ space }) => ({
   card: { padding: space.gap },
   name: { flex: 1 },
+  text: { minHeight: 68 },
   remove: { marginVertical: -space.gap, marginRight: -space.sm },
 }));

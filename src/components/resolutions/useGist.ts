@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { shorten } from '../../domain/characters';
-import type { Instruction } from '../../domain/records/resolution';
+import type { Point } from '../../domain/records/resolution';
 import { useNames } from '../../hooks/useContacts';
 import { useDates } from '../../i18n';
+
+interface Gistable extends Point {
+  inkKey: unknown;
+  audioKey: unknown;
+  transcript?: string | null;
+}
 
 /** Puts a resolution or a draft in a line: `what` it says, and `who` is to do it by when. */
 export function useGist() {
   const { t } = useTranslation();
   const names = useNames();
   const dates = useDates();
-  return (record: Instruction & { transcript?: string | null }) => ({
+  return (record: Gistable) => ({
     what: [
       shorten(
         (record.text || record.transcript || '').replace(/\s+/g, ' '),

@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../domain/limits';
 import type { Doc } from '../../domain/records/document';
 import { faultOf, type FormFault } from '../../domain/resolutions/form';
 import type { Clip } from '../../domain/voice/clip';
-import { useMe } from '../../hooks/useRecords';
+import { useMe, useRecord } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { draftFor } from '../../usecases/resolutions/drafts';
@@ -45,6 +45,13 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
     return openForm(workspace, document.id, draftId ?? own?.id);
   });
   const form = useSignal(open.form);
+  // Once issued, the form is on its way off the screen.
+  const issued = !!useRecord('resolution', form.id);
+  const shown = useRef(true);
+  useEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
 
   const slot = useRef<'clip' | 'retake'>('clip');
   const keep = (clip: Clip | null) => open.change({ [slot.current]: clip });
@@ -72,17 +79,17 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
       if (outcome) {
         setRefused(true);
       } else if (role === 'manager') {
-        const issued = await issuing(untitled =>
+        const stored = await issuing(untitled =>
           issueForm(workspace, open, pictureOf, untitled),
         );
-        outcome = issued ? 'saved' : undefined;
+        outcome = stored ? 'saved' : undefined;
       } else {
         await submitForm(workspace, open, pictureOf);
         toast(t('resolutions.draft.submitted'));
         outcome = 'saved';
       }
     });
-    return outcome;
+    return shown.current ? outcome : undefined;
   }
 
   const fault = faultOf(form);
@@ -106,7 +113,7 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
             }),
           }
         : undefined,
-    saving,
+    saving: saving || issued,
     save,
     studio,
   };

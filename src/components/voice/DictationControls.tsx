@@ -33,7 +33,7 @@ export function DictationControls({ dictation, atRest }: Props) {
     <View style={styles.rest}>
       {atRest?.(denied) ?? (
         <Button
-          variant="outline"
+          variant="text"
           icon="microphone-outline"
           label={t('resolutions.voice.record')}
           disabled={denied}

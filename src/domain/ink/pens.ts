@@ -8,5 +8,5 @@ export const INK_COLOURS = {
 export type InkColour = keyof typeof INK_COLOURS;
 
 /** In the units of a sheet. */
-export const INK_WIDTHS = { fine: 2, medium: 3.25, bold: 5.5 } as const;
+export const INK_WIDTHS = { fine: 1.5, medium: 2.5, bold: 4.5 } as const;
 export type InkWidth = keyof typeof INK_WIDTHS;

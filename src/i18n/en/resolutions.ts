@@ -79,6 +79,7 @@ export const resolutions = {
     pointRemoved: 'Point removed',
     showDocument: 'Show the document',
     backToEditor: 'Back to the resolution',
+    unfinished: 'Unfinished resolution',
     startOver: 'Start over',
     startOverTitle: 'Discard this resolution?',
     startOverMessage: 'Its text, handwriting and recording will be deleted.',
@@ -135,6 +136,7 @@ export const resolutions = {
     differs:
       'This draft was issued on two devices with different wording. Both resolutions are stored and sent.',
     second: 'A second, different resolution from the same draft',
+    compare: 'Compare',
     showOther: 'Show the other',
   },
 };

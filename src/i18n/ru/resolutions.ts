@@ -87,6 +87,7 @@ export const resolutions: Translation<typeof en> = {
     pointRemoved: 'Пункт удалён',
     showDocument: 'Показать документ',
     backToEditor: 'Вернуться к резолюции',
+    unfinished: 'Неоконченная резолюция',
     startOver: 'Начать заново',
     startOverTitle: 'Удалить эту резолюцию?',
     startOverMessage: 'Текст, рукописная часть и запись будут удалены.',
@@ -145,6 +146,7 @@ export const resolutions: Translation<typeof en> = {
     differs:
       'Этот проект утверждён на двух устройствах в разных редакциях. Обе резолюции сохранены и отправлены.',
     second: 'Вторая редакция того же проекта',
+    compare: 'Сравнить',
     showOther: 'Показать другую',
   },
 };
