@@ -41,7 +41,7 @@ export function CardFooter({ document, actions }: Props) {
             onPress={() =>
               actions.showMenu(
                 open
-                  ? [...actions.others, actions.comment].flatMap(
+                  ? [actions.write, ...actions.others, actions.comment].flatMap(
                       item => item ?? [],
                     )
                   : [],
@@ -58,6 +58,7 @@ const useStyles = makeStyles(({ colours, space, target }) => ({
   footer: {
     minHeight: target + 1,
     rowGap: 0,
+    alignContent: 'center',
     marginHorizontal: space.md,
     borderTopWidth: 1,
     borderTopColor: colours.line,

@@ -16,7 +16,8 @@ import {
 } from '../../usecases/documents/readingPlaces';
 import { ShareSheet } from '../annotations/ShareSheet';
 import { DictatePanel } from '../resolutions/DictatePanel';
-import { IconButton, READING_WIDTH, Screen } from '../ui';
+import { ProcessedNotice } from '../sync/ProcessedNotice';
+import { IconButton, Screen, useTextScale } from '../ui';
 import type { TopBarProps } from '../ui/TopBar';
 import { DocumentPages } from '../viewer/DocumentPages';
 import { useActionsHost } from './actionsHost';
@@ -28,6 +29,8 @@ import type { Reading, ReadingControl } from './useReading';
 import { useShortcuts } from './useShortcuts';
 import { ViewerFooter } from './ViewerFooter';
 import { ViewerTitle } from './ViewerTitle';
+
+const ONE_LINE_FROM = 700;
 
 /** Where a search found its words. */
 export interface Hit {
@@ -69,6 +72,8 @@ export function DocumentPane({
   const offered = useStillOffered(document);
   const next = useSlice(() => nextIn(workspace, reading));
   const previous = useSlice(() => previousIn(workspace, reading));
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(0);
   const [findingIn, setFindingIn] = useState<string>();
   const [dictatingOn, setDictatingOn] = useState<string>();
   if (dictatingOn && (dictatingOn !== id || reading.editor)) {
@@ -152,7 +157,11 @@ export function DocumentPane({
       }
       footer={
         !reading.editor && (
-          <View style={styles.footer}>
+          <View
+            style={styles.footer}
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          >
+            <ProcessedNotice document={document} />
             {dictating ? (
               <DictatePanel
                 key={id}
@@ -167,6 +176,7 @@ export function DocumentPane({
                 document={document}
                 actions={offered ? actions : undefined}
                 steps={steps}
+                roomy={width >= ONE_LINE_FROM * textScale}
                 onEdit={control.edit}
                 onDictate={() => setDictatingOn(id)}
               />
@@ -190,11 +200,4 @@ export function DocumentPane({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  footer: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
-    gap: space.sm,
-  },
-}));
+const useStyles = makeStyles(({ space }) => ({ footer: { gap: space.sm } }));

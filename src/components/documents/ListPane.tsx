@@ -6,6 +6,7 @@ import type { FolderList } from '../../hooks/useFolderList';
 import { makeStyles } from '../../theme';
 import { FolderTitle } from '../folders/FolderTitle';
 import { SortSheet } from '../folders/SortSheet';
+import { OfflineNotice } from '../sync/OfflineNotice';
 import { Button, EmptyState, IconButton, Screen } from '../ui';
 import { DocumentList } from './DocumentList';
 import { NoDocuments } from './NoDocuments';
@@ -97,6 +98,7 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
   return (
     <Screen pane scroll={false} {...frame}>
       <View style={styles.head}>
+        <OfflineNotice />
         {all.length > 0 && (
           <PurposePills
             documents={all}

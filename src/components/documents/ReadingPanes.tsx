@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { nextIn } from '../../usecases/documents/followRun';
-import { ResolutionEditor } from '../resolutions/ResolutionEditor';
+import {
+  EDITOR_WIDTH,
+  ResolutionEditor,
+} from '../resolutions/ResolutionEditor';
 import { EmptyState, Screen, useWide } from '../ui';
 import type { TopBarProps } from '../ui/TopBar';
 import { DocumentPane, type Hit } from './DocumentPane';
 import { Pane } from './Panes';
 import { RunSummary } from './RunSummary';
 import type { Reading, ReadingControl } from './useReading';
-
-const EDITOR_WIDTH = 410;
 
 interface Props extends Pick<TopBarProps, 'onBack' | 'leading'> {
   reading: Reading;
@@ -67,6 +68,7 @@ export function ReadingPanes({ reading, control, hit, ...bar }: Props) {
             {...editor}
             document={document}
             onClose={control.closeEditor}
+            onShowDocument={wide ? undefined : control.closeEditor}
           />
         </Pane>
       )}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { holdTapsDuring } from '../../store/tapGuard';
+import { makeStyles } from '../../theme';
 import { sortOut } from '../../usecases/documents/batch';
 import {
   signDocuments,
@@ -12,7 +14,16 @@ import {
 import type { Proof } from '../../usecases/session/confirmOwner';
 import { openSigner } from '../../usecases/session/openSigner';
 import { PinConfirm } from '../auth/PinConfirm';
-import { ListRow, Notice, Section, Sheet, Txt, useToast } from '../ui';
+import {
+  Icon,
+  Notice,
+  Row,
+  Section,
+  Sheet,
+  Txt,
+  useTextScale,
+  useToast,
+} from '../ui';
 import { useActionsHost } from './actionsHost';
 import { describeFailure } from './describeFailure';
 import { LeftOutList } from './LeftOutList';
@@ -20,6 +31,9 @@ import { ReportSheet } from './ReportSheet';
 import { sayDone } from './sayDone';
 import { SignedFile } from './SignedFile';
 import { useFileChecks } from './useFileChecks';
+
+/** In a lower window the PIN scrolls with the rest, since the keypad would push a fixed one out of sight. */
+const ROOM_FOR_KEYPAD = 700;
 
 interface Props {
   documents: readonly Doc[];
@@ -29,6 +43,7 @@ interface Props {
 /** Shows what will be signed and by whom. One PIN or face signs it all. */
 export function SignSheet({ documents, onDone }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const workspace = useWorkspace();
   const session = useSession();
   const certificate = useSessionState('certificate');
@@ -37,6 +52,8 @@ export function SignSheet({ documents, onDone }: Props) {
   const [{ taken, leftOut }] = useState(() =>
     sortOut(workspace, documents, signingObjection),
   );
+  const cramped =
+    useWindowDimensions().height < ROOM_FOR_KEYPAD * useTextScale();
   const checks = useFileChecks(taken);
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<string>();
@@ -79,7 +96,26 @@ export function SignSheet({ documents, onDone }: Props) {
     }
   }
 
-  const canSign = certificate && sound.length > 0;
+  const confirm = certificate && sound.length > 0 && (
+    <>
+      {failure && <Notice tone="danger" message={failure} />}
+      {progress !== undefined && sound.length > 1 && (
+        <Txt size="small" tone="secondary">
+          {t('documents.sign.signing', {
+            at: progress + 1,
+            count: sound.length,
+          })}
+        </Txt>
+      )}
+      <PinConfirm
+        confirmLabel={t('documents.action.sign')}
+        caption={t('documents.sign.final')}
+        disabled={checking}
+        onConfirmed={sign}
+      />
+    </>
+  );
+
   return (
     <Sheet
       title={
@@ -88,38 +124,21 @@ export function SignSheet({ documents, onDone }: Props) {
           : t('documents.sign.title', { count: sound.length })
       }
       onClose={progress === undefined ? dismiss : () => {}}
-      footer={
-        canSign && (
-          <>
-            {failure && <Notice tone="danger" message={failure} />}
-            {progress !== undefined && sound.length > 1 && (
-              <Txt size="small" tone="secondary">
-                {t('documents.sign.signing', {
-                  at: progress + 1,
-                  count: sound.length,
-                })}
-              </Txt>
-            )}
-            <PinConfirm
-              confirmLabel={t('documents.action.sign')}
-              caption={t('documents.sign.final')}
-              disabled={checking}
-              onConfirmed={sign}
-            />
-          </>
-        )
-      }
+      footer={!cramped && confirm}
     >
       {certificate ? (
-        <Section rows title={t('documents.sign.holder')}>
-          <ListRow
-            icon="certificate-outline"
-            title={certificate.holder}
-            subtitle={t('documents.sign.serial', {
-              serial: certificate.serial,
-            })}
-          />
-        </Section>
+        <Row style={styles.holder}>
+          <Icon name="certificate-outline" size={32} tone="sign" />
+          <View style={styles.words}>
+            <Txt size="caption" tone="faint">
+              {t('documents.sign.holder')}
+            </Txt>
+            <Txt bold>{certificate.holder}</Txt>
+            <Txt size="caption" tone="faint">
+              {t('documents.sign.serial', { serial: certificate.serial })}
+            </Txt>
+          </View>
+        </Row>
       ) : (
         <Notice
           tone="danger"
@@ -141,6 +160,12 @@ export function SignSheet({ documents, onDone }: Props) {
       {leftOut.length > 0 && (
         <LeftOutList title={t('documents.sign.leftOut')} leftOut={leftOut} />
       )}
+      {cramped && confirm}
     </Sheet>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  holder: { gap: space.gap },
+  words: { flex: 1 },
+}));

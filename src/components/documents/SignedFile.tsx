@@ -58,5 +58,8 @@ const useStyles = makeStyles(({ space }) => ({
   file: { gap: space.xs, padding: space.gap },
   verdict: { gap: space.xs },
   words: { flexShrink: 1 },
-  hash: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  hash: {
+    letterSpacing: -0.2,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  },
 }));

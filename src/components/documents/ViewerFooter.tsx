@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { useMe } from '../../hooks/useRecords';
 import { makeStyles } from '../../theme';
@@ -7,7 +7,7 @@ import { DictateChip } from '../resolutions/DictateChip';
 import { DraftNotice } from '../resolutions/DraftNotice';
 import { ResolutionSummary } from '../resolutions/ResolutionSummary';
 import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { PillRow, Tap } from '../ui';
+import { Pill, PillRow, Row, Tap } from '../ui';
 import { Aside } from './Aside';
 import { Guarded } from './Guarded';
 import { MainAction, type Steps } from './MainAction';
@@ -23,6 +23,8 @@ interface Props {
   /** Absent for a document that is known to be done. */
   actions?: DocumentActions;
   steps?: Steps;
+  /** There is room for all the actions in one line. */
+  roomy: boolean;
   onEdit(start: EditorStart): void;
   onDictate(): void;
 }
@@ -31,6 +33,7 @@ export function ViewerFooter({
   document,
   actions,
   steps,
+  roomy,
   onEdit,
   onDictate,
 }: Props) {
@@ -40,6 +43,7 @@ export function ViewerFooter({
   const { role } = useMe();
   const { id, note, status } = document;
   const open = status !== 'done';
+  const others = actions && <OtherActions actions={actions} />;
 
   return (
     <Guarded style={styles.stack}>
@@ -67,6 +71,13 @@ export function ViewerFooter({
         )}
         {open && actions?.resolves && (
           <PillRow scroll bleed>
+            {actions.write && (
+              <Pill
+                icon={actions.write.icon}
+                label={actions.write.label}
+                onPress={actions.write.run}
+              />
+            )}
             {role === 'manager' && <DictateChip onPress={onDictate} />}
             <PinnedTemplates
               documents={[document]}
@@ -74,15 +85,22 @@ export function ViewerFooter({
             />
           </PillRow>
         )}
-        {actions && <OtherActions actions={actions} />}
+        {!roomy && others}
       </ScrollView>
-      <MainAction document={document} main={actions?.main} steps={steps} />
+      <Row style={styles.line}>
+        {roomy && <View style={styles.half}>{others}</View>}
+        <View style={styles.half}>
+          <MainAction document={document} main={actions?.main} steps={steps} />
+        </View>
+      </Row>
     </Guarded>
   );
 }
 
 const useStyles = makeStyles(({ space, target }) => ({
   stack: { gap: space.sm },
+  line: { gap: space.lg },
+  half: { flex: 1, gap: space.sm },
   upper: { flexGrow: 0, marginHorizontal: -space.md },
   content: { gap: space.sm, paddingHorizontal: space.md },
   note: { minHeight: target, justifyContent: 'center' },

@@ -4,6 +4,8 @@ import { isForwarded } from '../../domain/desk';
 import type { Doc } from '../../domain/records/document';
 import { useGo } from '../../hooks/useGo';
 import { useMe } from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { retellProcessed } from '../../usecases/documents/retellProcessed';
 import { useDraft } from '../resolutions/useDraft';
 import { useActionsHost } from './actionsHost';
 import { CommentSheet } from './CommentSheet';
@@ -25,6 +27,7 @@ export type Resolve = (document: Doc) => void;
 export function useDocumentActions(document: Doc, onResolve?: Resolve) {
   const { t } = useTranslation();
   const go = useGo();
+  const workspace = useWorkspace();
   const { role } = useMe();
   const { present } = useActionsHost();
   const decide = useDecide();
@@ -40,6 +43,9 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
       : go.navigate('ResolutionEditor', { documentId });
 
   function perform(action: QuickAction) {
+    if (!open) {
+      return void retellProcessed(workspace, document);
+    }
     switch (action) {
       case 'resolution':
         return resolve();
@@ -84,18 +90,16 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
     role === 'manager'
       ? offer.main === 'resolution'
       : document.purpose === 'review';
-  let main = offer.main && itemFor(offer.main);
-  const others = offer.others.map(itemFor);
-  if (resolves && main && issue) {
-    others.unshift(main);
-    main = issue;
-  } else if (resolves && role === 'assistant' && !draft) {
-    others.push({
-      label: t('resolutions.draft.prepare'),
-      icon: ACTION_ICONS.resolution,
-      run: resolve,
-    });
-  }
+  const usual = offer.main && itemFor(offer.main);
+  const main = open && resolves && issue ? issue : usual;
+  const prepare: MenuItem | undefined =
+    resolves && role === 'assistant' && !draft
+      ? {
+          label: t('resolutions.draft.prepare'),
+          icon: ACTION_ICONS.resolution,
+          run: resolve,
+        }
+      : undefined;
   const move: MenuItem = {
     label: t('documents.menu.move'),
     icon: 'folder-move-outline',
@@ -114,7 +118,9 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
 
   return {
     main,
-    others,
+    others: offer.others.map(itemFor),
+    /** Opens the resolution editor, where that is not the main action. */
+    write: main === usual ? prepare : usual,
     draft,
     /** Whether the user can write a resolution, or a draft of one. */
     resolves,
