@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ComponentType } from 'react';
 import { DocumentActionsHost } from '../components/documents/DocumentActionsHost';
+import { OvertakenBanner } from '../components/sync/OvertakenBanner';
 import { CrashGuard, useStillness } from '../components/ui';
 import type { Routes } from '../config/routes';
 import { useSearchIndexing } from '../hooks/useSearch';
@@ -64,6 +65,7 @@ export function MainStack() {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
+        <OvertakenBanner />
       </DocumentActionsHost>
     </NavigationContainer>
   );
