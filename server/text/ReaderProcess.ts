@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
-import type { Outcome, Step } from './steps';
+import type { Outcome, Result, Step } from './steps';
 
 /** A process that reads PDFs at low priority, so that a hostile or huge one cannot harm the server. */
 export class ReaderProcess {
@@ -25,11 +25,7 @@ export class ReaderProcess {
   }
 
   /** Rejects if the step fails, takes longer than `ms` or is aborted. The process is then of no more use. */
-  async perform(
-    step: Step,
-    ms: number,
-    signal: AbortSignal,
-  ): Promise<number | string> {
+  async perform(step: Step, ms: number, signal: AbortSignal): Promise<Result> {
     const stop = () => this.ended.abort(signal.reason);
     const timer = setTimeout(
       () => this.ended.abort(new Error('It takes longer than is allowed')),

@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { PNG } from 'pngjs';
+import { mapPoint } from '../../src/domain/marks/plane';
+import { runsOfScan, type ScannedPage } from '../../src/domain/text/scan';
 import { sharedFile } from '../../test/support/shared';
 import { TextReader, type TextReaderOptions } from './TextReader';
 
@@ -50,7 +52,9 @@ async function typed(...lines: string[]) {
   return pdf.save();
 }
 
-/** A typed page, then a picture of one, the same picture upside down, and a blank page. */
+const ANGLES = [0, 90, 180];
+
+/** A typed page, a picture of one at each angle, and a blank page. */
 async function partlyScanned() {
   const pdfium = await PDFiumLibrary.init();
   const original = await pdfium.loadDocument(
@@ -64,7 +68,7 @@ async function partlyScanned() {
   });
   const pdf = await PDFDocument.load(await typed('Covering letter'));
   const picture = await pdf.embedPng(new Uint8Array(PNG.sync.write(png)));
-  for (const angle of [0, 180]) {
+  for (const angle of ANGLES) {
     const page = pdf.addPage([400, 100]);
     page.drawImage(picture, { width: 400, height: 100 });
     page.setRotation(degrees(angle));
@@ -86,11 +90,34 @@ async function withReader<T>(
 }
 
 test('reads text layers, and recognises the pages that have none, whichever way up', async () => {
-  expect((await reader.read(await partlyScanned(), never)).pages).toEqual([
+  const { pages } = await reader.read(await partlyScanned(), never);
+  expect(pages).toMatchObject([
     { text: 'Covering letter', source: 'text' },
-    { text: 'The warehouse lease ends in March', source: 'ocr' },
-    { text: 'The warehouse lease ends in March', source: 'ocr' },
+    ...ANGLES.map(() => ({
+      text: 'The warehouse lease ends in March',
+      source: 'ocr',
+    })),
     { text: '', source: 'none' },
+  ]);
+
+  // The first word begins 20 points in and stands on the middle line of a page 400 by 100.
+  const firstWords = (pages as unknown as ScannedPage[])
+    .slice(1, -1)
+    .map((page, at) => {
+      const size =
+        ANGLES[at] === 90
+          ? { width: 100, height: 400 }
+          : { width: 400, height: 100 };
+      const { x, y } = mapPoint(runsOfScan(page, size)[0]!.toSheet, {
+        x: 0,
+        y: 1,
+      });
+      return [x, y].map(value => Math.round(value / 5) * 5);
+    });
+  expect(firstWords).toEqual([
+    [20, 50],
+    [50, 20],
+    [380, 50],
   ]);
 });
 
@@ -122,7 +149,7 @@ test('keeps what it has read when OCR fails or the text is too long', async () =
   };
   const pdf = await partlyScanned();
   const { pages } = await withReader(options, own => own.read(pdf, never));
-  expect(pages.map(({ text }) => text)).toEqual(['Covering', '', '', '']);
+  expect(pages.map(({ text }) => text)).toEqual(['Covering', '', '', '', '']);
   expect(skipped).toEqual([2, 3]);
 });
 

@@ -1,6 +1,6 @@
 import type { FileText } from '../../src/domain/wire';
 import { ReaderProcess } from './ReaderProcess';
-import type { Step } from './steps';
+import type { PageReading, Step } from './steps';
 
 const MB = 1024 * 1024;
 
@@ -97,10 +97,13 @@ export class TextReader {
           if (!this.process) {
             await open();
           }
-          const read = String(await this.perform({ kind, page }, signal));
-          const text = tidy(read.slice(0, Math.min(room, caps.pageChars)));
+          const read = (await this.perform(
+            { kind, page },
+            signal,
+          )) as PageReading;
+          const text = tidy(read.text.slice(0, Math.min(room, caps.pageChars)));
           if (hasWords(text)) {
-            pages[page] = { text, source: kind };
+            pages[page] = { ...read, text, source: kind };
             room -= text.length;
           }
         } catch (error) {

@@ -2,8 +2,10 @@ import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import { readdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
+import { SCAN_UNITS } from '../../src/domain/text/scan';
 import { isBlank, toPgm, turnClockwise, type GreyImage } from './greyImage';
+import type { PageReading } from './steps';
 
 const DPI = 250;
 /** A poster or a drawing is read at a lower resolution. */
@@ -61,6 +63,33 @@ async function draw(
   });
 }
 
+function readingOf(
+  { blocks }: Page,
+  { width, height }: GreyImage,
+  turns: number,
+): PageReading {
+  const lines = (blocks ?? [])
+    .flatMap(block => block.paragraphs.flatMap(paragraph => paragraph.lines))
+    // A box goes with each run between spaces, so a word must be exactly one.
+    .map(({ words }) => words.filter(word => /^[^\s\p{C}]+$/u.test(word.text)));
+  const words = lines.flat();
+  // Tesseract reads lines that run down the page by itself, and gives their boxes as they lie.
+  const runsDown =
+    words.filter(({ bbox }) => bbox.y1 - bbox.y0 > bbox.x1 - bbox.x0).length *
+      2 >
+    words.length;
+  const boxes = words.flatMap(({ bbox: { x0, y0, x1, y1 } }) =>
+    (runsDown
+      ? [y0 / height, 1 - x1 / width, y1 / height, 1 - x0 / width]
+      : [x0 / width, y0 / height, x1 / width, y1 / height]
+    ).map(share => Math.round(share * SCAN_UNITS)),
+  );
+  const text = lines
+    .map(line => line.map(word => word.text).join(' '))
+    .join('\n');
+  return { text, scan: { turns: (turns + (runsDown ? 3 : 0)) % 4, boxes } };
+}
+
 /** Reads pages from their pictures. The engines start when first needed, and serve file after file. */
 export class Ocr {
   private pdfium?: PDFiumLibrary;
@@ -70,22 +99,29 @@ export class Ocr {
   constructor(private readonly folder: string | undefined) {}
 
   /** The same file must be given until `closeFile`. A page scanned sideways or upside down is turned. */
-  async read(pdf: Uint8Array, page: number): Promise<string> {
+  async read(pdf: Uint8Array, page: number): Promise<PageReading> {
     this.pdfium ??= await PDFiumLibrary.init();
     this.document ??= await this.pdfium.loadDocument(pdf);
     let image = await draw(this.document, page);
     if (isBlank(image)) {
-      return '';
+      return { text: '' };
     }
     this.tesseract ??= await startTesseract(this.folder);
-    let best = { text: '', confidence: LEGIBLE };
-    for (let turns = 0; turns < 4 && best.confidence < UPRIGHT; turns++) {
+    let best: PageReading = { text: '' };
+    let confidence = LEGIBLE;
+    for (let turns = 0; turns < 4 && confidence < UPRIGHT; turns++) {
       image = turns > 0 ? turnClockwise(image) : image;
-      const { data } = await this.tesseract.recognize(toPgm(image));
-      best =
-        data.confidence > best.confidence && data.text.trim() ? data : best;
+      const { data } = await this.tesseract.recognize(
+        toPgm(image),
+        {},
+        { blocks: true },
+      );
+      if (data.confidence > confidence && data.text.trim()) {
+        best = readingOf(data, image, turns);
+        confidence = data.confidence;
+      }
     }
-    return best.text;
+    return best;
   }
 
   closeFile(): void {

@@ -1,7 +1,16 @@
+import type { Scan } from '../../src/domain/text/scan';
+
 /** One thing that the reading process is asked to do. Pages are counted from 0. */
 export type Step =
   | { kind: 'open'; pdf: Uint8Array; ocrFolder: string | undefined }
   | { kind: 'text' | 'ocr'; page: number };
 
-/** `open` gives the number of pages, and the others a page's text. */
-export type Outcome = { value: number | string } | { error: string };
+export interface PageReading {
+  text: string;
+  scan?: Scan;
+}
+
+/** `open` gives the number of pages. */
+export type Result = number | PageReading;
+
+export type Outcome = { value: Result } | { error: string };

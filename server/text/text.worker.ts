@@ -36,7 +36,7 @@ function serve(port: NonNullable<typeof parentPort>) {
       return layer?.pages ?? 0;
     }
     if (step.kind === 'text') {
-      return layer!.read(step.page);
+      return { text: await layer!.read(step.page) };
     }
     ocr ??= new (await import('./ocr')).Ocr(file.ocrFolder);
     return ocr.read(file.pdf, step.page);

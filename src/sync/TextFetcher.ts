@@ -118,10 +118,7 @@ export class TextFetcher {
     if (!text) {
       return false;
     }
-    await texts.save(
-      id,
-      text.pages.map(page => page.text),
-    );
+    await texts.save(id, text.pages);
     indexer.backlog.addText(id);
     return true;
   }
