@@ -1,4 +1,4 @@
-const fake = name => `<rootDir>/test/phone/fakes/${name}.ts`;
+const fake = name => `<rootDir>/test/phone/fakes/${name}`;
 
 /** Packages that ship JSX, Flow, TypeScript or ES modules. */
 const UNCOMPILED = [
@@ -32,6 +32,10 @@ module.exports = platform => ({
     '^react-native-quick-base64$': fake('quickBase64'),
     '^react-native-quick-crypto$': fake('quickCrypto'),
     '^react-native-share$': fake('share'),
+    '^react-native-nitro-sound$': fake('nitroSound'),
+    '^react-native-vision-camera$': fake('visionCamera'),
+    '^react-native-webview$': fake('webView'),
+    '^@bam.tech/react-native-image-resizer$': fake('imageResizer'),
   },
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',

@@ -8,6 +8,7 @@ import { LookProvider, useLook } from '../../theme';
 import { lockWhenAway } from '../../usecases/session/lockWhenAway';
 import type { Session } from '../../usecases/session/Session';
 import { startSession } from '../../usecases/session/startSession';
+import { stopSession } from '../../usecases/session/stopSession';
 import { EntryScreen } from './EntryScreen';
 import { LockCover } from './LockCover';
 
@@ -22,10 +23,12 @@ export function SessionGate({ session, children }: Props) {
   const language = useStore(session.state, state => state.language);
 
   useEffect(() => {
-    if (session.state.getState().phase === 'starting') {
-      void startSession(session);
-    }
-    return lockWhenAway(session);
+    void startSession(session);
+    const stopWatching = lockWhenAway(session);
+    return () => {
+      stopWatching();
+      void stopSession(session);
+    };
   }, [session]);
 
   useEffect(() => {

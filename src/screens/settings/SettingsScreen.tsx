@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ForwardedOnlyRow } from '../../components/assignments/ForwardedOnlyRow';
 import { SignOutDialog } from '../../components/auth/SignOutDialog';
 import { AccountCard } from '../../components/settings/AccountCard';
 import { AppearanceSection } from '../../components/settings/AppearanceSection';
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate(route)}
           />
         ))}
+        <ForwardedOnlyRow />
       </Section>
       <AppearanceSection />
       <Section
