@@ -21,8 +21,6 @@ interface Props {
   isDrawn: boolean;
   /** Stands between the tools and the pages. */
   above?: ReactNode;
-  /** Floats over the pages, and over the pen's layer. */
-  over?: ReactNode;
   children: ReactNode;
 }
 
@@ -67,7 +65,6 @@ export function MarkedPages({
   documentId,
   isDrawn,
   above,
-  over,
   children,
 }: Props) {
   const styles = useStyles();
@@ -84,7 +81,6 @@ export function MarkedPages({
       <View style={styles.pages}>
         {children}
         {pen && <DrawingLayer marking={marking} pen={pen} />}
-        {over}
       </View>
       {pen ? (
         <DrawingTool

@@ -97,13 +97,7 @@ export function DocumentPages({
     link.order(id, { type: 'nudge', dx: 0, dy: -dy, zoom: 1, x: 0, y: 0 });
 
   return (
-    <MarkedPages
-      link={link}
-      documentId={id}
-      isDrawn={isDrawn}
-      above={findBar}
-      over={overPages}
-    >
+    <MarkedPages link={link} documentId={id} isDrawn={isDrawn} above={findBar}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
         <PageFrame
           key={frameKey}
@@ -113,6 +107,7 @@ export function DocumentPages({
           onGone={onGone}
           onScroll={scrollBy}
         />
+        {overPages}
       </View>
     </MarkedPages>
   );

@@ -59,7 +59,7 @@ export function PageCounter({ link, documentId, onPageChange }: Props) {
 const useStyles = makeStyles(({ colours, space, radius, target }) => ({
   target: {
     position: 'absolute',
-    top: space.xs,
+    bottom: 0,
     right: space.md,
     minHeight: target,
     minWidth: target,
@@ -75,7 +75,7 @@ const useStyles = makeStyles(({ colours, space, radius, target }) => ({
   },
   notice: {
     position: 'absolute',
-    top: target + space.sm,
+    top: space.md,
     left: space.md,
     right: space.md,
   },
