@@ -60,6 +60,11 @@ export function useUndoable() {
             ms: HOLD_MS,
           });
           latestUndo.current = onPress;
+          setTimeout(() => {
+            if (latestUndo.current === onPress) {
+              latestUndo.current = undefined;
+            }
+          }, HOLD_MS);
         }
         return true;
       } catch (error) {
