@@ -8,6 +8,7 @@ import {
   pointSchema,
 } from './marks/geometry';
 import type { Point } from './marks/plane';
+import type { ScannedPage } from './text/scan';
 
 export interface ShownFile {
   id: string;
@@ -47,6 +48,8 @@ export type DocumentOrder =
   | { type: 'password'; password: string }
   | { type: 'goTo'; page: number }
   | ({ type: 'nudge' } & Nudge)
+  /** Pages with no text of their own, as the server's OCR read them. */
+  | { type: 'scans'; scans: ScannedPage[] }
   | { type: 'find'; sought: Sought | null }
   | { type: 'findStep'; step: 1 | -1 }
   | { type: 'marks'; reset: boolean; put: PageMark[]; drop: string[] }

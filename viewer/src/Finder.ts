@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { unionOf } from '../../src/domain/marks/plane';
+import { runsOfScan, type ScannedPage } from '../../src/domain/text/scan';
 import { findPhrases, findWords } from '../../src/domain/text/spans';
 import type { Sought } from '../../src/domain/viewerMessages';
 import { svg } from './dom';
@@ -8,6 +9,7 @@ import type { Painter } from './Painter';
 import { plainTextOf } from './readText';
 import type { Scroller } from './Scroller';
 import type { Sheet } from './Sheet';
+import { TextMap } from './TextMap';
 
 interface Match {
   page: number;
@@ -21,11 +23,12 @@ const REPORT_EVERY_MS = 200;
 export class Finder {
   private readonly texts = new Map<number, string>();
   private readonly layers = new WeakMap<Sheet, SVGGElement>();
+  private scans = new Map<number, ScannedPage>();
   private sought: Sought | null = null;
   /** By page, less one. */
   private matches: Match[][] = [];
   private current?: Match;
-  private done = true;
+  private done = false;
 
   constructor(
     private readonly documentId: string,
@@ -34,11 +37,15 @@ export class Finder {
     private readonly painter: Painter,
   ) {}
 
+  learn(scans: readonly ScannedPage[]) {
+    this.scans = new Map(scans.map(scan => [scan.page, scan]));
+  }
+
   async find(sought: Sought | null) {
     this.sought = sought;
     this.matches = [];
     this.current = undefined;
-    this.done = !sought;
+    this.done = false;
     this.markAll();
     this.report();
     if (!sought) {
@@ -58,7 +65,7 @@ export class Finder {
       const found = match(text, [sought.text]).map(span => ({ ...span, page }));
       this.matches[page - 1] = found;
       const sheet = this.painter.sheets.get(page);
-      // Search chose the page, perhaps from a scan's recognised text, so its words never leave it.
+      // Search has chosen the page, so its words do not lead away from it.
       if (found[0] && !this.current && (sought.as === 'phrase' || step === 0)) {
         this.moveTo(found[0]);
       } else if (sheet) {
@@ -86,7 +93,7 @@ export class Finder {
     const layer = this.layers.get(sheet) ?? sheet.tint.appendChild(svg('g'));
     this.layers.set(sheet, layer);
     const here = () => this.matches[sheet.number - 1] ?? [];
-    const text = here().length > 0 ? await sheet.textMap() : undefined;
+    const text = here().length > 0 ? await this.mapOf(sheet) : undefined;
     layer.replaceChildren();
     for (const match of here()) {
       const name = match === this.current ? 'match current' : 'match';
@@ -108,15 +115,23 @@ export class Finder {
       this.scroller.goTo(match.page);
     }
     void this.painter.sheet(match.page).then(async sheet => {
-      const boxes = (await sheet.textMap()).boxesOf(match.start, match.end);
+      const boxes = (await this.mapOf(sheet)).boxesOf(match.start, match.end);
       if (this.current === match && boxes.length > 0) {
         this.scroller.reveal(match.page, unionOf(boxes));
       }
     });
   }
 
+  private async mapOf(sheet: Sheet): Promise<TextMap> {
+    const scan = this.scans.get(sheet.number);
+    return scan
+      ? new TextMap(scan.text, runsOfScan(scan, sheet.box))
+      : sheet.textMap();
+  }
+
   private async textOf(page: number): Promise<string> {
     const text =
+      this.scans.get(page)?.text ??
       this.texts.get(page) ??
       (await this.pdf
         .getPage(page)

@@ -85,6 +85,8 @@ export class Reader {
         return this.scroller.goTo(order.page);
       case 'nudge':
         return this.nudge(order);
+      case 'scans':
+        return this.finder.learn(order.scans);
       case 'find':
         return this.finder.find(order.sought);
       case 'findStep':

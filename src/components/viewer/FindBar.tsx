@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LONGEST_QUERY } from '../../domain/text/query';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { makeStyles } from '../../theme';
+import { scannedPages } from '../../usecases/search/scannedPages';
 import { IconButton, Txt } from '../ui';
 import { InputBox } from '../ui/InputBox';
 import type { PageLink } from './PageLink';
@@ -21,19 +23,31 @@ const TYPING_PAUSE_MS = 150;
 export function FindBar({ link, documentId, words, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const workspace = useWorkspace();
   const [typed, setTyped] = useState<string>();
   const found = useReport(link, documentId, 'found');
   const text = (typed ?? words).trim();
   const as = typed === undefined ? 'words' : 'phrase';
 
+  const [hasScans, setHasScans] = useState(false);
   useEffect(() => {
-    const sought = text ? ({ text, as } as const) : null;
+    void scannedPages(workspace, documentId)
+      // The pages that have text of their own can still be searched.
+      .catch(() => [])
+      .then(scans => {
+        link.order(documentId, { type: 'scans', scans });
+        setHasScans(true);
+      });
+  }, [workspace, link, documentId]);
+
+  useEffect(() => {
+    const sought = text && hasScans ? ({ text, as } as const) : null;
     const timer = setTimeout(
       () => link.order(documentId, { type: 'find', sought }),
       as === 'words' ? 0 : TYPING_PAUSE_MS,
     );
     return () => clearTimeout(timer);
-  }, [link, documentId, text, as]);
+  }, [link, documentId, text, as, hasScans]);
   useEffect(
     () => () => link.order(documentId, { type: 'find', sought: null }),
     [link, documentId],
