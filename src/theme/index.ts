@@ -1,4 +1,3 @@
-export { inkOn, legible, wash } from './contrast';
 export {
   FOLDER_PALETTE,
   PALETTE_NAMES,

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { FolderCounts } from '../../domain/folders/counts';
 import type { Folder } from '../../domain/records/folder';
 import { makeStyles, tonesOf, useLook } from '../../theme';
-import { Card, Row, Txt, useTextScale } from '../ui';
+import { Card, Row, Txt, useTextScale, useWide } from '../ui';
 import { FolderIcon } from './FolderIcon';
 import { useCountsText } from './useCountsText';
 import { WaitingLine } from './WaitingLine';
@@ -29,8 +29,8 @@ export function FolderFace({
   const { figure, unit, waiting, overdue } = useCountsText(folder, counts);
   // Large text leaves no room for the count beside the name.
   const stacked = useTextScale() > 1.4;
-  // A long word would be broken beside the icon, so the icon moves down a line.
-  const needsWidth = /\p{L}{12}/u.test(name);
+  // On a phone a long word would be broken beside the icon, so the icon moves down a line.
+  const needsWidth = !useWide() && /\p{L}{12}/u.test(name);
   const edge = dimmed ? undefined : tonesOf(folder.colour, look).icon;
   const drawn = dimmed ? { ...folder, colour: look.colours.faint } : folder;
   const quiet = figure === 0 || folder.system === 'archive';

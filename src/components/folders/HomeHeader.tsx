@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
+import { useSignal } from '../../hooks/useSignal';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { makeStyles } from '../../theme';
 import { IconButton, Row, Txt } from '../ui';
 import { WaitingLine } from './WaitingLine';
@@ -22,6 +24,7 @@ export function HomeHeader({ waiting, overdue }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const styles = useStyles();
+  const { loaded } = useSignal(useWorkspace().sync.summary);
   const hour = useNow().getHours();
   return (
     <Row wrap spread>
@@ -33,7 +36,7 @@ export function HomeHeader({ waiting, overdue }: Props) {
           waiting={
             waiting
               ? t('folders.waiting', { count: waiting })
-              : t('folders.allDone')
+              : t(loaded ? 'folders.allDone' : 'common.loading')
           }
           overdue={overdue ? t('folders.overdue', { count: overdue }) : null}
         />

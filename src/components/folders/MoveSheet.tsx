@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFolderName, useFolders } from '../../hooks/useFolders';
 import { useGo } from '../../hooks/useGo';
+import { Guarded } from '../documents/Guarded';
 import { EmptyState, ListRow, Sheet } from '../ui';
 import { FolderIcon } from './FolderIcon';
 
@@ -24,14 +25,16 @@ export function MoveSheet({ from, onPick, onClose }: Props) {
   };
   return (
     <Sheet flush title={t('folders.moveTo')} onClose={onClose}>
-      {targets.map(folder => (
-        <ListRow
-          key={folder.id}
-          title={nameOf(folder.id)}
-          leading={<FolderIcon folder={folder} />}
-          onPress={() => onPick(folder.id)}
-        />
-      ))}
+      <Guarded>
+        {targets.map(folder => (
+          <ListRow
+            key={folder.id}
+            title={nameOf(folder.id)}
+            leading={<FolderIcon folder={folder} />}
+            onPress={() => onPick(folder.id)}
+          />
+        ))}
+      </Guarded>
       {targets.length === 0 && (
         <EmptyState
           icon="folder-plus-outline"

@@ -21,7 +21,7 @@ export const nameKey = (name: string): string =>
     .toLowerCase()
     .replace(/ё/g, 'е');
 
-export const hasDefaultName = ({ name, system }: Omit<Named, 'id'>): boolean =>
+const hasDefaultName = ({ name, system }: Omit<Named, 'id'>): boolean =>
   system !== 'none' && name === DEFAULT_FOLDER_NAME[system];
 
 /** The name in the reader's language. */

@@ -18,7 +18,7 @@ const PUNCTUATION = /[\s!-/:-@[-`{-~«»\u2010-\u2027]+/g;
  * numbers by value. `Intl.Collator` is no use here: its order differs between iOS and Android, and
  * under Hermes each comparison is a call into the platform.
  */
-export function collationKey(text: string): string {
+function collationKey(text: string): string {
   const lower = text.toLowerCase();
   const bare = UNACCENTED.test(lower)
     ? lower

@@ -5,6 +5,7 @@ import { FolderGrid } from '../../components/folders/FolderGrid';
 import { HomeHeader } from '../../components/folders/HomeHeader';
 import { StartRunButton } from '../../components/folders/StartRunButton';
 import { HOME_WIDTH } from '../../components/folders/useFolderColumns';
+import { RivalNotice } from '../../components/resolutions/RivalNotice';
 import { ToTranscribeTile } from '../../components/resolutions/ToTranscribeTile';
 import { SyncPanel } from '../../components/sync/SyncPanel';
 import {
@@ -55,6 +56,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
             />
           </Card>
         )}
+        <RivalNotice />
         <ToTranscribeTile />
         {summaries.length ? <FolderGrid summaries={summaries} /> : <Skeleton />}
       </Screen>
