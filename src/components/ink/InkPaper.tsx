@@ -74,10 +74,16 @@ export function InkPaper({
     }
     (tool.current === 'pen' ? pen.draw : erase)(event);
     if (event.phase !== 'move') {
-      onContact?.(event.phase === 'start');
+      desk.inContact.current = event.phase === 'start';
+      onContact?.(desk.inContact.current);
     }
   }
 
+  const transform = [
+    { scale },
+    { translateX: -origin.x },
+    { translateY: -origin.y },
+  ];
   const firstRule = Math.floor(origin.y / SHEET.line) + 1;
   const rules = Array.from(
     { length: Math.ceil(height / scale / SHEET.line) },
@@ -87,13 +93,7 @@ export function InkPaper({
   return (
     <View style={[styles.paper, { height }]}>
       <Canvas style={StyleSheet.absoluteFill}>
-        <Group
-          transform={[
-            { scale },
-            { translateX: -origin.x },
-            { translateY: -origin.y },
-          ]}
-        >
+        <Group transform={transform}>
           {rules.map(y => (
             <Rect
               key={y}
@@ -105,6 +105,11 @@ export function InkPaper({
             />
           ))}
           <StrokePaths strokes={desk.strokes} />
+        </Group>
+      </Canvas>
+      {/* On a canvas of its own, so that a frame does not redraw the finished strokes. */}
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Group transform={transform}>
           <LiveInk live={pen.live} />
         </Group>
       </Canvas>

@@ -17,7 +17,11 @@ export function InkTools({ desk, children }: Props) {
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   return (
-    <View style={styles.tools}>
+    <View
+      style={styles.tools}
+      // A touch that lands here in the middle of a stroke is the writing hand.
+      onStartShouldSetResponderCapture={() => desk.inContact.current}
+    >
       <View style={styles.bar}>
         <IconButton
           icon="draw"

@@ -21,6 +21,8 @@ export function useInkDesk(strokes: Sheet, onChange: (strokes: Sheet) => void) {
   const [past, setPast] = useState<Sheet[]>([]);
   const [future, setFuture] = useState<Sheet[]>([]);
 
+  const inContact = useRef(false);
+
   // A fast hand finishes several strokes between two renders.
   const now = useRef(strokes);
   useLayoutEffect(() => {
@@ -43,6 +45,7 @@ export function useInkDesk(strokes: Sheet, onChange: (strokes: Sheet) => void) {
 
   return {
     strokes,
+    inContact,
     tool,
     setTool,
     pen,

@@ -45,7 +45,11 @@ export function PointList({ control, templating }: Props) {
       templating={templating}
       index={index}
       point={point}
-      error={fault?.index === index ? fault.message : undefined}
+      error={
+        fault?.kind === 'tooLong' && fault.index === index
+          ? fault.message
+          : undefined
+      }
       onChange={changes =>
         change({
           points: points.map((other, nth) =>

@@ -90,7 +90,7 @@ function Editor({
     const outcome = await control.save();
     if (outcome === 'saved') {
       onClose();
-    } else if (outcome) {
+    } else if (outcome && outcome.kind !== 'empty') {
       setFocus({ index: outcome.index });
     }
   }
@@ -129,29 +129,38 @@ function Editor({
       }
       scrollProps={{ ...page.scrollProps, contentContainerStyle: styles.page }}
       footer={
-        // The hand that writes rests about here.
-        <Row wrap style={page.writing && styles.inert}>
-          <Button
-            grow
-            variant="outline"
-            icon="plus"
-            label={t('resolutions.editor.addPoint')}
-            disabled={points.length >= LIMITS.points}
-            onPress={addPoint}
-          />
-          <Button
-            grow
-            icon="check"
-            label={t('common.save')}
-            busy={saving}
-            onPress={save}
-          />
-        </Row>
+        // Whatever can come or go during writing is shown here, where it cannot move the paper.
+        <>
+          {status === 'failed' && (
+            <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
+          )}
+          {fault && fault.kind !== 'tooLong' && (
+            <Notice tone="danger" message={fault.message} />
+          )}
+          {document.status === 'done' && !saving && role === 'manager' && (
+            <Notice message={t('resolutions.editor.alreadyDone')} />
+          )}
+          {/* The hand that writes rests about here. */}
+          <Row wrap style={page.writing && styles.inert}>
+            <Button
+              grow
+              variant="outline"
+              icon="plus"
+              label={t('resolutions.editor.addPoint')}
+              disabled={points.length >= LIMITS.points}
+              onPress={addPoint}
+            />
+            <Button
+              grow
+              icon="check"
+              label={t('common.save')}
+              busy={saving}
+              onPress={save}
+            />
+          </Row>
+        </>
       }
     >
-      {status === 'failed' && (
-        <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
-      )}
       {draft?.status === 'returned' && draft.remark ? (
         <Notice
           tone="warning"
@@ -160,9 +169,6 @@ function Editor({
           detail={draft.remark}
         />
       ) : null}
-      {document.status === 'done' && !saving && role === 'manager' && (
-        <Notice message={t('resolutions.editor.alreadyDone')} />
-      )}
       <TemplateStrip templating={templating} />
       <PointList control={control} templating={templating} />
       <InkField control={control} {...page.pad} />

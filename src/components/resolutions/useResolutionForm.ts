@@ -106,7 +106,7 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
     fault:
       fault && (refused || fault.kind === 'tooLong')
         ? {
-            index: fault.index,
+            ...fault,
             message: t(`resolutions.editor.${fault.kind}`, {
               number: fault.index + 1,
               limit: LIMITS.text,
