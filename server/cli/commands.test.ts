@@ -146,7 +146,7 @@ test('a failure is one line that names its cause', async () => {
       'needs a --manager',
     'user lisst': 'Did you mean list',
     [`serve --port ${new URL(url).port}`]: 'address already in use',
-    'serve --tls-cert @lease.pdf': '--tls-key',
+    'serve --tls-cert @lease.pdf --tls-key @lease.pdf': 'PEM certificate',
   };
   await Promise.all(
     Object.entries(failures).map(async ([line, cause]) =>

@@ -2,9 +2,10 @@ import { Option, type Command } from 'commander';
 import { purposeSchema, type Purpose } from '../../src/domain/records/document';
 import { listDocuments, withdrawDocument } from '../documents/documents';
 import { exportSourceOf } from '../documents/exportSource';
+import { readPdf } from '../documents/inspectPdf';
 import { loadDocument } from '../documents/loadDocument';
 import { parseDue, type DateOrder } from '../documents/parseDue';
-import { readPdf } from '../documents/readPdf';
+
 import { perform } from './command';
 import { dateOrderOption, dueColumn, MANAGER } from './documentParts';
 import { addImportCommand } from './importCommand';

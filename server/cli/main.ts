@@ -27,6 +27,13 @@ addDocumentCommands(program);
 addDeviceCommands(program);
 addBackupCommands(program);
 
+// A reader that stops early, as `head` does, is no failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
 program.parseAsync().catch((error: unknown) => {
   complain(causeOf(error));
   process.exitCode = 1;

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
+import { causeOf } from '../causeOf';
 import { TextQueue } from '../documents/TextQueue';
 import { startServer } from '../http/startServer';
 import type { Organisation } from '../organisation';
@@ -31,7 +33,15 @@ const stopRequested = () =>
 
 async function readTls({ tlsCert, tlsKey }: ServeOptions) {
   if (tlsCert && tlsKey) {
-    return { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+    const tls = { cert: await readFile(tlsCert), key: await readFile(tlsKey) };
+    try {
+      createSecureContext(tls);
+    } catch (error) {
+      throw new Error(
+        `--tls-cert and --tls-key must be a PEM certificate and its key (${causeOf(error)})`,
+      );
+    }
+    return tls;
   }
   if (tlsCert || tlsKey) {
     throw new Error('--tls-cert and --tls-key must be given together');

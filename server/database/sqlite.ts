@@ -40,7 +40,7 @@ export async function openSqlite(file: string): Promise<Database> {
     connection.exec('COMMIT');
   } catch (error) {
     connection.close();
-    throw error;
+    throw new Error(`${file}: ${(error as Error).message}`);
   }
   const version = () => connection.pragma('data_version', { simple: true });
 

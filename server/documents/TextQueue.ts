@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import type { FileText } from '../../src/domain/wire';
 import type { Tables } from '../database/tables';
 import type { Organisation } from '../organisation';
@@ -80,7 +79,7 @@ export class TextQueue {
     }, TICK_MS);
     let fetched = false;
     try {
-      const pdf = await buffer(await this.org.blobs.read(key));
+      const pdf = await this.fetch(key);
       fetched = true;
       const text =
         attempts < MAX_ATTEMPTS
@@ -100,6 +99,21 @@ export class TextQueue {
     } finally {
       clearInterval(renewal);
     }
+  }
+
+  /** Fills one buffer: joining chunks would hold a large file several times over. */
+  private async fetch(key: string) {
+    const { size } = await this.org.db
+      .selectFrom('blobs')
+      .select('size')
+      .where('key', '=', key)
+      .executeTakeFirstOrThrow();
+    const pdf = Buffer.alloc(size);
+    let filled = 0;
+    for await (const chunk of await this.org.blobs.read(key)) {
+      filled += (chunk as Buffer).copy(pdf, filled);
+    }
+    return pdf;
   }
 
   private update(key: string, fields: Partial<Job>) {

@@ -1,6 +1,7 @@
 import type { PDFiumLibrary } from '@hyzyla/pdfium';
 import { LIMITS } from '../../src/domain/limits';
 import { tooLarge } from '../failure';
+import { readUpTo } from '../readUpTo';
 
 /** Readers look for the header in the first kilobyte only. */
 const HEADER_BYTES = 1024;
@@ -35,17 +36,16 @@ async function countPages(file: Buffer): Promise<number | undefined> {
   }
 }
 
-export function checkPdfSize(size: number): void {
-  if (size > LIMITS.pdfBytes) {
-    throw tooLarge('The file', LIMITS.pdfBytes);
-  }
-}
+export const readPdf = (path: string) =>
+  readUpTo(path, 'The file', LIMITS.pdfBytes);
 
 /** Throws the cause if the file cannot be a document. A file with a password has no page count. */
 export async function inspectPdf(
   bytes: Uint8Array,
 ): Promise<{ pages?: number }> {
-  checkPdfSize(bytes.length);
+  if (bytes.length > LIMITS.pdfBytes) {
+    throw tooLarge('The file', LIMITS.pdfBytes);
+  }
   const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   if (!file.subarray(0, HEADER_BYTES).includes('%PDF-')) {
     throw new Error(

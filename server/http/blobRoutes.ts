@@ -79,7 +79,12 @@ export const blobRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
       checkMediaSize(type, Number(headers['content-length'] ?? 0));
       // The request must outlive a refusal, or the 413 could not be sent.
       const chunks = raw.iterator({ destroyOnReturn: false });
-      return { mediaKey: await service.addMedia(caller, type, chunks) };
+      try {
+        return { mediaKey: await service.addMedia(caller, type, chunks) };
+      } finally {
+        // Discards the rest, since some clients read no reply until they have sent it all.
+        raw.resume();
+      }
     },
   );
 

@@ -1,8 +1,8 @@
 import { causeOf } from '../causeOf';
-import { inspectPdf } from '../documents/inspectPdf';
+import { inspectPdf, readPdf } from '../documents/inspectPdf';
 import { particularsSchema, type Incoming } from '../documents/loadDocument';
 import { parseDue, type DateOrder } from '../documents/parseDue';
-import { readPdf } from '../documents/readPdf';
+
 import { describeIssues } from '../input';
 import { sha256 } from '../sha256';
 import { FileFinder } from './FileFinder';

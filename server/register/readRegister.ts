@@ -1,6 +1,5 @@
 import { CsvError, parse, type Info } from 'csv-parse/sync';
-import { readFile, stat } from 'node:fs/promises';
-import { tooLarge } from '../failure';
+import { readUpTo } from '../readUpTo';
 
 const MAX_BYTES = 50 * 1024 * 1024;
 const HEADER_WITHIN = 100;
@@ -147,10 +146,8 @@ export async function readRegister(
   path: string,
   encoding = 'utf-8',
 ): Promise<{ rows: Row[]; problems: Problem[] }> {
-  if ((await stat(path)).size > MAX_BYTES) {
-    throw tooLarge('The register', MAX_BYTES);
-  }
-  const text = decode(await readFile(path), encoding).replace(/\r+\n?/g, '\n');
+  const bytes = await readUpTo(path, 'The register', MAX_BYTES);
+  const text = decode(bytes, encoding).replace(/\r+\n?/g, '\n');
   const { header, lines: body, problems } = findTable(text);
   const layout = layoutOf(header);
   const width = header.cells.findLastIndex(Boolean) + 1;

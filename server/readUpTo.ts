@@ -1,12 +1,18 @@
 import { readFile, stat } from 'node:fs/promises';
-import { checkPdfSize } from './inspectPdf';
+import { tooLarge } from './failure';
 
 /** Refuses a file past the limit before reading any of it. */
-export async function readPdf(path: string): Promise<Buffer> {
+export async function readUpTo(
+  path: string,
+  what: string,
+  maxBytes: number,
+): Promise<Buffer> {
   const found = await stat(path);
   if (!found.isFile()) {
     throw new Error(`${path} is not a file`);
   }
-  checkPdfSize(found.size);
+  if (found.size > maxBytes) {
+    throw tooLarge(what, maxBytes);
+  }
   return readFile(path);
 }
