@@ -7,8 +7,9 @@ import { makeStyles } from '../../theme';
 import { FolderTitle } from '../folders/FolderTitle';
 import { SortSheet } from '../folders/SortSheet';
 import { OfflineNotice } from '../sync/OfflineNotice';
-import { Button, EmptyState, IconButton, Screen } from '../ui';
+import { Button, EmptyState, IconButton, Screen, useTextScale } from '../ui';
 import { DocumentList } from './DocumentList';
+import { LARGE_TEXT } from './looks';
 import { NoDocuments } from './NoDocuments';
 import { PurposePills } from './PurposePills';
 import { SelectionBar } from './SelectionBar';
@@ -39,6 +40,7 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
   const styles = useStyles();
   const { folder, all, documents, rows, loading } = list;
   const selection = useSelection(documents);
+  const largeText = useTextScale() > LARGE_TEXT;
   const [sorting, setSorting] = useState(false);
   const onOpen = useSteady(selection.ids ? selection.toggle : props.onOpen);
   const onResolve = useSteady(props.onResolve);
@@ -58,17 +60,21 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
   const selectable = folder.system !== 'archive' && documents.length > 0;
   const count = selection.picked.length;
   const everything = count > 0 && count === documents.length;
+  const selectAll = {
+    label: t(`documents.selection.${everything ? 'none' : 'all'}`),
+    onPress: () => selection.pick(everything ? [] : documents),
+  };
   const frame = selection.ids
     ? {
         title: t('documents.selection.count', { count }),
         onClose: selection.end,
-        actions: (
-          <Button
-            variant="text"
-            label={t(`documents.selection.${everything ? 'none' : 'all'}`)}
-            style={styles.all}
-            onPress={() => selection.pick(everything ? [] : documents)}
+        actions: largeText ? (
+          <IconButton
+            icon={everything ? 'select-off' : 'select-all'}
+            {...selectAll}
           />
+        ) : (
+          <Button variant="text" {...selectAll} />
         ),
         footer: (
           <SelectionBar documents={selection.picked} onDone={selection.end} />
@@ -136,5 +142,4 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.gap,
   },
-  all: { maxWidth: '50%' },
 }));

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Doc } from '../../domain/records/document';
 import { unlessHeld } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
-import { Button, IconButton, Row } from '../ui';
+import { Button, IconButton, Row, useTextScale } from '../ui';
+import { LARGE_TEXT } from './looks';
 import type { MenuItem } from './MenuSheet';
 import { Standing } from './Standing';
 
@@ -23,6 +24,7 @@ interface Props {
 export function MainAction({ document, main, steps }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const largeText = useTextScale() > LARGE_TEXT;
   return (
     <Row>
       {steps && (
@@ -37,7 +39,7 @@ export function MainAction({ document, main, steps }: Props) {
       {main ? (
         <Button
           label={main.label}
-          icon={main.icon}
+          icon={largeText ? undefined : main.icon}
           style={styles.main}
           onPress={() => unlessHeld(main.run)}
         />
@@ -58,8 +60,8 @@ export function MainAction({ document, main, steps }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colours, target }) => ({
-  main: { flex: 1, minHeight: 56 },
+const useStyles = makeStyles(({ colours, space, target }) => ({
+  main: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
   step: { height: 56, backgroundColor: colours.field },
   standing: { flex: 1, minHeight: target, justifyContent: 'center' },
 }));

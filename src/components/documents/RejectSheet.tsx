@@ -5,7 +5,6 @@ import {
   recentReasons,
   rememberReason,
 } from '../../usecases/documents/recentReasons';
-import { Pill, PillRow, Section } from '../ui';
 import { ACTION_ICONS } from './looks';
 import { RemarkSheet } from './RemarkSheet';
 import { useDecide } from './useDecide';
@@ -17,9 +16,6 @@ export function RejectSheet({ document }: { document: Doc }) {
   const workspace = useWorkspace();
   const decide = useDecide();
   const recent = recentReasons(workspace);
-  const reasons = recent.length
-    ? recent
-    : COMMON_REASONS.map(key => t(`documents.remark.${key}`));
 
   return (
     <RemarkSheet
@@ -27,24 +23,14 @@ export function RejectSheet({ document }: { document: Doc }) {
       subject={document.title}
       label={t('documents.remark.reason')}
       needed={t('documents.remark.reasonNeeded')}
-      suggest={(text, choose) => (
-        <Section
-          title={t(
-            `documents.remark.${recent.length ? 'recent' : 'suggested'}`,
-          )}
-        >
-          <PillRow>
-            {reasons.map(reason => (
-              <Pill
-                key={reason}
-                label={reason}
-                selected={reason === text}
-                onPress={() => choose(reason)}
-              />
-            ))}
-          </PillRow>
-        </Section>
-      )}
+      suggestions={
+        recent.length > 0
+          ? { title: t('documents.remark.recent'), texts: recent }
+          : {
+              title: t('documents.remark.suggested'),
+              texts: COMMON_REASONS.map(key => t(`documents.remark.${key}`)),
+            }
+      }
       choices={[
         {
           label: t('documents.action.reject'),

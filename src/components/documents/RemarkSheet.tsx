@@ -1,8 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fitsIn } from '../../domain/characters';
 import { LIMITS } from '../../domain/limits';
-import { Button, ConfirmDialog, Field, Row, Sheet, Txt } from '../ui';
+import {
+  Button,
+  ConfirmDialog,
+  Field,
+  Pill,
+  PillRow,
+  Row,
+  Section,
+  Sheet,
+  Txt,
+} from '../ui';
 import type { ButtonProps } from '../ui/Button';
 import { useActionsHost } from './actionsHost';
 
@@ -22,7 +32,7 @@ interface Props {
   /** What to say when it is left blank. Without this, blank is allowed. */
   needed?: string;
   /** Ready-made texts, in place of opening the keyboard at once. */
-  suggest?(text: string, choose: (text: string) => void): ReactNode;
+  suggestions?: { title: string; texts: readonly string[] };
   choices: RemarkChoice[];
 }
 
@@ -33,7 +43,7 @@ export function RemarkSheet({
   label,
   initial = '',
   needed,
-  suggest,
+  suggestions,
   choices,
 }: Props) {
   const { t } = useTranslation();
@@ -81,10 +91,23 @@ export function RemarkSheet({
       <Txt size="small" tone="secondary" numberOfLines={2}>
         {subject}
       </Txt>
-      {suggest?.(text, change)}
+      {suggestions && (
+        <Section title={suggestions.title}>
+          <PillRow>
+            {suggestions.texts.map(each => (
+              <Pill
+                key={each}
+                label={each}
+                selected={each === text}
+                onPress={() => change(each)}
+              />
+            ))}
+          </PillRow>
+        </Section>
+      )}
       <Field
         multiline
-        autoFocus={!suggest}
+        autoFocus={!suggestions}
         label={label}
         hint={needed ? undefined : t('documents.remark.optional')}
         limit={text.length > LIMITS.comment / 2 ? LIMITS.comment : undefined}
@@ -97,6 +120,7 @@ export function RemarkSheet({
         visible={leaving}
         title={t('common.discardTitle')}
         confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
         onConfirm={dismiss}
         onCancel={() => setLeaving(false)}
       />

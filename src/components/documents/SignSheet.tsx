@@ -33,7 +33,7 @@ import { SignedFile } from './SignedFile';
 import { useFileChecks } from './useFileChecks';
 
 /** In a lower window the PIN scrolls with the rest, since the keypad would push a fixed one out of sight. */
-const ROOM_FOR_KEYPAD = 700;
+const ROOM_FOR_KEYPAD = 760;
 
 interface Props {
   documents: readonly Doc[];

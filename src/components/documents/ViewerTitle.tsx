@@ -29,7 +29,12 @@ export function ViewerTitle({ document, ids }: Props) {
           {document.number}
         </Txt>
         {ids.length > 1 && (
-          <Txt size="caption" tone="faint" maxFontSizeMultiplier={1.5}>
+          <Txt
+            size="caption"
+            tone="faint"
+            maxFontSizeMultiplier={1.5}
+            style={styles.position}
+          >
             {t('documents.viewer.position', { at, count: ids.length })}
           </Txt>
         )}
@@ -53,5 +58,6 @@ export function ViewerTitle({ document, ids }: Props) {
 
 const useStyles = makeStyles(() => ({
   line: { alignItems: 'baseline' },
+  position: { flexShrink: 0 },
   number: { flexShrink: 1 },
 }));

@@ -3,6 +3,9 @@ import type { RunResult } from '../../domain/run';
 import type { ColourName } from '../../theme';
 import type { IconName } from '../ui';
 
+/** Past this text scale a phone's button has room for its icon or its word, and not for both. */
+export const LARGE_TEXT = 1.3;
+
 export const ACTION_ICONS: Record<QuickAction, IconName> = {
   acknowledge: 'eye-check-outline',
   resolution: 'pencil-outline',

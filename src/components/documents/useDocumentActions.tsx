@@ -44,7 +44,7 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
 
   function perform(action: QuickAction) {
     if (!open) {
-      return void retellProcessed(workspace, document);
+      return retellProcessed(workspace, document);
     }
     switch (action) {
       case 'resolution':
@@ -54,9 +54,9 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
       case 'sign':
         return present(<SignSheet documents={[document]} />);
       case 'forward':
-        return void forward([document]);
+        return forward([document]);
       default:
-        return void decide(document, action);
+        return decide(document, action);
     }
   }
 

@@ -16,8 +16,8 @@ export function useUndo() {
   return useCallback(
     (itemIds: readonly string[]) =>
       holdTapsDuring(() => outbox.undo(itemIds)).then(
-        undone => void (undone || toast(t('documents.tooLate'))),
-        error => void toast(describeFailure(error, t)),
+        undone => undone || toast(t('documents.tooLate')),
+        error => toast(describeFailure(error, t)),
       ),
     [outbox, t, toast],
   );

@@ -18,7 +18,7 @@ const signer: Signer = {
   start() {
     const signing = createSign('sha256');
     return {
-      update: bytes => void signing.update(bytes),
+      update: bytes => signing.update(bytes),
       finish: async () => signing.sign(privateKey, 'base64'),
     };
   },
