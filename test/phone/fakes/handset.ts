@@ -34,3 +34,12 @@ export const everythingStored = () =>
     ...[...handset.files].map(([path, data]) => path + data.toString('latin1')),
     ...[...handset.keychain].map(item => JSON.stringify(item)),
   ].join('\n');
+
+/** Lets `count` more changes land, and fails every one after them. */
+export function killAtChange(count: number) {
+  handset.beforeChange = () => {
+    if (count-- <= 0) {
+      throw new Error('The app was killed');
+    }
+  };
+}
