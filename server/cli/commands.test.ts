@@ -88,6 +88,22 @@ test('the back office works while the server runs, and devices hear of it', asyn
     /^ID +NUMBER +TITLE.*\n\S+ +007 +Lease +sign +new\n$/,
   );
 
+  await manager.push('decision', 'create', {
+    documentId: document.id,
+    kind: 'signed',
+    signature: manager.sign(tinyPdf('Lease')),
+    certSerial: manager.login.certificate?.serial,
+  });
+  await json(`document export ${document.id} --out @out`);
+  const verify =
+    'cms -verify -binary -inform DER -in signature.p7s -content document.pdf -CAfile ca.pem';
+  expect(
+    execFileSync('openssl', verify.split(' '), {
+      cwd: join(scratch.data, 'out'),
+      stdio: 'pipe',
+    }),
+  ).toEqual(tinyPdf('Lease'));
+
   await json(
     `user add --email a@example.com --name Alex --role assistant --manager ${MANAGER} --password-stdin`,
   );

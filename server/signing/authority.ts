@@ -1,10 +1,5 @@
 import type { Db } from '../database/tables';
-
-/** The organisation's certificate authority. The key is base64 PKCS #8. */
-export interface Authority {
-  pem: string;
-  privateKey: string;
-}
+import type { Authority } from './x509';
 
 const NAME = 'authority';
 

@@ -4,8 +4,8 @@ import { addUser } from '../accounts/users';
 import { exportSourceOf } from '../documents/exportSource';
 import { Client, PASSWORD, post } from '../testing/Client';
 import { openOffice, type Office } from '../testing/office';
-import { authorityOf, type Authority } from './authority';
-import { certify, createAuthority } from './x509';
+import { authorityOf } from './authority';
+import { certify, createAuthority, type Authority } from './x509';
 
 let office: Office;
 beforeAll(async () => {

@@ -13,7 +13,12 @@ import {
 import { randomBytes } from 'node:crypto';
 import type { User } from '../../src/domain/records/people';
 import type { Certificate } from '../../src/domain/wire';
-import type { Authority } from './authority';
+
+/** The organisation's certificate authority. The key is base64 PKCS #8. */
+export interface Authority {
+  pem: string;
+  privateKey: string;
+}
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const DAY_MS = 24 * 60 * 60 * 1000;
