@@ -79,11 +79,11 @@ async function partlyScanned() {
 
 async function withReader<T>(
   options: TextReaderOptions,
-  use: (own: TextReader) => Promise<T>,
+  work: (own: TextReader) => Promise<T>,
 ) {
   const own = readerWith(options);
   try {
-    return await use(own);
+    return await work(own);
   } finally {
     own.close();
   }

@@ -12,7 +12,9 @@ import { useWorkspace } from './useWorkspace';
 /** Keeps the search index up to date from unlock on, so that it is ready when the user searches. */
 export function useSearchIndexing(): void {
   const workspace = useWorkspace();
-  useEffect(() => void searchOf(workspace), [workspace]);
+  useEffect(() => {
+    searchOf(workspace);
+  }, [workspace]);
 }
 
 /** Reads the index into memory while the user is reaching for the keyboard. */

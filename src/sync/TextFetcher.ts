@@ -63,7 +63,7 @@ export class TextFetcher {
     this.running = undefined;
     this.cancelTimer();
     if (retryIn !== undefined && !this.isStopped && isOnline()) {
-      this.cancelTimer = clock.after(retryIn, () => void this.run());
+      this.cancelTimer = clock.after(retryIn, this.run);
     }
   }
 

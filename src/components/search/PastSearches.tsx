@@ -46,7 +46,7 @@ export function PastSearches({
 
   async function unsave(search: SearchRequest) {
     if (await attempt(() => unsaveSearch(workspace, search))) {
-      const undo = () => void attempt(() => saveSearch(workspace, search));
+      const undo = () => attempt(() => saveSearch(workspace, search));
       toast({
         message: t('search.saved.removed'),
         action: { label: t('common.undo'), onPress: undo },

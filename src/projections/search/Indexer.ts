@@ -89,7 +89,7 @@ export class Indexer {
     } catch {
       if (!this.isStopped) {
         this.state.set({ index: this.index, behind: true, failed: true });
-        this.cancelTimer = clock.after(RETRY_MS, () => void this.run());
+        this.cancelTimer = clock.after(RETRY_MS, () => this.run());
       }
     }
     this.running = undefined;

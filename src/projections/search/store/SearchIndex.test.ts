@@ -30,7 +30,9 @@ function createStore() {
       }
       values.set(key, Buffer.from(value).toString());
     },
-    remove: async (key: string) => void values.delete(key),
+    remove: async (key: string) => {
+      values.delete(key);
+    },
   };
   return store satisfies TextStore;
 }
