@@ -8,7 +8,7 @@ const node = {
   testPathIgnorePatterns: ['\\.phone\\.test\\.'],
   transform: { '\\.[mc]?[jt]sx?$': '<rootDir>/test/support/transform.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(uuid|jose|@noble|@peculiar|asn1js|pkijs|bytestreamjs|unpdf|content-disposition|cookie)/)',
+    '/node_modules/(?!(uuid|@noble|@peculiar|asn1js|pkijs|bytestreamjs|unpdf|content-disposition|cookie)/)',
   ],
 };
 

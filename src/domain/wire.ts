@@ -88,7 +88,14 @@ export const mediaReplySchema = z.object({ mediaKey: hashSchema });
 
 export const fileTextSchema = z.object({
   pages: z.array(
-    z.object({ text: z.string(), source: z.enum(['text', 'ocr', 'none']) }),
+    z.object({
+      text: z.string(),
+      source: z.enum(['text', 'ocr', 'none']),
+      /** For a recognised page: where its words are. See `Scan`. */
+      scan: z
+        .object({ turns: z.number(), boxes: z.array(z.number()) })
+        .optional(),
+    }),
   ),
 });
 export type FileText = z.infer<typeof fileTextSchema>;
