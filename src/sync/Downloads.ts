@@ -78,7 +78,7 @@ export class Downloads {
     await evict(this.parts, ARCHIVE_BUDGET, this.lastUse).catch(() => {});
   });
 
-  /** Forgets earlier failures, for when the user asks to try again. */
+  /** Forgets earlier failures, for when the network returns or the user asks to try again. */
   forgive() {
     this.failures.clear();
   }
@@ -140,13 +140,16 @@ export class Downloads {
       return true;
     } catch (error) {
       this.diskFull = error instanceof DiskFullError;
+      this.unreachable = error instanceof UnreachableError;
       if (error instanceof SignedOutError) {
         this.onSignedOut(error);
-      } else if (error instanceof UnreachableError) {
-        this.unreachable = true;
       } else {
+        // It waits its turn, so that one bad file does not hold up the rest.
+        // A poor network is not the file's fault, so that pause stays short.
+
+        const count = (this.failures.get(want.hash)?.count ?? 0) + 1;
         this.failures.set(want.hash, {
-          count: (this.failures.get(want.hash)?.count ?? 0) + 1,
+          count: this.unreachable ? Math.min(count, 2) : count,
           at: this.parts.ports.clock.now(),
         });
       }

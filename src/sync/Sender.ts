@@ -32,7 +32,10 @@ export class Sender {
   /** Spares a second upload when only the push has to be repeated. */
   private readonly uploaded = new Set<string>();
 
-  constructor(private readonly parts: SyncParts) {}
+  constructor(
+    private readonly parts: SyncParts,
+    private readonly mayGoOn: () => boolean,
+  ) {}
 
   /** The entries that can go, in order, each with the time from which it can. */
   *line(): Generator<{ entry: Entry; due: number }> {
@@ -52,14 +55,14 @@ export class Sender {
   }
 
   /** Resolves to whether the server answered any item, and so has news to pull. */
-  async sendDue(mayGoOn: () => boolean): Promise<boolean> {
+  async sendDue(): Promise<boolean> {
     let answered = false;
     let entry = this.next();
     if (!entry) {
       return false;
     }
     try {
-      for (; entry && mayGoOn(); entry = this.next()) {
+      for (; entry && this.mayGoOn(); entry = this.next()) {
         const problem = await this.attempt(entry);
         if (problem?.kind === 'refused') {
           this.refused(entry, problem);
@@ -105,8 +108,8 @@ export class Sender {
     const isIt = ({ id }: Entry) => id === entry.id;
     try {
       await this.upload(media, !!entry.resent);
-      // It may have been undone or discarded during the upload.
-      if (!queue.find(entry.id)) {
+      // During the upload it may have been undone, or the workspace closed.
+      if (!queue.find(entry.id) || !this.mayGoOn()) {
         return;
       }
       await queue.markTried(entry, () => this.due());

@@ -41,7 +41,7 @@ export class SyncLoop {
     private readonly parts: SyncParts,
     private readonly onSignedOut: (error: SignedOutError) => void,
   ) {
-    this.sender = new Sender(parts);
+    this.sender = new Sender(parts, this.isLive);
     this.downloads = new Downloads(parts, error => this.signOut(error));
     this.summary = steadySignal(this.summarise(), isAlike);
   }
@@ -125,7 +125,7 @@ export class SyncLoop {
       return;
     }
     void this.downloads.prefetch();
-    if (await this.sender.sendDue(this.isLive)) {
+    if ((await this.sender.sendDue()) && this.isLive()) {
       await this.pull();
     }
   }
@@ -179,6 +179,7 @@ export class SyncLoop {
     this.unwatch = undefined;
     if (this.isLive()) {
       this.parts.queue.revive(isStalled);
+      this.downloads.forgive();
       this.unwatch = this.parts.api.watch(this.run);
     }
     this.publish();

@@ -6,6 +6,9 @@ import { isRow, keyOf, rowOf } from '../repositories/change';
 import { isUnfinished } from '../repositories/shelving';
 import type { SyncParts } from './SyncParts';
 
+/** How many of the latest resolutions keep their ink and voice ready on every device. */
+const RECENT_RESOLUTIONS = 20;
+
 /** A file to have on the device: a document's own, or media. */
 export interface Want {
   hash: string;
@@ -47,10 +50,16 @@ export function allWants(parts: SyncParts): Want[] {
   const { view, server } = parts;
   const isShown = shownTo(view, view.me());
   const documents = waitingDocuments(parts);
-  const ofTasks = server
-    .hotRows()
+  const hot = server.hotRows();
+  const ofTasks = hot
     .filter(row => isUnfinished(view, row))
     .flatMap(({ record }) => mediaKeysOf(record))
+    .map(hash => ({ hash }));
+  const ofRecent = hot
+    .flatMap(({ entity, record }) => (entity === 'resolution' ? record : []))
+    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))
+    .slice(0, RECENT_RESOLUTIONS)
+    .flatMap(mediaKeysOf)
     .map(hash => ({ hash }));
   return [
     ...documents.filter(isShown).flatMap(shown => wantsOf(parts, shown)),
@@ -58,6 +67,7 @@ export function allWants(parts: SyncParts): Want[] {
     ...documents
       .filter(document => !isShown(document))
       .flatMap(hidden => wantsOf(parts, hidden)),
+    ...ofRecent,
   ];
 }
 

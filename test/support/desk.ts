@@ -39,9 +39,10 @@ export async function openDesk() {
     await clock.advance(0);
   }
 
-  async function addDevice(user: User) {
+  async function addDevice(user: User, online = true) {
     const device = new TestDevice(user, connectTo(server, user.id), clock);
     devices.push(device);
+    device.connected.set(online);
     await device.start();
     await settle();
     return device;
