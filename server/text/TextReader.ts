@@ -4,7 +4,7 @@ import type { PageReading, Step } from './steps';
 
 const MB = 1024 * 1024;
 
-export const TEXT_CAPS = {
+const TEXT_CAPS = {
   memoryBytes: 1536 * MB,
   /** For opening a file, or reading one page. */
   stepMs: 2 * 60_000,

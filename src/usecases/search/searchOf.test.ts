@@ -5,269 +5,23 @@ import {
   type DeskDevice,
 } from '../../../test/support/desk';
 import { plainScan } from '../../../test/support/plainScan';
-import { searchIn } from '../../../test/support/searching';
-import type { Entity } from '../../domain/entities';
-import type { Op } from '../../domain/outboxItem';
+import {
+  act,
+  annotate,
+  found,
+  searchIn,
+} from '../../../test/support/searching';
 import type { Doc } from '../../domain/records/document';
 import { entryIdOfAssignment, entryOf } from '../../projections/search/entries';
-import { explain } from '../../projections/search/explain';
-import { documentPassages } from '../../projections/search/passages';
 import { RECENT_DOCUMENTS } from '../../repositories/shelving';
-import { findPageSnippet } from './findPageSnippet';
-import { recentSearches, rememberSearch } from './recentSearches';
-import { requestOf, saveSearch, unsaveSearch } from './savedSearches';
 import { searchOf } from './searchOf';
 
 let desk: Desk;
 let manager: DeskDevice;
-let serial = 0;
 
 beforeEach(async () => {
   desk = await openDesk();
   manager = desk.manager;
-});
-
-async function act(device: DeskDevice, entity: Entity, op: Op, fields: object) {
-  const payload = { id: `r${++serial}`, ...fields };
-  await device.workspace.outbox.submit([{ entity, op, payload }]);
-  return payload.id;
-}
-
-const annotate = (documentId: string, text: string) =>
-  act(manager, 'annotation', 'create', {
-    documentId,
-    page: 2,
-    type: 'stamp',
-    geometry: {},
-    text,
-  });
-
-const found = async (text: string, filters = {}) =>
-  (await searchIn(manager, text, filters)).names;
-
-/** The snippet that a document's card shows, with its marks in brackets. */
-async function snippetOf(document: Doc, text: string) {
-  const { workspace } = manager;
-  const { query } = await searchIn(manager, text);
-  const now = workspace.records.get('document', document.id)!;
-  const why = explain(
-    now,
-    () => documentPassages(workspace.records, now),
-    query,
-  );
-  const snippet =
-    why.inPages.length > 0
-      ? await findPageSnippet(workspace, now.id, query, why.inPages)
-      : why.snippet;
-  const marked = snippet?.spans.reduceRight(
-    (words, { start, end }) =>
-      `${words.slice(0, start)}[${words.slice(start, end)}]${words.slice(end)}`,
-    snippet.text,
-  );
-  return snippet && [snippet.source, snippet.page, marked];
-}
-
-test('orders by number, title, sender, own words and page text, the newest first within each', async () => {
-  const load = async (options: Parameters<Desk['load']>[0]) => {
-    await desk.clock.advance(1000);
-    return desk.load(options);
-  };
-  await load({ number: 'OAK-1' });
-  await load({ number: 'T-old', title: 'Oak desks' });
-  await load({ number: 'T-new', title: 'Oak chairs' });
-  await load({ number: 'S', sender: 'Oak Ltd' });
-  await annotate((await load({ number: 'A' })).id, 'Ask about oak');
-  await load({ number: 'P', pageTexts: ['Made of oak'] });
-  expect(await found('oak')).toEqual([
-    'OAK-1',
-    'T-new',
-    'T-old',
-    'S',
-    'A',
-    'P',
-  ]);
-});
-
-test('finds every kind of own words, offline, and says where they are from', async () => {
-  const lawyer = desk.server.addContact('Quentin Zorn');
-  const reviewed = await desk.load({ number: 'R', purpose: 'review' });
-  const rejected = await desk.load({ number: 'J' });
-  await act(desk.assistant, 'document', 'update', {
-    id: rejected.id,
-    note: 'Cheaper elsewhere',
-  });
-  const resolution = await act(manager, 'resolution', 'create', {
-    documentId: reviewed.id,
-    text: 'Renegotiate the rent',
-    executorIds: [lawyer.id],
-  });
-  await desk.settle();
-  await act(desk.assistant, 'resolution', 'update', {
-    id: resolution,
-    transcript: 'Three years at most',
-  });
-  await desk.settle();
-  manager.goOffline();
-  await annotate(reviewed.id, 'Check clause four');
-  await act(manager, 'decision', 'create', {
-    documentId: rejected.id,
-    kind: 'rejected',
-    comment: 'Unjustified',
-  });
-  await act(manager, 'assignment', 'create', {
-    documentId: rejected.id,
-    title: 'Find another supplier',
-    executorIds: [lawyer.id],
-  });
-  await act(manager, 'assignment', 'create', {
-    title: 'Book the hall',
-    text: 'With a projector',
-    executorIds: [lawyer.id],
-  });
-
-  for (const [text, document, snippet] of [
-    ['rent', reviewed, ['resolution', undefined, 'Renegotiate the [rent]']],
-    ['year', reviewed, ['transcript', undefined, 'Three [years] at most']],
-    [
-      'zorn rent',
-      reviewed,
-      ['resolution', undefined, 'Renegotiate the [rent]'],
-    ],
-    ['clause', reviewed, ['annotation', 2, 'Check [clause] four']],
-    ['unjust', rejected, ['comment', undefined, '[Unjustified]']],
-    ['cheaper', rejected, ['note', undefined, '[Cheaper] elsewhere']],
-    [
-      'supplier',
-      rejected,
-      ['assignment', undefined, 'Find another [supplier]'],
-    ],
-  ] as const) {
-    expect([await found(text), await snippetOf(document, text)]).toEqual([
-      [document.number],
-      snippet,
-    ]);
-  }
-  expect(await searchIn(manager, 'quentin')).toMatchObject({
-    documents: 2,
-    assignments: 1,
-  });
-  expect(await found('projector')).toEqual(['Book the hall']);
-
-  desk.server.write([
-    {
-      entity: 'contact',
-      id: lawyer.id,
-      record: { ...lawyer, name: 'Quentin Yates' },
-    },
-  ]);
-  await manager.goOnline();
-  expect([(await found('yates')).length, await found('zorn')]).toEqual([3, []]);
-});
-
-test('a hit in the text names the page that has the most of the words, as typed', async () => {
-  const filler = 'Nothing of interest is said here at all. '.repeat(60);
-  const pages = Array.from({ length: 120 }, () => filler);
-  pages[4] = 'The leases of others';
-  pages[99] = `${filler}As letter 0041 says, the lease ends in March. ${filler}`;
-  const document = await desk.load({ title: 'Budget note', pageTexts: pages });
-  expect(await snippetOf(document, 'budget')).toBeUndefined();
-  expect((await snippetOf(document, 'leases'))?.[1]).toBe(5);
-  expect((await snippetOf(document, 'lease'))?.[1]).toBe(100);
-  expect(await snippetOf(document, 'budget leasing 0041')).toEqual([
-    'page',
-    100,
-    '…here at all. As letter [0041] says, the [lease] ends in March. Nothing of interest is said…',
-  ]);
-});
-
-test('a document hidden from the manager is in no result, count, suggestion or respelling', async () => {
-  const hidden = await desk.load({
-    number: 'H',
-    title: 'Confidential merger',
-    purpose: 'sign',
-  });
-  await act(manager, 'user', 'update', {
-    id: manager.user.id,
-    receiveOnlyForwarded: true,
-  });
-  for (const [text, filters] of [
-    ['merger', {}],
-    ['mreger', {}],
-    ['merger', { purpose: 'review' }],
-    ['', { purpose: 'sign' }],
-  ] as const) {
-    expect(await searchIn(manager, text, filters)).toMatchObject({
-      ids: [],
-      documents: 0,
-      respelled: false,
-      waysOut: [],
-      withoutText: 0,
-    });
-  }
-  expect((await searchIn(desk.assistant, 'merger')).names).toEqual(['H']);
-  await act(desk.assistant, 'document', 'update', {
-    id: hidden.id,
-    forwardedByAssistant: true,
-  });
-  await desk.settle();
-  expect(await found('merger')).toEqual(['H']);
-});
-
-test('filters work alone and together, and an empty result says which to drop', async () => {
-  const late = await desk.load({
-    number: 'late',
-    title: 'Lease',
-    purpose: 'sign',
-    dueAt: '2027-03-12T12:00:00.000Z',
-  });
-  const done = await desk.load({
-    number: 'done',
-    title: 'Lease',
-    dueAt: '2027-03-12T12:00:00.000Z',
-  });
-  await act(manager, 'decision', 'create', {
-    documentId: done.id,
-    kind: 'approved',
-  });
-  manager.goOffline();
-  desk.assistant.goOffline();
-  await desk.clock.advance(30 * 86_400_000);
-  await manager.goOnline();
-  await desk.load({
-    number: 'new',
-    title: 'Least',
-    dueAt: '2027-04-12T12:00:00.000Z',
-  });
-
-  expect(await found('', { purpose: 'sign' })).toEqual(['late']);
-  expect(await found('', { overdue: true })).toEqual(['late']);
-  expect(await found('', { status: 'done' })).toEqual(['done']);
-  expect(await found('', { folderId: late.folderId })).toEqual(['new', 'late']);
-  expect(
-    await found('', { dates: { field: 'received', preset: 'thisMonth' } }),
-  ).toEqual(['new']);
-  expect(
-    await found('', { dates: { field: 'due', preset: 'next7Days' } }),
-  ).toEqual(['new']);
-  expect(
-    await found('lease', {
-      purpose: 'approve',
-      dates: { field: 'due', to: '2027-03-20' },
-    }),
-  ).toEqual(['done']);
-
-  const thisMonth = { field: 'received', preset: 'thisMonth' } as const;
-  expect(
-    await searchIn(manager, 'lease', { purpose: 'approve', dates: thisMonth }),
-  ).toMatchObject({
-    ids: [],
-    respelled: false,
-    waysOut: [{ drop: ['dates'], count: 1 }],
-  });
-  expect(
-    (await searchIn(manager, 'lease', { purpose: 'review', dates: thisMonth }))
-      .waysOut,
-  ).toEqual([{ drop: ['purpose', 'dates'], count: 2 }]);
 });
 
 test('page text is asked for until the server has read it, and leaves with its document', async () => {
@@ -293,24 +47,31 @@ test('page text is asked for until the server has read it, and leaves with its d
 
   desk.server.withdraw(document.id);
   await manager.goOnline();
-  expect([await found('sequencer'), manager.disk.texts.size]).toEqual([[], 0]);
+  expect([await found(manager, 'sequencer'), manager.disk.texts.size]).toEqual([
+    [],
+    0,
+  ]);
 });
 
 test('a full disk is reported, and the index catches up once there is room', async () => {
   await desk.load({ number: 'old', title: 'Lease' });
-  await found('');
+  await found(manager, '');
   const { state } = searchOf(manager.workspace);
-  await annotate(manager.workspace.records.all('document')[0]!.id, 'Penalty');
+  await annotate(
+    manager,
+    manager.workspace.records.all('document')[0]!.id,
+    'Penalty',
+  );
   manager.goOffline();
   manager.disk.capacity = 0;
   expect([
-    await found('penalty'),
-    await found('lease'),
+    await found(manager, 'penalty'),
+    await found(manager, 'lease'),
     state.current().failed,
   ]).toEqual([[], ['old'], true]);
   manager.disk.capacity = Infinity;
   await desk.clock.advance(30_000);
-  expect([state.current().failed, await found('penalty')]).toEqual([
+  expect([state.current().failed, await found(manager, 'penalty')]).toEqual([
     false,
     ['old'],
   ]);
@@ -334,7 +95,7 @@ test('old archived documents are found after a restart without the archive or an
     documents.map(record => ({ entity: 'document', id: record.id, record })),
   );
   await desk.settle();
-  await found('');
+  await found(manager, '');
   await desk.clock.advance(10_000);
 
   await manager.restart();
@@ -351,36 +112,6 @@ test('old archived documents are found after a restart without the archive or an
   await desk.settle();
   await manager.restart();
   expect((await searchIn(manager, 'charter')).ids).toEqual([]);
-});
-
-test('recent searches stay on the device, and saved ones follow the user', async () => {
-  const { workspace } = manager;
-  const search = {
-    text: 'lease',
-    filters: { purpose: 'sign', status: undefined },
-  } as const;
-  for (const each of [
-    search,
-    { text: '№', filters: {} },
-    { text: 'rent', filters: {} },
-    { ...search, text: ' Lease ' },
-  ]) {
-    await rememberSearch(workspace, each);
-  }
-  expect(recentSearches(workspace).map(({ text }) => text)).toEqual([
-    'Lease',
-    'rent',
-  ]);
-
-  await saveSearch(workspace, search);
-  const other = (await desk.addDevice(manager.user)).workspace;
-  const saved = () =>
-    other.records
-      .get('settings', manager.user.id)
-      ?.savedSearches?.map(requestOf);
-  expect([saved(), recentSearches(other)]).toEqual([[search], []]);
-  await unsaveSearch(other, search);
-  expect(saved()).toEqual([]);
 });
 
 const WORDS = ['lease', 'rent', 'смета', 'hall'];
@@ -425,7 +156,7 @@ test('agrees with a plain scan of the records, wherever a kill cuts the indexing
               [page],
             );
           } else if (kind === 'annotate' && document) {
-            await annotate(document.id, text);
+            await annotate(manager, document.id, text);
           } else if ((kind === 'edit' || kind === 'erase') && annotation) {
             await act(
               manager,
@@ -478,7 +209,7 @@ test('agrees with a plain scan of the records, wherever a kill cuts the indexing
             plainScan(entries, query, { accepts: () => true }),
           );
         }
-        expect(await found('', { status: 'done' })).toHaveLength(
+        expect(await found(manager, '', { status: 'done' })).toHaveLength(
           records.archiveCount().all,
         );
       },

@@ -2,7 +2,7 @@
  * The keys of a segment's one sorted table. The first character says what kind of row it is.
  * Both closing marks sort before any letter or digit, so a row precedes all that extend its text.
  */
-export const LINK = 'l';
+const LINK = 'l';
 /** The words of a stem that do not begin with it, such as "policy" for "polici". */
 export const RESPELT = 'r';
 export const STEM = 's';

@@ -69,7 +69,7 @@ export function addList(
   }
 }
 
-export function slotsOf(mask: Mask): number[] {
+function slotsOf(mask: Mask): number[] {
   const slots: number[] = [];
   for (let word = 0; word < mask.length; word++) {
     for (let bits = mask[word]!; bits !== 0; bits &= bits - 1) {
