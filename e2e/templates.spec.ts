@@ -118,3 +118,89 @@ test('a template goes in at the cursor, and a blank stops Save', async ({
     .poll(async () => (await office.records()).assignments)
     .toMatchObject([{ text: 'Arrange a meeting with the bank today' }]);
 });
+
+test('a pinned template closes a document in one tap, and any other in four', async ({
+  office,
+  device,
+}) => {
+  const { id: legal } = await office.addContact('Head of Legal');
+  const { id: leaver } = await office.addContact('Retiring clerk');
+  const deadline = { unit: 'workingDays', days: 3 };
+  await addTemplate(office, {
+    name: 'For action',
+    pinned: true,
+    body: 'Answer {number} by {due}',
+    executorIds: [legal],
+    deadline,
+  });
+  await addTemplate(office, {
+    name: 'To the clerk',
+    pinned: true,
+    body: 'File it',
+    executorIds: [leaver],
+  });
+  await addTemplate(office, {
+    name: 'Opinion',
+    body: 'Advise on {title}',
+    executorIds: [legal],
+    morePoints: [{ body: 'Tell {sender}', executorIds: [legal], deadline }],
+  });
+  await office.command(['contact', 'remove', leaver]);
+  await office.loadAll(
+    ['A', 'B', 'C', 'D'].map(letter => ({
+      title: `Lease ${letter} {due}`,
+      number: `IN-${letter}`,
+      purpose: 'review',
+    })),
+  );
+  const page = await device('manager');
+  const assignments = async () =>
+    (await office.records()).assignments
+      .map(({ text, dueAt }) => `${text} | ${dueAt}`)
+      .sort();
+  const answer = (letter: string) =>
+    `Answer IN-${letter} by 12 January 2027 | 2027-01-12`;
+
+  await button(page, /Inbox/).click();
+  await button(page, /Lease A/).click();
+  // Online, the app would correct its clock by the server's.
+  await page.context().setOffline(true);
+  await page.clock.setSystemTime(new Date('2027-01-07T10:00:00Z'));
+  await button(page, 'For action').click();
+  await expect(shown(page, 'To Head of Legal by Tue 12 Jan')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, /IN-A/)).toBeVisible();
+  await button(page, 'For action').click();
+
+  await button(page, 'Back').click();
+  await button(page, /Lease B/).click();
+  await button(page, 'To the clerk').click();
+  await expect(shown(page, /no longer a contact/)).toBeVisible();
+  await field(page, 'Text').fill('');
+  await button(page, 'Close').click();
+
+  for (const tap of ['Resolution', 'Templates']) {
+    await button(page, tap).click();
+  }
+  await button(page.getByRole('dialog'), 'Opinion').click();
+  await button(page, 'Save').click();
+
+  await button(page, 'Back').click();
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'For action').click();
+  await page.context().setOffline(false);
+  await expect
+    .poll(assignments)
+    .toEqual([
+      'Advise on Lease B {due} | null',
+      ...['A', 'C', 'D'].map(answer),
+      'Tell Finance department | 2027-01-12',
+    ]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Assignments').click();
+  await button(page, /Answer IN-A/).click();
+  await button(page, 'Save as template').click();
+  await expect(field(page, 'Text')).toHaveValue(/^Answer \{number\} by /);
+});
