@@ -104,7 +104,7 @@ export class Finder {
   }
 
   private markAll() {
-    this.painter.sheets.forEach(sheet => void this.mark(sheet));
+    this.painter.sheets.forEach(sheet => this.mark(sheet));
   }
 
   private moveTo(match: Match) {

@@ -16,7 +16,12 @@ export function MediaTool({ marking }: { marking: Marking }) {
   const { link, documentId, mode } = marking;
   const [spotAtStart] = useState(() => link.locate(documentId));
   const isOpen = useRef(true);
-  useEffect(() => () => void (isOpen.current = false), []);
+  useEffect(
+    () => () => {
+      isOpen.current = false;
+    },
+    [],
+  );
 
   const save = async (mark: LooseMark) => {
     const spot = await spotAtStart;

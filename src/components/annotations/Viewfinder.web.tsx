@@ -43,11 +43,12 @@ export function Viewfinder({ ref, onState }: ViewfinderProps) {
       stream => video.current && (video.current.srcObject = stream),
       ({ name }: Error) => onState(STATE_OF_ERROR[name] ?? 'failed'),
     );
-    return () =>
+    return () => {
       void opening.then(
         stream => stream.getTracks().forEach(track => track.stop()),
         () => {},
       );
+    };
   }, [onState]);
 
   return (

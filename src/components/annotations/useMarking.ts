@@ -62,8 +62,9 @@ export function useMarking(
     link.order(documentId, { type: 'select', markId, movable: mayChange });
   }, [link, documentId, markId, mayChange]);
 
-  const showFailure = (work: Promise<unknown>) =>
-    void work.catch(() => toast(t('common.saveFailed')));
+  const showFailure = (work: Promise<unknown>) => {
+    work.catch(() => toast(t('common.saveFailed')));
+  };
   const change = (mark: Annotation, changes: MarkChanges) =>
     history.record(() => changeMark(workspace, mark, changes));
   const place = async (spot: Spot, mark: LooseMark) => {

@@ -20,11 +20,14 @@ export function useShownMarks(link: PageLink, id: string, isDrawn: boolean) {
       return;
     }
     let sent: readonly Annotation[] | undefined;
-    const update = (again: (mark: Annotation) => boolean = () => false) => {
+    const update = (again?: (mark: Annotation) => boolean) => {
       const marks = records.children('annotation', id);
+      if (marks === sent && !again) {
+        return;
+      }
       const known = new Set(sent);
       const kept = new Set(marks.map(mark => mark.id));
-      const put = marks.filter(mark => !known.has(mark) || again(mark));
+      const put = marks.filter(mark => !known.has(mark) || again?.(mark));
       const gone = (sent ?? []).filter(mark => !kept.has(mark.id));
       if (!sent || put.length + gone.length > 0) {
         link.order(id, {

@@ -75,7 +75,7 @@ export function DocumentPages({
 
   const findBar = isFinding && (
     <FindBar
-      key={id + words}
+      key={`find ${id} ${words}`}
       link={link}
       documentId={id}
       words={words}

@@ -89,10 +89,12 @@ export class PageLink {
         this.reset();
         return this.state.setState(({ start }) => ({ start: start + 1 }));
       case 'read':
-        return void this.answer(event);
+        void this.answer(event);
+        return;
       case 'located':
         this.questions.get(event.request)?.(event.spot);
-        return void this.questions.delete(event.request);
+        this.questions.delete(event.request);
+        return;
       case 'stage':
         return this.note(event.id, { stage: event.stage });
       case 'position':

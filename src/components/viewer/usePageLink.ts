@@ -34,7 +34,8 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
   const start = useStore(link.state, state => state.start);
   const [frameKey, setFrameKey] = useState(0);
   const [crashes, setCrashes] = useState({ id: '', count: 0 });
-  const crashed = crashes.id === document.id && crashes.count >= MOST_CRASHES;
+  const crashCount = crashes.id === document.id ? crashes.count : 0;
+  const crashed = crashCount >= MOST_CRASHES;
   const file = useDocumentFile(document);
   const nextFile = useDocumentFile(next);
 
@@ -54,7 +55,8 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
     link.send({
       type: 'show',
       current: offer(document, file.size),
-      next: offer(next, nextFile.size),
+      // It may be the next file that memory ran out on.
+      next: crashCount > 0 ? null : offer(next, nextFile.size),
       page,
     });
   });
@@ -77,6 +79,6 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
     file,
     crashed,
     reopen: () => restart(0),
-    onGone: () => restart(crashes.id === document.id ? crashes.count + 1 : 1),
+    onGone: () => restart(crashCount + 1),
   };
 }

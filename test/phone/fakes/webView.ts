@@ -10,7 +10,7 @@ type Props = WebViewProps & { ref?: Ref<{ postMessage(text: string): void }> };
 /** Runs no page. A test speaks for the page by firing `message` on this view. */
 export function WebView({ ref, ...props }: Props) {
   useImperativeHandle(ref, () => ({
-    postMessage: text => void posted.push(JSON.parse(text)),
+    postMessage: text => posted.push(JSON.parse(text)),
   }));
   return createElement(View, props);
 }
