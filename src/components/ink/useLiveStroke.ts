@@ -1,5 +1,6 @@
 import { Skia, type SkPath } from '@shopify/react-native-skia';
 import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { DrawEvent } from '../../domain/ink/PalmRules';
@@ -29,12 +30,16 @@ function parse(svg: string): SkPath {
   return (svg && Skia.Path.MakeFromSVGString(svg)) || Skia.Path.Make();
 }
 
-/** In a browser, Skia's objects lie outside the garbage collector's sight. */
+/** A browser never collects Skia's objects. A phone does, and its other thread may still hold one. */
+const FREED_BY_HAND = Platform.OS === 'web';
+
 function replace(holder: SharedValue<SkPath>, path: SkPath) {
   'worklet';
   const old = holder.get();
   holder.set(path);
-  old.dispose();
+  if (FREED_BY_HAND) {
+    old.dispose();
+  }
 }
 
 function show(live: Live, settled: string | undefined, tail: string) {
