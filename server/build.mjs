@@ -10,16 +10,6 @@ const outdir = process.argv[2] ?? join(root, 'dist', 'server');
 const { dependencies } = JSON.parse(
   await readFile(join(root, 'package.json'), 'utf8'),
 );
-// Every command loads these, and one file loads much faster than their hundreds.
-const compiledIn = [
-  'commander',
-  'date-fns',
-  'fastify-type-provider-zod',
-  'kysely',
-  'unicode-segmenter',
-  'uuid',
-  'zod',
-];
 const paths = (await readdir(source, { recursive: true })).map(path =>
   join(source, path),
 );
@@ -39,9 +29,8 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  external: Object.keys(dependencies).filter(
-    name => !compiledIn.includes(name),
-  ),
+  // All else is compiled in: one file loads much faster than a library's hundreds.
+  external: Object.keys(dependencies),
   // CommonJS packages that are compiled in still call `require` for Node's own modules.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
