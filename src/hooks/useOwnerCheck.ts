@@ -51,9 +51,9 @@ export function useOwnerCheck(onConfirmed: (proof: Proof) => unknown) {
     },
     checkPin: () =>
       isPin(pin)
-        ? void run(() => confirmPin(session, pin), 'wrongPin')
+        ? run(() => confirmPin(session, pin), 'wrongPin')
         : setProblem('pinLength'),
     checkFace: (prompt: SensorPrompt) =>
-      void run(() => confirmFace(session, prompt), 'faceFailed'),
+      run(() => confirmFace(session, prompt), 'faceFailed'),
   };
 }

@@ -7,7 +7,9 @@ export function createSignal<T>(value: T): Signal<T> & { set(next: T): void } {
     current: () => value,
     subscribe(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     set(next) {
       if (next !== value) {

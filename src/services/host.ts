@@ -17,8 +17,8 @@ export function createHost(): Host {
     connected,
     preferences: {
       get: name => plain.getString(name) ?? undefined,
-      set: (name, value) => void plain.setString(name, value),
-      remove: name => void plain.removeItem(name),
+      set: (name, value) => plain.setString(name, value),
+      remove: name => plain.removeItem(name),
     },
     server: { address: serverAddress, fixed: false },
     identify: async () => ({

@@ -27,7 +27,7 @@ export async function shareFile(
     stillNeeded = success && Platform.OS === 'android';
   } finally {
     if (stillNeeded) {
-      setTimeout(() => void removeTempFile(folder), ANDROID_READING_MS);
+      setTimeout(() => removeTempFile(folder), ANDROID_READING_MS);
     } else {
       await removeTempFile(folder);
     }

@@ -104,8 +104,11 @@ export class TestPhone {
     this.api?.force(online ? null : 'offline');
   }
 
-  signIn = ({ email }: User = this.office.manager, password = PASSWORD) =>
-    signIn(this.session, { email, password, server: 'docs.example.org' });
+  signIn = (
+    { email }: User = this.office.manager,
+    password = PASSWORD,
+    server = 'docs.example.org',
+  ) => signIn(this.session, { email, password, server });
 
   /** From a fresh install to an open app that holds the document. */
   async setUp(facePrompt?: typeof PROMPT) {

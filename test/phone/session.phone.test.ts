@@ -1,3 +1,4 @@
+import { openAccountSecrets } from '../../src/repositories/accountSecrets';
 import { toUtf8 } from '../../src/services/utf8';
 import { writeTempFile } from '../../src/services/tempFiles';
 import { FOLDERS } from '../../src/services/storage/phoneFolders';
@@ -10,6 +11,7 @@ import { turnFaceUnlockOff } from '../../src/usecases/session/faceUnlock';
 import { LOCK_AFTER_MS } from '../../src/usecases/session/lockWhenAway';
 import { LAST_SEND_MS } from '../../src/usecases/session/sendUnsent';
 import { changePin, setFirstPin } from '../../src/usecases/session/setPin';
+import { openSigner } from '../../src/usecases/session/openSigner';
 import { unlock } from '../../src/usecases/session/unlock';
 import { signOut } from '../../src/usecases/session/wipe';
 import { everythingStored, handset, killAtChange } from './fakes/handset';
@@ -163,6 +165,25 @@ describe('face unlock', () => {
     expect(phone.workspace.records.all('document')).toHaveLength(1);
   });
 
+  test('releases the signing key, which no other key opens', async () => {
+    const { session } = await openPhoneWithFace();
+    const proof = (await confirmFace(session, PROMPT))!;
+    const { privateKey } = await session.device.signingKeys.create();
+    const certificate = { pem: '', serial: '01', holder: 'Maria' };
+    const secrets = await openAccountSecrets(
+      session.device.keychain,
+      proof.dataKey,
+    );
+    await secrets.write('signing', { privateKey, certificate });
+
+    const signer = await openSigner(session, proof);
+    expect(signer?.certificate).toEqual(certificate);
+    expect(await signer?.start().finish()).toMatch(/^ME/);
+    await expect(
+      openSigner(session, { dataKey: new Uint8Array(32) }),
+    ).rejects.toThrow();
+  });
+
   test('once off, releases nothing', async () => {
     const phone = await openPhoneWithFace();
     await turnFaceUnlockOff(phone.session);
@@ -288,6 +309,12 @@ describe('a refused refresh', () => {
     await phone.signIn();
     await phone.workspace.sync.flush();
     expect([phone.state.phase, decisions(phone).length]).toEqual(['open', 1]);
+  });
+
+  test('does not open the data for another server that names the same user', async () => {
+    const phone = await expiredWithUnsentWork();
+    await phone.signIn(undefined, undefined, 'other.example.org');
+    expect([phone.state.phase, leftovers()]).toEqual(['settingPin', []]);
   });
 
   test('gives another user nothing of it to see or send', async () => {

@@ -1,6 +1,6 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useOwnerCheck } from '../../hooks/useOwnerCheck';
 import { useSensor } from '../../hooks/useSensor';
 import { useSession, useSessionState } from '../../hooks/useSession';
@@ -50,9 +50,17 @@ export function PinConfirm({
     }
   }, [inFront]);
 
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (check.problem) {
+      input.current?.focus();
+    }
+  }, [check.problem]);
+
   return (
     <View style={styles.form}>
       <PinField
+        ref={input}
         label={t('auth.pin')}
         caption={caption}
         autoFocus={!sensor}

@@ -21,7 +21,7 @@ export function SignOutDialog({ onCancel }: { onCancel(): void }) {
       title={t('auth.signOutTitle')}
       message={t('auth.signOutMessage')}
       confirmLabel={t('auth.eraseAndSignOut')}
-      onConfirm={() => void signOut(session)}
+      onConfirm={() => signOut(session)}
       onCancel={onCancel}
     >
       {unsent > 0 && (

@@ -30,7 +30,7 @@ export function FaceUnlockRow() {
         title={sensor.name}
         subtitle={t('settings.faceHint')}
         value={on}
-        onChange={wanted => (wanted ? setAsking(true) : void turnOff())}
+        onChange={wanted => (wanted ? setAsking(true) : turnOff())}
       />
       <Sheet
         visible={asking}

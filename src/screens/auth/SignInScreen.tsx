@@ -94,7 +94,7 @@ export function SignInScreen() {
         title={t('auth.otherUserTitle')}
         message={t('auth.unsent', { count: unsent })}
         confirmLabel={t('auth.eraseAndGoOn')}
-        onConfirm={() => void form.send()}
+        onConfirm={form.send}
         onCancel={form.cancel}
       />
     </AuthCard>

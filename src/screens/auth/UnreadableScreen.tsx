@@ -18,7 +18,7 @@ export function UnreadableScreen() {
         hint={t('auth.unreadableHint')}
         action={{
           label: t('common.retry'),
-          onPress: () => void startSession(session),
+          onPress: () => startSession(session),
         }}
       >
         <Button

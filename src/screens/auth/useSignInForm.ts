@@ -32,7 +32,9 @@ export function useSignInForm() {
     const email = values.email.trim().toLowerCase();
     const complete = email !== '' && values.password !== '';
     setProblem(complete ? undefined : 'blank');
-    if (complete && unsent > 0 && email !== owner?.email.toLowerCase()) {
+    const same =
+      email === owner?.email.toLowerCase() && values.server === server;
+    if (complete && unsent > 0 && !same) {
       setStep('asking');
     } else if (complete) {
       void send();

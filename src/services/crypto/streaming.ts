@@ -6,7 +6,7 @@ import type { Sha256 } from '../ports';
 export function createSha256(): Sha256 {
   const hash = createHash('sha256');
   return {
-    update: bytes => void hash.update(bytes),
+    update: bytes => hash.update(bytes),
     hex: () => hash.digest('hex'),
   };
 }
@@ -14,7 +14,7 @@ export function createSha256(): Sha256 {
 export function startSigning(privateKey: string): Signing {
   const signer = createSign('sha256');
   return {
-    update: bytes => void signer.update(bytes),
+    update: bytes => signer.update(bytes),
     finish: async () =>
       signer
         .sign({

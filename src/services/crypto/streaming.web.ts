@@ -8,7 +8,7 @@ import type { Sha256 } from '../ports';
 export function createSha256(): Sha256 {
   const hash = sha256.create();
   return {
-    update: bytes => void hash.update(bytes),
+    update: bytes => hash.update(bytes),
     hex: () => bytesToHex(hash.digest()),
   };
 }
@@ -29,7 +29,7 @@ async function scalarOf(privateKey: string) {
 export function startSigning(privateKey: string): Signing {
   const hash = sha256.create();
   return {
-    update: bytes => void hash.update(bytes),
+    update: bytes => hash.update(bytes),
     finish: async () =>
       toBase64(
         p256.sign(hash.digest(), await scalarOf(privateKey), {

@@ -41,7 +41,7 @@ export async function openAccount(session: Session, dataKey: Uint8Array) {
     user: account.user,
     api: session.connect(account.server, tokens),
     ports: { storage, clock, createSha256, connected, foreground },
-    onSignedOut: ({ revoked }) => void endSignIn(session, workspace, revoked),
+    onSignedOut: ({ revoked }) => endSignIn(session, workspace, revoked),
   });
 
   const { summary } = workspace.sync;

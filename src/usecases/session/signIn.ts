@@ -25,7 +25,9 @@ async function logIn(
   let tokens: Tokens | undefined;
   const api = connect(server, {
     read: () => tokens,
-    write: async fresh => void (tokens = fresh),
+    write: async fresh => {
+      tokens = fresh;
+    },
   });
   const { certificate, ...issued } = await api.login({
     email: email.trim(),
@@ -57,15 +59,19 @@ function problemOf(error: unknown): SignInProblem {
 
 async function admit(session: Session, signedIn: SignedIn) {
   const { held, state } = session;
-  const { owner, phase } = state.getState();
+  const { owner, phase, server } = state.getState();
+  const { account } = signedIn;
   if (phase !== 'signedOut') {
     return;
   }
-  if (held.dataKey && owner?.id === signedIn.account.user.id) {
+  // Any other server could claim the owner's id, and so open the data without the PIN.
+  const same = owner?.id === account.user.id && server === account.server;
+  if (same && held.dataKey) {
     await saveSignIn(session, held.dataKey, signedIn);
     await openAccount(session, held.dataKey);
   } else {
     await erase(session);
+    choose(session, 'server', account.server);
     held.signedIn = signedIn;
     state.setState({ phase: 'settingPin', cause: undefined });
   }
@@ -85,7 +91,6 @@ export async function signIn(
       ...credentials,
       server: server.address,
     });
-    choose(session, 'server', server.address);
     await session.inTurn(() => admit(session, signedIn));
   } catch (error) {
     return problemOf(error);

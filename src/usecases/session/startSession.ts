@@ -1,9 +1,6 @@
 import { readServerAddress } from '../../domain/credentials';
 import type { Session } from './Session';
-import { erase, wipe } from './wipe';
-
-/** iOS keeps keychain items through an uninstall. This mark goes with the app's files. */
-const INSTALLED = 'installed';
+import { INSTALLED, erase, wipe } from './wipe';
 
 async function findPhase(session: Session) {
   const { device, vault, state } = session;
@@ -12,7 +9,6 @@ async function findPhase(session: Session) {
     : undefined;
   if (!status) {
     await erase(session);
-    device.preferences.set(INSTALLED, 'yes');
     state.setState({ phase: 'signedOut' });
   } else if (status.attemptsLeft === 0) {
     await wipe(session, 'wrongPin');

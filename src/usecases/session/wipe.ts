@@ -3,6 +3,9 @@ import { rememberUnsent } from './preferences';
 import { sendUnsent } from './sendUnsent';
 import type { Session, SignOutCause } from './Session';
 
+/** iOS keeps keychain items through an uninstall. This mark goes with the app's files. */
+export const INSTALLED = 'installed';
+
 /**
  * Deletes the keys, then all that they protected. The vault goes first, and a start that finds no
  * vault runs this again, so a Wipe that is cut short is finished.
@@ -17,6 +20,7 @@ export async function erase(session: Session, lastWords?: () => Promise<void>) {
   held.signedIn = undefined;
   await device.keychain.clear();
   await device.disk.erase();
+  device.preferences.set(INSTALLED, 'yes');
   rememberUnsent(session, 0);
   state.setState({
     owner: undefined,

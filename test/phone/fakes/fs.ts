@@ -45,8 +45,9 @@ function put(path: string, content: Buffer) {
 
 export const exists = async (path: string) => isThere(path);
 
-export const mkdir = async (path: string) =>
-  void handset.folders.add(plain(path));
+export const mkdir = async (path: string) => {
+  handset.folders.add(plain(path));
+};
 
 export async function appendFile(
   path: string,
