@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { instructionSchema } from '../../domain/records/resolution';
 import { useDates } from '../../i18n';
 import type { Entry } from '../../repositories/outboxFile';
 import { canUndo, hasFailed } from '../../sync/entries';
 import { makeStyles, useLook } from '../../theme';
+import { InkAndVoice } from '../resolutions/InkAndVoice';
 import { Button, Card, Row, Tag, Txt } from '../ui';
 import { whatOf, whyOf, wordsOf, type Wait } from './describeEntry';
 
@@ -26,6 +28,9 @@ export const WaitingCard = memo(
     const kind = whatOf(entry, t);
     const what = entry.about ? `${kind}, ${entry.about}` : kind;
     const words = wordsOf(entry);
+    // A failed resolution may never show anywhere else.
+    const instruction =
+      failed && instructionSchema.safeParse(entry.payload).data;
     const waitingEdge = entry.problem ? colours.warning : colours.faint;
     return (
       <Card edge={failed ? colours.danger : waitingEdge} style={styles.card}>
@@ -50,6 +55,7 @@ export const WaitingCard = memo(
             {words}
           </Txt>
         ) : null}
+        {instruction && <InkAndVoice record={instruction} />}
         {entry.resent && (
           <Txt size="caption" tone="faint">
             {t('sync.waiting.resent')}
