@@ -159,9 +159,7 @@ test('a change that keeps failing waits under Sync failed, to be retried or disc
   await page.unroute('**/outbox');
   await button(page, 'Retry: Approved, Wrong file').click();
   await expect.poll(() => decisionsAt(office)).toHaveLength(1);
-  await failFourTimes(
-    'What it concerns was withdrawn, deleted or is no longer yours',
-  );
+  await failFourTimes('This was withdrawn or deleted, or is no longer yours');
   await button(page, 'Discard: Approved, Wrong file').click();
   await button(page, 'Discard').click();
   await expect(shown(page, 'Everything is sent')).toBeVisible();

@@ -16,7 +16,7 @@ export interface Readiness {
   /** The waiting documents that open offline, with all their media. */
   ready: number;
   total: number;
-  /** Whether the last download found no room. */
+  /** Whether it is lack of room that keeps the rest away. */
   diskFull: boolean;
 }
 
@@ -35,16 +35,17 @@ export class Downloads {
   /** Whether the records have changed since the list of wants was made. */
   private outdated = false;
 
+  /** Once for a burst of changes, and after the screen has had them. */
+  private readonly recount = coalesce(async () => this.count());
+
   constructor(
     private readonly parts: SyncParts,
     private readonly onSignedOut: (error: SignedOutError) => void,
   ) {
-    // Once for a burst of changes, and after the screen has had them.
-    const recount = coalesce(async () => this.count());
-    parts.files.subscribe(recount);
+    parts.files.subscribe(this.recount);
     parts.view.subscribe(() => {
       this.outdated = true;
-      void recount();
+      void this.recount();
     });
     this.count();
   }
@@ -109,7 +110,6 @@ export class Downloads {
       return await write();
     } catch (error) {
       const before = this.parts.files.all().length;
-      // Offline, an archived file could not be fetched back, but new work matters more.
       if (error instanceof DiskFullError) {
         await evict(this.parts, { bytes: 0, files: 0 }, this.lastUse);
       }
@@ -155,24 +155,23 @@ export class Downloads {
       }
       return false;
     } finally {
-      this.count();
+      void this.recount();
     }
   }
 
   private async download({ hash, fileKey }: Want) {
     const { api, files, view } = this.parts;
     const { managerId } = view.me();
-    const fill: Parameters<typeof files.write>[2] = async append => {
-      for (let start = 0, size = 1; fileKey && start < size;) {
-        const range = { start, end: start + RANGE_BYTES };
-        const part = await api.download(fileKey, range);
-        await append(part.bytes);
-        size = part.bytes.length > 0 ? part.size : 0;
-        start += part.bytes.length;
-      }
-    };
     if (fileKey) {
-      await files.write(hash, 'application/pdf', fill);
+      await files.write(hash, 'application/pdf', async append => {
+        for (let start = 0, size = 1; start < size;) {
+          const range = { start, end: start + RANGE_BYTES };
+          const part = await api.download(fileKey, range);
+          await append(part.bytes);
+          size = part.bytes.length > 0 ? part.size : 0;
+          start += part.bytes.length;
+        }
+      });
     } else {
       const { bytes, type } = await api.downloadMedia(hash);
       await files.write(hash, type, append => append(bytes));
@@ -194,7 +193,7 @@ export class Downloads {
     this.readiness.set({
       ready,
       total: documents.length,
-      diskFull: this.diskFull,
+      diskFull: this.diskFull && ready < documents.length,
     });
   }
 }

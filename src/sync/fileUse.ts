@@ -23,12 +23,15 @@ export const fileOf = ({ sha256, fileKey }: Doc): Want => ({
 export const hashesOf = (record: AnyRecord) =>
   'sha256' in record ? [record.sha256] : mediaKeysOf(record);
 
-/** The documents not yet done, with those due soonest first and those with no date last. */
 export const waitingDocuments = ({ view }: SyncParts): Doc[] =>
   view
     .all('folder')
     .filter(folder => folder.system !== 'archive')
-    .flatMap(folder => view.children('document', folder.id))
+    .flatMap(folder => view.children('document', folder.id));
+
+/** Those due soonest first, and those with no date last. */
+const byUrgency = (documents: Doc[]) =>
+  documents
     .map(document => ({
       document,
       rank: (document.dueAt ?? 'never') + document.receivedAt,
@@ -49,7 +52,7 @@ export const wantsOf = ({ view }: SyncParts, document: Doc): Want[] => [
 export function allWants(parts: SyncParts): Want[] {
   const { view, server } = parts;
   const isShown = shownTo(view, view.me());
-  const documents = waitingDocuments(parts);
+  const documents = byUrgency(waitingDocuments(parts));
   const hot = server.hotRows();
   const ofTasks = hot
     .filter(row => isUnfinished(view, row))

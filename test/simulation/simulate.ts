@@ -218,7 +218,6 @@ export async function simulate(seed: number, tally: Tally, idempotent = true) {
       assert(!device.signedOut, 'A device was signed out');
       tally.cameSecond += device.workspace.outbox.overtaken.current().length;
       const server = await world.recordsOf(device.user.email);
-      await world.drain();
       await Promise.all([checkConverged(device, server), world.drain()]);
     }
     tally.refreshes += network.refreshes;

@@ -45,7 +45,7 @@ export const sync = {
     inLine: 'Waits for an earlier change',
     unreachable: 'The server cannot be reached',
     failing: 'The server has a fault',
-    notFound: 'What it concerns was withdrawn, deleted or is no longer yours',
+    notFound: 'This was withdrawn or deleted, or is no longer yours',
     forbidden: 'You may not make this change',
     tooLarge: 'It is too large for the server',
     otherDesk: 'It was made for your former manager',

@@ -80,7 +80,7 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>) {
         keyExtractor={({ id }) => id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <View style={styles.notes}>
+          <View style={kept.length > 0 && styles.notes}>
             <SyncTrouble />
             {kept.map(notice => (
               <KeptComment key={notice.documentId} notice={notice} />
@@ -128,5 +128,5 @@ const useStyles = makeStyles(({ space }) => ({
     paddingTop: space.xs,
     gap: space.gap,
   },
-  notes: { gap: space.gap },
+  notes: { gap: space.gap, paddingTop: space.gap },
 }));
