@@ -95,5 +95,5 @@ const useStyles = makeStyles(({ colours, space }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.line,
   },
-  newLine: { marginLeft: 'auto' },
+  newLine: { marginLeft: 'auto', flexShrink: 1 },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { holdTaps } from '../../store/tapGuard';
 import { Pill } from '../ui';
 
 /** Opens the `DictatePanel`, which says so if the microphone is denied. */
@@ -8,7 +9,11 @@ export function DictateChip({ onPress }: { onPress(): void }) {
     <Pill
       icon="microphone"
       label={t('resolutions.voice.dictate')}
-      onPress={() => onPress()}
+      onPress={() => {
+        // The panel's Discard comes up right under the finger.
+        holdTaps();
+        onPress();
+      }}
     />
   );
 }

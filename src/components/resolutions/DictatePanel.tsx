@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { wordsOf } from '../../domain/resolutions/form';
 import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
 import { firstBlank } from '../../domain/templates/placeholders';
 import { makeStyles } from '../../theme';
 import { Aside } from '../documents/Aside';
+import { Guarded } from '../documents/Guarded';
 import { ExecutorPicker } from '../pickers/ExecutorPicker';
-import { Button, IconButton, Notice, Row } from '../ui';
+import { Button, IconButton, Notice, Row, useTextScale } from '../ui';
 import { useResolutionForm } from './useResolutionForm';
 import { VoiceField } from './VoiceField';
 
@@ -18,10 +19,15 @@ interface Props {
   onEdit(): void;
 }
 
+/** With large text or a phone on its side, all but Save scrolls. */
+const MOST_OF_WINDOW = 0.42;
+
 /** Takes the place of the viewer's buttons, and records from the moment it shows. The document stays readable. */
 export function DictatePanel({ document, onClose, onEdit }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const roomy = useTextScale() < 1.5;
   const control = useResolutionForm({ document, dictate: true });
   const { form, change, dictation, fault, status } = control;
   const [first = EMPTY_POINT, ...others] = form.points;
@@ -46,28 +52,33 @@ export function DictatePanel({ document, onClose, onEdit }: Props) {
   }
 
   return (
-    <View
+    <Guarded
       role="group"
       aria-label={t('resolutions.voice.dictate')}
       style={styles.panel}
     >
-      <VoiceField control={control} />
-      {status === 'failed' && (
-        <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
-      )}
-      {fault && <Notice tone="danger" message={fault.message} />}
-      {alsoSent ? (
-        <Aside icon="pencil-outline" lines={2}>
-          {alsoSent}
-        </Aside>
-      ) : null}
-      <ExecutorPicker
-        scroll
-        value={first.executorIds}
-        onChange={executorIds =>
-          change({ points: [{ ...first, executorIds }, ...others] })
-        }
-      />
+      <ScrollView
+        style={{ maxHeight: height * MOST_OF_WINDOW }}
+        contentContainerStyle={styles.panel}
+      >
+        <VoiceField control={control} />
+        {status === 'failed' && (
+          <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
+        )}
+        {fault && <Notice tone="danger" message={fault.message} />}
+        {alsoSent ? (
+          <Aside icon="pencil-outline" lines={2}>
+            {alsoSent}
+          </Aside>
+        ) : null}
+        <ExecutorPicker
+          scroll
+          value={first.executorIds}
+          onChange={executorIds =>
+            change({ points: [{ ...first, executorIds }, ...others] })
+          }
+        />
+      </ScrollView>
       <Row>
         <IconButton
           icon="close"
@@ -76,7 +87,7 @@ export function DictatePanel({ document, onClose, onEdit }: Props) {
           onPress={onClose}
         />
         <Button
-          icon="check"
+          icon={roomy ? 'check' : undefined}
           label={t('common.save')}
           busy={control.saving}
           style={styles.save}
@@ -90,12 +101,12 @@ export function DictatePanel({ document, onClose, onEdit }: Props) {
         />
       </Row>
       {control.studio}
-    </View>
+    </Guarded>
   );
 }
 
 const useStyles = makeStyles(({ colours, space }) => ({
   panel: { gap: space.gap },
-  save: { flex: 1, minHeight: 56 },
+  save: { flex: 1, minHeight: 56, paddingHorizontal: space.sm },
   side: { height: 56, backgroundColor: colours.field },
 }));

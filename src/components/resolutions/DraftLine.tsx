@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shorten } from '../../domain/characters';
 import type { ResolutionDraft } from '../../domain/records/resolution';
 import { useMe } from '../../hooks/useRecords';
 import { Aside } from '../documents/Aside';
@@ -15,9 +16,9 @@ export function DraftLine({ draft }: { draft: ResolutionDraft }) {
       {t('resolutions.draft.returnedLine', { gist: draft.remark ?? what })}
     </Aside>
   ) : (
-    <Aside icon="account-edit-outline" lines={4}>
+    <Aside icon="account-edit-outline">
       {t(`resolutions.draft.${own}`, { gist: what })}
-      {who && `\n${who}`}
+      {who && `\n${shorten(who, 120)}`}
     </Aside>
   );
 }

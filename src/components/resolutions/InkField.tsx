@@ -19,7 +19,7 @@ export function InkField({ control: { form, change }, ...pad }: Props) {
     <InkPad
       {...pad}
       strokes={strokes}
-      onChange={next => void change({ strokes: next, draftInk: null })}
+      onChange={next => change({ strokes: next, draftInk: null })}
     />
   );
 }

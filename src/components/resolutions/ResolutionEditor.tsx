@@ -20,6 +20,7 @@ import {
 } from '../ui';
 import { InkField } from './InkField';
 import { PointList } from './PointList';
+import { SavedMark } from './SavedMark';
 import { usePageScroll } from './usePageScroll';
 import { useResolutionForm } from './useResolutionForm';
 import { VoiceField } from './VoiceField';
@@ -67,7 +68,7 @@ function Editor({
     document,
     points,
     onChange: next =>
-      void change({ points: next, templateId: templateId ?? form.templateId }),
+      change({ points: next, templateId: templateId ?? form.templateId }),
     startWith,
   });
 
@@ -108,16 +109,7 @@ function Editor({
       onClose={onClose}
       actions={
         <>
-          {status === 'saved' && (
-            <Txt
-              size="caption"
-              tone="faint"
-              maxFontSizeMultiplier={1.2}
-              style={styles.status}
-            >
-              {t('resolutions.editor.saved')}
-            </Txt>
-          )}
+          {status === 'saved' && <SavedMark />}
           {onShowDocument && (
             <IconButton
               icon="file-document-outline"
@@ -207,7 +199,6 @@ function Editor({
 
 const useStyles = makeStyles(({ space }) => ({
   page: { gap: space.gap },
-  status: { marginRight: space.sm },
   voice: { padding: space.gap },
   hint: { flex: 1, minWidth: 160 },
   inert: { pointerEvents: 'none' },

@@ -19,7 +19,7 @@ export function useGist() {
     what: [
       shorten(
         (record.text || record.transcript || '').replace(/\s+/g, ' '),
-        160,
+        120,
       ),
       record.inkKey && t('resolutions.ink.title'),
       record.audioKey && t('resolutions.voice.title'),

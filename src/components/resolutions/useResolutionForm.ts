@@ -50,7 +50,9 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
   const shown = useRef(true);
   useEffect(() => {
     shown.current = true;
-    return () => void (shown.current = false);
+    return () => {
+      shown.current = false;
+    };
   }, []);
 
   const slot = useRef<'clip' | 'retake'>('clip');

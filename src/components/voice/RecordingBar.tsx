@@ -19,7 +19,7 @@ export function RecordingBar({ dictation }: { dictation: Dictation }) {
   const left = LIMITS.audioMs - ms;
   const ending = left <= COUNTDOWN_MS;
   return (
-    <Row style={styles.bar}>
+    <Row>
       <IconButton
         icon="delete-outline"
         tone="secondary"
@@ -74,8 +74,7 @@ export function RecordingBar({ dictation }: { dictation: Dictation }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  bar: { marginLeft: -space.sm },
+const useStyles = makeStyles(() => ({
   middle: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
 }));

@@ -25,7 +25,12 @@ function ClipPlayer({ clip, label }: Props) {
   const styles = useStyles();
   const workspace = useWorkspace();
   const [listening] = useState(() => new Listening(workspace, playSound, clip));
-  useEffect(() => () => void listening.pause(), [listening]);
+  useEffect(
+    () => () => {
+      void listening.pause();
+    },
+    [listening],
+  );
 
   const { phase, ms, lengthMs, speed, problem } = useSignal(listening.state);
   const stopped = phase === 'stopped';

@@ -33,7 +33,9 @@ export function useDictation(
     if (autoStart) {
       void dictation.start();
     }
-    return () => void dictation.stop();
+    return () => {
+      void dictation.stop();
+    };
   }, [dictation, autoStart]);
 
   return dictation;

@@ -12,7 +12,7 @@ type Autosaves = Record<string, Autosave>;
 
 const encoded = new WeakMap<ResolutionForm['strokes'], string>();
 
-function inkOf({ strokes }: ResolutionForm): string {
+function inkOf(strokes: ResolutionForm['strokes']): string {
   const ink = encoded.get(strokes) ?? encodeStrokes(strokes);
   encoded.set(strokes, ink);
   return ink;
@@ -64,8 +64,12 @@ export async function writeAutosave(
     ),
   );
   if (form) {
-    const { strokes: _, ...rest } = form;
-    after[name] = { ...rest, ink: inkOf(form), at: workspace.now().getTime() };
+    const { strokes, ...rest } = form;
+    after[name] = {
+      ...rest,
+      ink: inkOf(strokes),
+      at: workspace.now().getTime(),
+    };
   }
   await writeValue(workspace.local, KEY, after);
 

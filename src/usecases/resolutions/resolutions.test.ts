@@ -163,11 +163,16 @@ test('a draft is returned with a remark, mended, and issued once from two device
     draftFor(records, document.id, me().role);
 
   const first = openForm(assistant.workspace, document.id);
-  await first.change({ points: [point('Reply', legal)], strokes });
+  const clip = await record(assistant.workspace);
+  await first.change({ points: [point('Reply', legal)], strokes, clip });
   await send();
   expect(draftOn(manager.workspace)).toBeUndefined();
+  assistant.goOffline();
   await submitForm(assistant.workspace, first, picture);
+  await assistant.restart();
+  await assistant.goOnline();
   await send();
+  expect(await manager.workspace.files.readMedia(clip.audioKey)).toBeDefined();
   const { id } = draftOn(manager.workspace)!;
   await expect(
     issueDraft(assistant.workspace, draftOn(assistant.workspace)!, UNTITLED),

@@ -81,7 +81,7 @@ export class Listening {
       fromMs: ms < lengthMs ? ms : 0,
       speed,
       onPosition: (at, length) => this.show({ ms: at, lengthMs: length }),
-      onEnd: () => void this.pause().then(() => this.show({ ms: 0 })),
+      onEnd: () => this.pause().then(() => this.show({ ms: 0 })),
     });
     this.show({ phase: 'playing' });
   }

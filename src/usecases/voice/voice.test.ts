@@ -29,8 +29,12 @@ async function studio() {
       tick = onTick;
       Object.assign(input, { ms: 0, live: true, open: true });
       return {
-        pause: async () => void (input.live = false),
-        resume: async () => void (input.live = true),
+        pause: async () => {
+          input.live = false;
+        },
+        resume: async () => {
+          input.live = true;
+        },
         soFar: take,
         stop() {
           input.live = input.open = false;
@@ -154,7 +158,9 @@ test('one sound runs at a time, and a clip out of reach says so', async () => {
     const playback = {
       seek: async () => {},
       setSpeed: async () => {},
-      stop: async () => void playing.delete(playback),
+      stop: async () => {
+        playing.delete(playback);
+      },
     };
     playing.add(playback);
     return playback;

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Icon, Txt, useTextScale } from '../ui';
+
+/** Says that the autosave is up to date. With large text it is a tick, which leaves the title its room. */
+export function SavedMark() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const words = t('resolutions.editor.saved');
+  return useTextScale() > 1.15 ? (
+    <View accessible role="img" aria-label={words}>
+      <Icon name="check" size={16} tone="faint" />
+    </View>
+  ) : (
+    <Txt size="caption" tone="faint" style={styles.words}>
+      {words}
+    </Txt>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  words: { marginRight: space.sm },
+}));
