@@ -14,6 +14,9 @@ export function ForwardedOnlyRow() {
   const me = useMe();
   const assisted = useSlice(records => hasAssistant(records, me.id));
   const on = useSlice(records => seesOnlyForwarded(records, me));
+  if (me.role !== 'manager') {
+    return null;
+  }
   return (
     <ToggleRow
       icon="account-arrow-right-outline"

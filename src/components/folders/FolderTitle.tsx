@@ -1,7 +1,7 @@
 import { useFolderName } from '../../hooks/useFolders';
 import { useRecord } from '../../hooks/useRecords';
 import { makeStyles, tonesOf, useLook } from '../../theme';
-import { Row, Txt } from '../ui';
+import { BarTitle, Row, Txt } from '../ui';
 import { FolderIcon } from './FolderIcon';
 
 interface Props {
@@ -33,15 +33,7 @@ export function FolderTitle({ folderId, small }: Props) {
   ) : (
     <Row>
       <FolderIcon folder={folder} size={22} />
-      <Txt
-        role="heading"
-        size="title"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
-        style={styles.shrink}
-      >
-        {name}
-      </Txt>
+      <BarTitle style={styles.shrink}>{name}</BarTitle>
     </Row>
   );
 }

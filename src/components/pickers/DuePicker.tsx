@@ -23,14 +23,19 @@ export function DuePicker({ value, onChange }: Props) {
   const tomorrow = addDays(now, 1);
   const friday = dayOf(nextFriday(tomorrow));
   const later = dueDayOf({ unit: 'calendarDays', days: LATER_DAYS }, now)!;
+  // A day from the calendar or a template takes Friday's place, so that the chips keep to one line.
+  const named =
+    value && value !== dayOf(tomorrow) && value !== later ? value : friday;
   const chips = new Map([
     [dayOf(tomorrow), t('common.tomorrow')],
-    [friday, dates.weekday(friday)],
-    [later, t('pickers.inDays', { count: LATER_DAYS })],
+    [named, dates.weekday(named)],
+    [
+      later,
+      value === later
+        ? dates.weekday(later)
+        : t('pickers.inDays', { count: LATER_DAYS }),
+    ],
   ]);
-  if (value && value !== dayOf(tomorrow)) {
-    chips.set(value, dates.weekday(value));
-  }
   return (
     <PillRow role="group" aria-label={t('pickers.dueDate')}>
       {[...chips].map(([day, label]) => (

@@ -20,9 +20,15 @@ export function ExecutorPicker({ value, onChange, error, scroll }: Props) {
   const contacts = useRankedContacts();
   const names = useNames();
   const [choosing, setChoosing] = useState(false);
+  const usual = contacts.slice(0, OFFERED).map(contact => contact.id);
+  const others = value.filter(id => !usual.includes(id));
+  // Someone chosen from further down takes the place of the last offer, so that the row stays short.
   const shown = new Set([
-    ...contacts.slice(0, OFFERED).map(contact => contact.id),
-    ...value,
+    ...usual.filter(
+      (id, place) =>
+        value.includes(id) || others.length === 0 || place < OFFERED - 1,
+    ),
+    ...others,
   ]);
   const toggle = (id: string) =>
     onChange(

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { shorten } from '../../domain/characters';
 import type { Template } from '../../domain/records/template';
+import { fillBody } from '../../domain/templates/placeholders';
 import { useNames } from '../../hooks/useContacts';
 import { IconButton, ListRow } from '../ui';
 
@@ -32,10 +33,15 @@ export function TemplateRow({ template, onEdit, onPin, onMore }: Props) {
         ? t(`templates.${deadline.unit}`, { count: deadline.days })
         : t('templates.deadline.documentDue')),
   ].filter(Boolean);
+  const wording = fillBody(
+    body,
+    placeholder =>
+      `‹${t(`templates.placeholder.${placeholder}`).toLowerCase()}›`,
+  );
   return (
     <ListRow
       title={name}
-      subtitle={`${shorten(body, 90)}\n${facts.join(' · ')}`.trim()}
+      subtitle={`${shorten(wording, 90)}\n${facts.join(' · ')}`.trim()}
       onPress={onEdit}
       actions={
         <>

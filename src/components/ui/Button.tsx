@@ -3,6 +3,7 @@ import { makeStyles, useLook, type ColourName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
+import { useCramped } from './useCramped';
 
 const TONES = {
   primary: 'onBrand',
@@ -35,6 +36,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colours } = useLook();
+  const cramped = useCramped();
   return (
     <Tap
       aria-label={label}
@@ -46,9 +48,15 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={colours[tone]} />
       ) : (
-        icon && <Icon name={icon} size={20} tone={tone} />
+        icon && !cramped && <Icon name={icon} size={20} tone={tone} />
       )}
-      <Txt bold centred tone={tone} style={styles.label}>
+      <Txt
+        bold
+        centred
+        tone={tone}
+        maxFontSizeMultiplier={cramped ? 1.5 : 2}
+        style={styles.label}
+      >
         {label}
       </Txt>
     </Tap>

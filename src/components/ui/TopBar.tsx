@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme';
+import { BarTitle } from './BarTitle';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
@@ -47,20 +48,14 @@ export function TopBar({
         )}
         {leading}
         <View style={styles.title}>
-          {typeof title === 'string' ? (
+          {typeof title === 'string' ? <BarTitle>{title}</BarTitle> : title}
+          {subtitle ? (
             <Txt
-              role="heading"
-              size="title"
-              numberOfLines={2}
+              size="caption"
+              tone="faint"
+              numberOfLines={1}
               maxFontSizeMultiplier={1.5}
             >
-              {title}
-            </Txt>
-          ) : (
-            title
-          )}
-          {subtitle ? (
-            <Txt size="caption" tone="faint" numberOfLines={1}>
               {subtitle}
             </Txt>
           ) : null}

@@ -1,3 +1,4 @@
+export { BarTitle } from './BarTitle';
 export { BottomBar } from './BottomBar';
 export { Button } from './Button';
 export { Card } from './Card';

@@ -37,7 +37,7 @@ export const common: Translation<typeof en> = {
   purpose: {
     familiarise: 'Ознакомление',
     review: 'Рассмотрение',
-    approve: 'Утверждение',
+    approve: 'Согласование',
     sign: 'Подпись',
   },
 };

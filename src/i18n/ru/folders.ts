@@ -162,7 +162,7 @@ export const folders: Translation<typeof en> = {
     added_other: 'Добавлено {{count}} папки',
     names: {
       sign: 'На подпись',
-      approve: 'На утверждение',
+      approve: 'На согласование',
       review: 'На рассмотрение',
       familiarise: 'Для сведения',
       urgent: 'Срочно',
