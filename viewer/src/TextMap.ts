@@ -20,7 +20,7 @@ export interface Run {
 const UNSPACED = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}';
 const WORD = new RegExp(`[${UNSPACED}]|[^\\s${UNSPACED}]+`, 'gu');
 
-/** How far from a word a stroke may begin and still mean it, in sheet units. */
+/** How far from a word a stroke may begin or end and still mean it, in sheet units. */
 const REACH = 14;
 
 /** Whether `next` goes on along the same line as `box`, with at most a wide space between. */
@@ -64,7 +64,7 @@ export class TextMap {
     return boxes;
   }
 
-  /** The whole words from one point to another, if the first is on text. */
+  /** The whole words from one point to another, if either is on text. */
   wordsBetween(from: Point, to: Point) {
     const words = [...this.text.matchAll(WORD)].map(({ 0: word, index }) => ({
       start: index,
@@ -82,7 +82,7 @@ export class TextMap {
       return best;
     };
     const [first, last] = [nearest(from), nearest(to)];
-    if (first.distance > REACH) {
+    if (Math.min(first.distance, last.distance) > REACH) {
       return undefined;
     }
     const start = Math.min(first.start, last.start);

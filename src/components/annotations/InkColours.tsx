@@ -22,7 +22,7 @@ export function InkColours({ colour, onChange }: Props) {
         <Tap
           key={name}
           role="radio"
-          aria-label={t(`viewer.marks.colours.${name}`)}
+          aria-label={t(`resolutions.ink.colours.${name}`)}
           selected={name === colour}
           onPress={() => onChange(name)}
           style={styles.target}

@@ -1,5 +1,14 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { handset } from '../../../test/phone/fakes/handset';
 import { camera } from '../../../test/phone/fakes/visionCamera';
 import { posted } from '../../../test/phone/fakes/webView';
@@ -9,6 +18,7 @@ import { WorkspaceContext } from '../../hooks/useWorkspace';
 import { LanguageProvider } from '../../i18n';
 import { toBase64 } from '../../services/base64';
 import { fromUtf8 } from '../../services/utf8';
+import { ShareSheet } from '../annotations/ShareSheet';
 import { DocumentPages } from './DocumentPages';
 
 const SPOT: Spot = {
@@ -38,20 +48,21 @@ jest.useFakeTimers({
   doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
 });
 
-async function open() {
+async function open(bytes: Uint8Array = Uint8Array.of(1, 2, 3, 4)) {
   const desk = await openDesk();
   const { workspace } = desk.manager;
-  const document = await desk.load({ bytes: Uint8Array.of(1, 2, 3, 4) });
-  render(
+  const document = await desk.load({ bytes });
+  const app = (screenful: ReactNode) => (
     <LanguageProvider language="en">
       <WorkspaceContext value={workspace}>
-        <DocumentPages document={document} />
+        <GestureHandlerRootView>{screenful}</GestureHandlerRootView>
       </WorkspaceContext>
-    </LanguageProvider>,
+    </LanguageProvider>
   );
+  render(app(<DocumentPages document={document} />));
   await pageSays({ type: 'ready' });
   await pageSays({ type: 'stage', id: document.id, stage: 'drawn' });
-  return { desk, workspace, document };
+  return { desk, workspace, document, app };
 }
 
 test('the page gets only what it was shown, goes nowhere, and starts again when it is killed', async () => {
@@ -103,6 +114,30 @@ test('a photo is stored upright and small, with no location and no plain file le
     { geometry: { figure: { width: 135, height: 180 } } },
   ]);
   expect([...handset.files.keys()]).toEqual([]);
+});
+
+test('a stamp is placed by a tap, and its copy reaches the share sheet', async () => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage();
+  const { document, app } = await open(
+    await pdf.save({ objectsPerTick: Infinity }),
+  );
+  await press('Pen');
+  expect(screen.getByLabelText('Drawing area over the pages')).toBeTruthy();
+  await press('Stamp');
+  await press('AGREED');
+  await pageSays({ type: 'tapped', id: document.id, spot: SPOT, markId: null });
+  await screen.findByRole('button', { name: 'Delete mark' });
+
+  screen.rerender(app(<ShareSheet document={document} onClose={() => {}} />));
+  const share = { name: 'Share annotated copy', disabled: false };
+  await screen.findByRole('button', share, { timeout: 30_000 });
+  await press(share.name);
+  await waitFor(() => expect(handset.shared).toHaveLength(1));
+  expect(handset.shared[0]!.path).toMatch(/Annotated N-1 Document 1\.pdf$/);
+  expect(handset.shared[0]!.bytes.length).toBeGreaterThan(
+    document.size! + 1000,
+  );
 });
 
 test('a denied camera turns Photo off, with a link to the settings', async () => {

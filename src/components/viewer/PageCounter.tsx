@@ -38,7 +38,7 @@ export function PageCounter({ link, documentId, onPageChange }: Props) {
           onPress={() => setAsking(true)}
           style={styles.target}
         >
-          <Txt size="caption" bold tone="onToast" style={styles.counter}>
+          <Txt size="caption" bold tone="paper" style={styles.counter}>
             {`${page} / ${pages}`}
           </Txt>
         </Tap>
@@ -70,7 +70,7 @@ const useStyles = makeStyles(({ colours, space, radius, target }) => ({
     paddingHorizontal: space.gap,
     paddingVertical: space.xs,
     borderRadius: radius.card,
-    backgroundColor: colours.toast,
+    backgroundColor: colours.onPaper,
     opacity: 0.85,
   },
   notice: {

@@ -54,12 +54,6 @@ export const viewer = {
     move: 'Move mark',
     remove: 'Delete mark',
     viewPhoto: 'View photo',
-    colours: {
-      blue: 'Blue ink',
-      black: 'Black ink',
-      red: 'Red ink',
-      green: 'Green ink',
-    },
   },
   stamps: {
     title: 'Choose a stamp',

@@ -58,12 +58,6 @@ export const viewer: Translation<typeof en> = {
     move: 'Переместить пометку',
     remove: 'Удалить пометку',
     viewPhoto: 'Открыть фото',
-    colours: {
-      blue: 'Синие чернила',
-      black: 'Чёрные чернила',
-      red: 'Красные чернила',
-      green: 'Зелёные чернила',
-    },
   },
   stamps: {
     title: 'Выберите штамп',
