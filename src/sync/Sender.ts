@@ -67,7 +67,7 @@ export class Sender {
         if (problem?.kind === 'refused') {
           this.refused(entry, problem);
         } else if (problem) {
-          this.stall(problem);
+          await this.stall(problem);
           break;
         }
         answered = true;
@@ -79,11 +79,16 @@ export class Sender {
   }
 
   /** Counts a failure of the server or the network against the first action that was due. */
-  stall(problem: Problem) {
+  async stall(problem: Problem) {
     const entry = this.due().find(other => !isQuiet(other));
     if (entry && this.parts.ports.connected.current()) {
       this.countAttempt(entry, problem);
+      await this.parts.queue.saveIfPossible();
     }
+  }
+
+  hasDue() {
+    return !!this.next();
   }
 
   private due() {

@@ -9,7 +9,7 @@ import { steadySignal } from './steadySignal';
 import { pull } from './pull';
 import { Sender } from './Sender';
 import type { SyncParts } from './SyncParts';
-import { POLL_MS, POLL_UNREACHABLE_MS } from './timing';
+import { BURST_MS, POLL_MS, POLL_UNREACHABLE_MS } from './timing';
 
 export interface SyncSummary {
   /** Whether the device has a network and the server last answered. */
@@ -31,6 +31,7 @@ export class SyncLoop {
   readonly downloads: Downloads;
   private readonly sender: Sender;
   private lastPull: PullOutcome = 'done';
+  private lastSent = -Infinity;
   private stopped = false;
   private cancelPoll?: () => void;
   private cancelSend?: () => void;
@@ -115,19 +116,24 @@ export class SyncLoop {
     if (!this.isLive()) {
       return;
     }
-    await this.pull();
-    if (this.lastPull === 'unreachable') {
-      const { entries } = this.parts.queue;
-      this.sender.stall({ kind: 'unreachable' });
-      if (entries !== this.parts.queue.entries) {
-        await this.parts.queue.saveIfPossible();
-      }
-      return;
-    }
-    void this.downloads.prefetch();
-    if ((await this.sender.sendDue()) && this.isLive()) {
+    const inBurst = this.isInBurst() && this.sender.hasDue();
+    if (!inBurst) {
       await this.pull();
     }
+    if (this.lastPull === 'unreachable') {
+      await this.sender.stall({ kind: 'unreachable' });
+      return;
+    }
+    const answered = await this.sender.sendDue();
+    if ((answered || inBurst) && this.isLive()) {
+      await this.pull();
+    }
+    this.lastSent = answered ? this.parts.ports.clock.now() : this.lastSent;
+  }
+
+  private isInBurst() {
+    const since = this.parts.ports.clock.now() - this.lastSent;
+    return this.lastPull === 'done' && since >= 0 && since < BURST_MS;
   }
 
   private async pull() {
@@ -144,6 +150,9 @@ export class SyncLoop {
     }
     if (this.lastPull === 'done' && before !== 'done') {
       this.parts.queue.revive(isStalled);
+    }
+    if (this.lastPull !== 'unreachable') {
+      void this.downloads.prefetch();
     }
     this.publish();
   }
