@@ -1,6 +1,7 @@
 import { SignedOutError, UnreachableError } from '../api/SyncApi';
 import { shownTo } from '../domain/desk';
 import { isAlike } from '../repositories/change';
+import { createSignal } from '../services/createSignal';
 import { DiskFullError } from '../services/ports';
 import { coalesce } from './coalesce';
 import { ARCHIVE_BUDGET, evict } from './evict';
@@ -26,6 +27,7 @@ export class Downloads {
     { ready: 0, total: 0, diskFull: false },
     isAlike,
   );
+  readonly savesWithoutRoom = createSignal(0);
   private readonly running = new Map<string, Promise<boolean>>();
   private readonly failures = new Map<string, { count: number; at: number }>();
   private readonly lastUse = new Map<string, string>();
@@ -118,6 +120,16 @@ export class Downloads {
       }
       return write();
     }
+  }
+
+  /** As `withRoom`, for a write that the user is waiting for and must hear about. */
+  save<T>(write: () => Promise<T>): Promise<T> {
+    return this.withRoom(write).catch(error => {
+      if (error instanceof DiskFullError) {
+        this.savesWithoutRoom.set(this.savesWithoutRoom.current() + 1);
+      }
+      throw error;
+    });
   }
 
   private canFetch() {

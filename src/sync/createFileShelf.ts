@@ -12,6 +12,7 @@ export function createFileShelf(parts: SyncParts, downloads: Downloads) {
   return {
     subscribe: files.subscribe,
     readiness: downloads.readiness,
+    savesWithoutRoom: downloads.savesWithoutRoom,
 
     documentSize: (document: Doc) => files.find(document.sha256)?.size,
 
@@ -31,7 +32,7 @@ export function createFileShelf(parts: SyncParts, downloads: Downloads) {
       if (bytes.length > limit) {
         throw new Refusal('invalid', `The limit is ${limit / 2 ** 20} MB`);
       }
-      return downloads.withRoom(() => files.add(bytes, type));
+      return downloads.save(() => files.add(bytes, type));
     },
 
     async readMedia(hash: string) {

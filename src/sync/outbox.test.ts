@@ -272,6 +272,7 @@ describe('saving', () => {
       DiskFullError,
     );
     expect(shown(second.id)).toEqual(second);
+    expect(phone.workspace.files.savesWithoutRoom.current()).toBe(1);
     await phone.goOnline();
     expect(decisions()).toMatchObject([{ documentId: first.id }]);
   });

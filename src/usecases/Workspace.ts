@@ -64,6 +64,8 @@ export interface FileShelf {
   /** Calls back when a file arrives or leaves. */
   subscribe(listener: () => void): () => void;
   readiness: Signal<Readiness>;
+  /** How many of the user's saves a full disk has refused since unlock. */
+  savesWithoutRoom: Signal<number>;
 }
 
 /** One unlocked account on one device: what every use case works on. */

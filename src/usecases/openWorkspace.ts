@@ -62,8 +62,7 @@ export async function openWorkspace(
     records: view,
     outbox: {
       ...outbox,
-      submit: (...given) =>
-        loop.downloads.withRoom(() => outbox.submit(...given)),
+      submit: (...given) => loop.downloads.save(() => outbox.submit(...given)),
     },
     sync: { summary: loop.summary, run: loop.run, flush: loop.flush },
     files: createFileShelf(parts, loop.downloads),

@@ -13,6 +13,9 @@ export const sync = {
   diskFull: 'This device is full',
   diskFullHint:
     'Free some space to get new documents. Your unsent changes are safe.',
+  noRoomToSave:
+    'There was no room to save that. Free some space and try again. Your earlier changes are safe.',
+  dismiss: 'Got it',
   pullFailing: 'New documents cannot be fetched',
   pullFailingHint:
     'The server is not answering properly. The app keeps trying.',
@@ -21,7 +24,6 @@ export const sync = {
     by: '{{outcome}} · {{name}} · {{when}}',
     comment: 'Your comment: {{comment}}',
     kept: 'Your comment stays under the sync status on the home screen.',
-    dismiss: 'Got it',
     forget: 'Remove the comment on {{title}}',
   },
   waiting: {
