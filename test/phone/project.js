@@ -20,14 +20,7 @@ module.exports = platform => ({
   modulePathIgnorePatterns: ['<rootDir>/(dist|bench)/'],
   testEnvironment: '<rootDir>/test/phone/environment.js',
   resolver: '<rootDir>/test/phone/resolver.js',
-  transform: {
-    // Use cases load their heavy libraries with `import()`, which Metro understands and Jest does not.
-    '/src/usecases/.+\\.ts$': [
-      'babel-jest',
-      { plugins: ['@babel/plugin-transform-dynamic-import'] },
-    ],
-    '\\.mjs$': 'babel-jest',
-  },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/phone/transform.js' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   moduleNameMapper: {
     '^@dr.pogodin/react-native-fs$': fake('fs'),
