@@ -21,6 +21,7 @@ import {
   openFolder,
   papers,
   swipe,
+  topmost,
 } from './support/pile';
 
 const sheet = (page: Page) => page.getByRole('dialog').last();
@@ -141,7 +142,8 @@ test('40 documents take 3 taps as a selection, and 41 one by one', async ({
   await expect(page.getByRole('radio', { name: 'All 40' })).toBeVisible();
 
   taps = await countTaps(page);
-  await page.locator('[aria-label^="Paper "]').first().click();
+  await expect(button(page, /^Paper /).first()).toBeVisible();
+  await (await topmost(button(page, /^Paper /))).click();
   for (let at = 1; at <= 40; at++) {
     await expect(shown(page, new RegExp(`^${at} of 40$`))).toBeVisible();
     await page.clock.fastForward(SETTLE_MS);
@@ -170,7 +172,9 @@ test('10 documents are signed offline in 4 taps and one PIN', async ({
   await page.context().setOffline(true);
 
   const taps = await countTaps(page);
-  await page.locator('[aria-label^="Paper "]').first().click({ delay: 800 });
+  await button(page, /^Paper /)
+    .first()
+    .click({ delay: 800 });
   await button(page, 'Select all').click();
   await button(page, 'Sign · 10').click();
   await expect(sheet(page).getByText(/^[0-9a-f]{64}$/)).toHaveCount(10);
@@ -211,7 +215,11 @@ test('Undo after 4 seconds reaches no server, a double tap acts once, and a kill
   expect(sent.join()).not.toContain('approved');
 
   const four = page.getByRole('radio', { name: 'All 4' });
-  await doubleTap(button(page, /^Approve P-/).first(), four);
+  await doubleTap(await topmost(button(page, /^Approve P-/)), four);
+  await button(page, /^Approve P-/)
+    .first()
+    .click({ trial: true });
+  await expect(four).toBeVisible();
   await goHome(page);
   await button(page, 'Start with the most urgent').click();
   await doubleTap(button(page, 'Approve'), shown(page, '2 of 4'));

@@ -31,6 +31,14 @@ export async function countTaps(page: Page): Promise<() => Promise<number>> {
   return () => counter.evaluate(({ count }) => count);
 }
 
+/** The highest on the screen. A list reuses its rows, so their order in the page says nothing. */
+export async function topmost(many: Locator): Promise<Locator> {
+  const tops = await many.evaluateAll(all =>
+    all.map(each => each.getBoundingClientRect().top),
+  );
+  return many.nth(tops.indexOf(Math.min(...tops)));
+}
+
 /** The middle of a control, once it takes taps. */
 async function centreOf(target: Locator) {
   await target.click({ trial: true });

@@ -17,7 +17,7 @@ export interface DocumentCardProps {
   onOpen(document: Doc): void;
   onLongPress?(document: Doc): void;
   onResolve?: Resolve;
-  /** Set only while a selection is being made: the card is then a checkbox. */
+  /** Set only while a selection is being made: a tap then picks the card. */
   checked?: boolean;
   /** It is open in the pane beside the list. */
   current?: boolean;
@@ -67,7 +67,7 @@ export function DocumentCard({
         style={(checked || current) && styles.chosen}
       >
         <Tap
-          role={selecting ? 'checkbox' : 'button'}
+          // It stays a button: a browser would swap the element under a long press, and lose the touch.
           selected={checked}
           aria-label={title}
           aria-current={current}

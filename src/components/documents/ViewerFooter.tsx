@@ -7,7 +7,7 @@ import { DictateChip } from '../resolutions/DictateChip';
 import { DraftNotice } from '../resolutions/DraftNotice';
 import { ResolutionSummary } from '../resolutions/ResolutionSummary';
 import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { Pill, PillRow, Row, Tap } from '../ui';
+import { Pill, PillRow, Row, Tap, useTextScale } from '../ui';
 import { Aside } from './Aside';
 import { Guarded } from './Guarded';
 import { MainAction, type Steps } from './MainAction';
@@ -15,8 +15,10 @@ import { OtherActions } from './OtherActions';
 import type { DocumentActions } from './useDocumentActions';
 import type { EditorStart } from './useReading';
 
-/** With large text or a phone on its side, all but the main action scrolls, so that the page stays in view. */
-const MOST_OF_WINDOW = 0.28;
+/** The note, draft and chips scroll past this share of the window, so that the page stays in view. */
+const MOST_OF_WINDOW = 0.3;
+/** In a lower window, or with larger text, the lesser actions scroll with them. */
+const FIXED_FROM = 560;
 
 interface Props {
   document: Doc;
@@ -40,13 +42,14 @@ export function ViewerFooter({
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const cramped = height < FIXED_FROM * useTextScale();
   const { role } = useMe();
   const { id, note, status } = document;
   const open = status !== 'done';
   const others = actions && <OtherActions actions={actions} />;
 
   return (
-    <Guarded style={styles.stack}>
+    <Guarded>
       <ScrollView
         style={[styles.upper, { maxHeight: height * MOST_OF_WINDOW }]}
         contentContainerStyle={styles.content}
@@ -85,11 +88,14 @@ export function ViewerFooter({
             />
           </PillRow>
         )}
-        {!roomy && others}
+        {!roomy && cramped && others}
+        {/* Leaves a gap above the main action only if there is something to part it from. */}
+        <View />
       </ScrollView>
       <Row style={styles.line}>
         {roomy && <View style={styles.half}>{others}</View>}
         <View style={styles.half}>
+          {!roomy && !cramped && others}
           <MainAction document={document} main={actions?.main} steps={steps} />
         </View>
       </Row>
@@ -98,7 +104,6 @@ export function ViewerFooter({
 }
 
 const useStyles = makeStyles(({ space, target }) => ({
-  stack: { gap: space.sm },
   line: { gap: space.lg },
   half: { flex: 1, gap: space.sm },
   upper: { flexGrow: 0, marginHorizontal: -space.md },

@@ -59,12 +59,8 @@ export function useUndoable() {
             action: { label: t('common.undo'), onPress },
             ms: HOLD_MS,
           });
-          latestUndo.current = onPress;
-          setTimeout(() => {
-            if (latestUndo.current === onPress) {
-              latestUndo.current = undefined;
-            }
-          }, HOLD_MS);
+          const until = Date.now() + HOLD_MS;
+          latestUndo.current = () => Date.now() < until && onPress();
         }
         return true;
       } catch (error) {
