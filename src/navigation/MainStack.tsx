@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ComponentType } from 'react';
 import { DocumentActionsHost } from '../components/documents/DocumentActionsHost';
+import { NoRoomBanner } from '../components/sync/NoRoomBanner';
 import { OvertakenBanner } from '../components/sync/OvertakenBanner';
 import { CrashGuard, useStillness } from '../components/ui';
 import type { Routes } from '../config/routes';
@@ -66,6 +67,7 @@ export function MainStack() {
           ))}
         </Stack.Navigator>
         <OvertakenBanner />
+        <NoRoomBanner />
       </DocumentActionsHost>
     </NavigationContainer>
   );
