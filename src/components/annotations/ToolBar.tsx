@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { annotationTypeSchema } from '../../domain/records/annotation';
 import { useChildren, useUserSettings } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
@@ -54,45 +54,51 @@ export function ToolBar({
     (await history.undo()) || toast(t('viewer.marks.cannotUndo'));
 
   return (
-    <View
-      role="toolbar"
-      aria-label={t('viewer.marks.tools')}
-      style={styles.bar}
-    >
-      {tools.map(tool => (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+        role="toolbar"
+        aria-label={t('viewer.marks.tools')}
+        style={styles.bar}
+      >
+        {tools.map(tool => (
+          <IconButton
+            key={tool}
+            icon={TOOL_ICONS[tool]}
+            label={t(`viewer.tools.${tool}`)}
+            tone="secondary"
+            selected={mode.tool === tool}
+            disabled={!ready || isDenied(tool)}
+            onPress={() => setMode(mode.tool === tool ? {} : { tool })}
+          />
+        ))}
+        {tools.some(isDenied) && (
+          <IconButton
+            icon="alert-circle-outline"
+            tone="warning"
+            label={t('viewer.marks.whyOff')}
+            onPress={() => setSheet('denied')}
+          />
+        )}
         <IconButton
-          key={tool}
-          icon={TOOL_ICONS[tool]}
-          label={t(`viewer.tools.${tool}`)}
+          icon="undo"
           tone="secondary"
-          selected={mode.tool === tool}
-          disabled={!ready || isDenied(tool)}
-          onPress={() => setMode(mode.tool === tool ? {} : { tool })}
+          label={t('viewer.marks.undo')}
+          disabled={!canUndo}
+          onPress={() => marking.showFailure(undo())}
         />
-      ))}
-      {tools.some(isDenied) && (
         <IconButton
-          icon="alert-circle-outline"
-          tone="warning"
-          label={t('viewer.marks.whyOff')}
-          onPress={() => setSheet('denied')}
+          icon="comment-text-multiple-outline"
+          size={22}
+          tone="secondary"
+          label={t('viewer.marks.listed', { total: marks.length })}
+          disabled={!ready || marks.length === 0}
+          onPress={() => setSheet('list')}
         />
-      )}
-      <IconButton
-        icon="undo"
-        tone="secondary"
-        label={t('viewer.marks.undo')}
-        disabled={!canUndo}
-        onPress={() => marking.showFailure(undo())}
-      />
-      <IconButton
-        icon="comment-text-multiple-outline"
-        size={22}
-        tone="secondary"
-        label={t('viewer.marks.listed', { total: marks.length })}
-        disabled={!ready || marks.length === 0}
-        onPress={() => setSheet('list')}
-      />
+      </ScrollView>
       {sheet === 'list' && (
         <MarkListSheet
           marks={marks}
@@ -108,16 +114,15 @@ export function ToolBar({
         {denied.photo && <CameraDenied />}
         {denied.audio && <MicrophoneDenied />}
       </Sheet>
-    </View>
+    </>
   );
 }
 
 const useStyles = makeStyles(({ colours }) => ({
+  row: { flexGrow: 1, justifyContent: 'space-evenly', paddingVertical: 2 },
   bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    paddingVertical: 2,
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderBottomColor: colours.line,
     backgroundColor: colours.page,
