@@ -1,5 +1,6 @@
 import { deskOf, type Actor } from './desk';
 import { isDayOverdue } from './due';
+import { compare } from './order';
 import type { Assignment } from './records/assignment';
 
 export type AssignmentTab = 'issued' | 'toMe';
@@ -25,8 +26,6 @@ function belongsIn(
     : assignment.authorId === actor.id ||
         (isFromDesk(actor, assignment) && !toMe);
 }
-
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** Open ones by due date, which puts the overdue first and the undated last; then closed ones, latest first. */
 const byUrgency = (a: Assignment, b: Assignment): number =>

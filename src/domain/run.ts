@@ -1,15 +1,14 @@
+import { byNumber, compare } from './order';
 import { isForwarded } from './desk';
 import type { Doc, Outcome } from './records/document';
 import type { Role } from './records/people';
-
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 /** Overdue first, then by due date; documents with no date last, the longest waiting first. */
 export const byUrgency = (a: Doc, b: Doc): number =>
   Number(a.dueAt === null) - Number(b.dueAt === null) ||
   compare(a.dueAt ?? '', b.dueAt ?? '') ||
   compare(a.receivedAt, b.receivedAt) ||
-  compare(a.id, b.id);
+  byNumber(a, b);
 
 /** Whether a document still needs this user: the assistant's part ends with forwarding it. */
 export const awaits = (document: Doc, role: Role): boolean =>

@@ -1,4 +1,5 @@
 import { deskOf } from '../domain/desk';
+import { collationKey, compare } from '../domain/order';
 import type { Contact, User } from '../domain/records/people';
 import type { RecordView } from '../repositories/RecordView';
 
@@ -14,9 +15,9 @@ export function rankContacts(records: RecordView, me: User): Contact[] {
       executorIds.forEach(id => uses.set(id, (uses.get(id) ?? 0) + 1));
     }
   }
-  const { compare } = new Intl.Collator();
   return [...records.all('contact')].sort(
     (a, b) =>
-      (uses.get(b.id) ?? 0) - (uses.get(a.id) ?? 0) || compare(a.name, b.name),
+      (uses.get(b.id) ?? 0) - (uses.get(a.id) ?? 0) ||
+      compare(collationKey(a.name), collationKey(b.name)),
   );
 }

@@ -46,6 +46,18 @@ describe('sorting', () => {
     expect(by('desc')).toEqual(['late', 'soon', 'none']);
   });
 
+  test('documents that arrived together go by number', () => {
+    const documents = [
+      paper('a', { number: 'IN-10' }),
+      paper('b', { number: 'IN-2' }),
+    ];
+    const sorted = sortDocuments(documents, {
+      sortField: 'receivedAt',
+      sortDir: 'desc',
+    });
+    expect(sorted.map(({ number }) => number)).toEqual(['IN-2', 'IN-10']);
+  });
+
   test('ties fall the same way whatever order the records came in', () => {
     const documents = Array.from({ length: 12 }, (_, at) =>
       paper(`d${at}`, {
