@@ -43,7 +43,7 @@ test('acceptance 5: a resolution with audio waits offline as one item, then play
   office,
   device,
 }) => {
-  await office.load(LETTER);
+  const { id } = await office.load(LETTER);
   const page = await device('manager', MICROPHONE);
   const second = await device('manager');
   await expect(shown(page, 'Ready offline: 1 of 1')).toBeVisible();
@@ -73,6 +73,10 @@ test('acceptance 5: a resolution with audio waits offline as one item, then play
   await expect(shown(second, 'Prepare a reply')).toBeVisible();
   await expectToPlay(second);
   await expectAccessible(second);
+
+  const out = join(office.scratch, 'export');
+  await office.command(['document', 'export', id, '--out', out]);
+  expect((await readFile(join(out, 'resolution.wav'))).equals(wav)).toBe(true);
 });
 
 test('177 real strokes at four times their speed are all stored, and look the same on a tablet', async ({

@@ -7,7 +7,7 @@ import { launchOptions } from '../support/browser';
 import type { Office } from '../support/Office';
 
 /** Real speech for the microphone. Where it is absent, Chromium's own beeps stand in. */
-export const SPEECH = sharedFile('corpus/speech/ru-demo-congrats.wav');
+const SPEECH = sharedFile('corpus/speech/ru-demo-congrats.wav');
 
 export const withSpeech = {
   launchOptions: {

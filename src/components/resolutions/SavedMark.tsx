@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Icon, Txt, useTextScale } from '../ui';
 
-/** Says that the autosave is up to date. With large text it is a tick, which leaves the title its room. */
+/** Says that the autosave is up to date. With large text or a small phone it is a tick, which leaves the title its room. */
 export function SavedMark() {
   const { t } = useTranslation();
   const styles = useStyles();
   const words = t('resolutions.editor.saved');
-  return useTextScale() > 1.15 ? (
+  const room = useWindowDimensions().width / useTextScale();
+  return room < 350 ? (
     <View accessible role="img" aria-label={words}>
       <Icon name="check" size={16} tone="faint" />
     </View>

@@ -1,10 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
-import type {
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ScrollView,
+import {
+  Platform,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type ViewStyle,
 } from 'react-native';
 import { PEN_GRACE_MS } from '../../domain/ink/PalmRules';
+
+/** A browser's scroll bar would otherwise come and go, and resize the paper under the pen. */
+const STEADY_WIDTH = Platform.select({
+  web: { scrollbarGutter: 'stable' } as ViewStyle,
+});
 
 /** Ties a scrolling page to the pad on it: the page holds still for the pen, and follows a finger on the pad. */
 export function usePageScroll() {
@@ -23,6 +30,7 @@ export function usePageScroll() {
     writing,
     scrollProps: {
       ref,
+      style: STEADY_WIDTH,
       scrollEnabled: !writing,
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {

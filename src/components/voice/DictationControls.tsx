@@ -31,15 +31,6 @@ export function DictationControls({ dictation, atRest }: Props) {
   }
   return (
     <View style={styles.rest}>
-      {atRest?.(denied) ?? (
-        <Button
-          variant="text"
-          icon="microphone-outline"
-          label={t('resolutions.voice.record')}
-          disabled={denied}
-          onPress={dictation.start}
-        />
-      )}
       {denied && <MicrophoneDenied />}
       {note === 'notSaved' ? (
         <Notice
@@ -53,6 +44,15 @@ export function DictationControls({ dictation, atRest }: Props) {
           message={t(`resolutions.voice.${note}`)}
         />
       ) : null}
+      {atRest?.(denied) ?? (
+        <Button
+          variant="text"
+          icon="microphone-outline"
+          label={t('resolutions.voice.record')}
+          disabled={denied}
+          onPress={dictation.start}
+        />
+      )}
     </View>
   );
 }

@@ -94,6 +94,7 @@ async function inEditor() {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   resetHandset();
   Object.assign(microphoneAccess, {
     status: 'not-determined',
@@ -171,7 +172,7 @@ test("a stylus beside a resting palm writes one stroke with the gesture's pressu
         stylusData: { pressure: Platform.OS === 'ios' ? 0.5 : 1 },
       });
       config[callback]({ pointerType, changedTouches: [{ id, x, y: 20 }] });
-      await new Promise(done => setTimeout(done));
+      await jest.advanceTimersByTimeAsync(20);
     });
   await touch('onTouchesDown', PointerType.TOUCH, 0, 250);
   await touch('onTouchesDown', PointerType.STYLUS, 1, 10);
@@ -192,7 +193,7 @@ test("a stylus beside a resting palm writes one stroke with the gesture's pressu
   // Save ignores the hand for a moment after the pen lifts.
   await press('Save');
   expect(screen.UNSAFE_queryByType(InkView.type)).toBeNull();
-  await act(() => new Promise(done => setTimeout(done, PEN_GRACE_MS)));
+  await act(() => jest.advanceTimersByTimeAsync(PEN_GRACE_MS));
   await press('Save');
   fireEvent(screen.UNSAFE_getByType(InkView.type), 'layout', layout);
   await waitFor(() =>
@@ -222,8 +223,6 @@ test('a slip is shared offline, with Cyrillic', async () => {
   });
   await issueForm(workspace, open, async () => Uint8Array.of(1), 'Resolution');
 
-  // On Android the shared copy is removed by a long timer.
-  jest.useFakeTimers({ advanceTimers: true });
   await show(workspace, 'ResolutionDetail', {
     resolutionId: open.form.current().id,
   });
@@ -237,5 +236,4 @@ test('a slip is shared offline, with Cyrillic', async () => {
   expect((await PDFDocument.load(Uint8Array.from(bytes))).getTitle()).toBe(
     'Resolution ВХ-01/15',
   );
-  jest.useRealTimers();
 });
