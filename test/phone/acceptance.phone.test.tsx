@@ -19,7 +19,6 @@ import { openOffice, PASSWORD, PIN } from './TestPhone';
 // The spec's checks 4 to 12 on the phone's own modules. Checks 1 to 3 are in app.phone.test.tsx.
 
 jest.mock('../../src/api/httpApi');
-jest.mock('react-native-image-picker', () => require('./fakes/imagePicker'));
 
 let { server, manager } = openOffice();
 let assistant: User;
@@ -44,10 +43,9 @@ const send = (
   op: Op,
   payload: Record<string, unknown>,
 ) =>
-  act(
-    () =>
-      void server.push(user, { id: `${entity}-${op}`, entity, op, payload }),
-  );
+  act(() => {
+    server.push(user, { id: `${entity}-${op}`, entity, op, payload });
+  });
 
 const setOnline = (online: boolean) =>
   act(() => {

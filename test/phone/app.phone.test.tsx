@@ -1,27 +1,14 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createHttpApi } from '../../src/api/httpApi';
 import { connectTo } from '../../src/api/standIn/connectTo';
 import { LOCK_AFTER_MS } from '../../src/usecases/session/lockWhenAway';
 import { handset } from './fakes/handset';
+import { press, type } from './screenSteps';
 import { openOffice, PASSWORD, PIN } from './TestPhone';
 
 jest.mock('../../src/api/httpApi');
-configure({ asyncUtilTimeout: 60_000 });
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function enter(pin: string) {
   await type('PIN', pin);

@@ -28,6 +28,7 @@ module.exports = platform => ({
     '^react-native-biometrics$': fake('biometrics'),
     '^react-native-blob-util$': fake('blobUtil'),
     '^react-native-device-info$': fake('deviceInfo'),
+    '^react-native-image-picker$': fake('imagePicker'),
     '^react-native-keychain$': fake('keychain'),
     '^react-native-quick-base64$': fake('quickBase64'),
     '^react-native-quick-crypto$': fake('quickCrypto'),

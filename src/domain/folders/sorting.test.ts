@@ -7,6 +7,7 @@ import { sortDocuments, type Sort } from './sorting';
 const paper = (id: string, fields: Partial<Doc> = {}) =>
   ({
     id,
+    number: id,
     title: id,
     sender: '',
     dueAt: null,
