@@ -31,7 +31,6 @@ async function inScratch(work: (folder: string) => Promise<void>) {
 
 export const test = base.extend<Fixtures, { blankData: string }>({
   blankData: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
     ({}, provide) =>
       inScratch(async folder => {
         const office = new Office(join(folder, 'data'), folder);

@@ -5,15 +5,13 @@ export async function samplePdf(pages: readonly string[]): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   const font = await pdf.embedFont(StandardFonts.Helvetica);
   for (const text of pages) {
-    pdf
-      .addPage()
-      .drawText(text.replace(/[^\n -~]/g, '?'), {
-        font,
-        size: 18,
-        x: 60,
-        y: 760,
-        maxWidth: 475,
-      });
+    pdf.addPage().drawText(text.replace(/[^\n -~]/g, '?'), {
+      font,
+      size: 18,
+      x: 60,
+      y: 760,
+      maxWidth: 475,
+    });
   }
   return pdf.save();
 }

@@ -81,11 +81,9 @@ export class SignInGuard {
           keys.map(key => ({ key, count: 1, expiresAt: now + WINDOW_MS })),
         )
         .onConflict(conflict =>
-          conflict
-            .column('key')
-            .doUpdateSet(row => ({
-              count: row('signInFailures.count', '+', 1),
-            })),
+          conflict.column('key').doUpdateSet(row => ({
+            count: row('signInFailures.count', '+', 1),
+          })),
         )
         .execute();
     });
