@@ -5,7 +5,7 @@ import { useFolderName } from '../../hooks/useFolders';
 import { useRecord } from '../../hooks/useRecords';
 import { useDates } from '../../i18n';
 import { makeStyles } from '../../theme';
-import { PurposeChip, Row, Section, Sheet, Txt } from '../ui';
+import { PurposeChip, Row, Section, Sheet, Txt, useTextScale } from '../ui';
 import { useActionsHost } from './actionsHost';
 import { Aside } from './Aside';
 import { DueLabel, useDue } from './DueLabel';
@@ -32,6 +32,8 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
             size: Math.round((size / MB) * 10) / 10,
           })),
   ];
+  // Large names would break inside a word in a narrow column.
+  const stacked = useTextScale() > 1.3;
   const facts = [
     ['number', document.number],
     ['sender', document.sender],
@@ -54,11 +56,11 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
       <View style={styles.group}>
         {facts.map(([name, value]) =>
           value ? (
-            <Row key={name} style={styles.fact}>
-              <Txt size="small" tone="faint" style={styles.name}>
+            <Row key={name} style={stacked ? styles.stacked : styles.fact}>
+              <Txt size="small" tone="faint" style={!stacked && styles.name}>
                 {t(`documents.details.${name}`)}
               </Txt>
-              <Txt selectable size="small" style={styles.value}>
+              <Txt selectable size="small" style={!stacked && styles.value}>
                 {value}
               </Txt>
             </Row>
@@ -80,6 +82,7 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
 const useStyles = makeStyles(({ space }) => ({
   group: { gap: space.sm },
   fact: { alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   name: { flex: 1 },
   value: { flex: 2.4 },
 }));

@@ -4,6 +4,7 @@ import { makeStyles, type ColourName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Txt } from './Txt';
+import { useCramped } from './useCramped';
 
 interface Props extends Omit<TapProps, 'children'> {
   title: string;
@@ -34,12 +35,18 @@ export function ListRow({
   ...tap
 }: Props) {
   const styles = useStyles();
+  const cramped = useCramped();
+  const main = [styles.main, cramped && styles.wholeLine];
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} tone={tone ?? 'secondary'} />}
+      {icon && !cramped && <Icon name={icon} tone={tone ?? 'secondary'} />}
       <View style={styles.words}>
-        <Txt tone={tone} bold={tap.selected}>
+        <Txt
+          tone={tone}
+          bold={tap.selected}
+          maxFontSizeMultiplier={cramped && trailing ? 1.5 : 2}
+        >
           {title}
         </Txt>
         {subtitle ? (
@@ -55,22 +62,31 @@ export function ListRow({
       ) : null}
       {trailing}
       {tap.selected && <Icon name="check" tone="brand" />}
-      {chevron && <Icon name="chevron-right" size={20} tone="faint" />}
+      {chevron && !cramped && (
+        <Icon name="chevron-right" size={20} tone="faint" />
+      )}
     </>
   );
   return (
-    <View style={[styles.row, actions ? styles.withActions : null, style]}>
+    <View
+      style={[
+        styles.row,
+        actions ? styles.withActions : null,
+        cramped && styles.stacked,
+        style,
+      ]}
+    >
       {tap.onPress ? (
         <Tap
           aria-label={title}
           accessibilityHint={subtitle ?? value}
           {...tap}
-          style={styles.main}
+          style={main}
         >
           {content}
         </Tap>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {actions}
     </View>
@@ -89,6 +105,8 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wholeLine: { flexBasis: '100%' },
   words: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
 }));

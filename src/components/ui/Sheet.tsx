@@ -10,10 +10,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLook } from '../../theme';
+import { BarTitle } from './BarTitle';
 import { LockedContext, useStillness } from './environment';
 import { IconButton } from './IconButton';
 import { FULL_WINDOW } from './modalProps';
-import { Txt } from './Txt';
 
 interface Props {
   visible?: boolean;
@@ -89,9 +89,9 @@ function OpenSheet({
           ]}
         >
           <View style={styles.header}>
-            <Txt role="heading" size="title" style={styles.title}>
+            <BarTitle numberOfLines={3} style={styles.title}>
               {title}
-            </Txt>
+            </BarTitle>
             <IconButton
               icon="close"
               label={t('common.close')}
@@ -100,6 +100,8 @@ function OpenSheet({
           </View>
           {scroll ? (
             <ScrollView
+              // A keyboard can scroll a sheet that holds only words once it takes the focus.
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               style={styles.scroller}
               contentContainerStyle={body}

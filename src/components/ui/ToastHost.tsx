@@ -13,6 +13,7 @@ import { Button } from './Button';
 import { LockedContext, useKeyboardHeight } from './environment';
 import { ToastContext, type Toast, type Toasts } from './toasts';
 import { Txt } from './Txt';
+import { useCramped } from './useCramped';
 
 const PLAIN_MS = 4000;
 const WITH_ACTION_MS = 6000;
@@ -21,6 +22,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { space } = useLook();
   const insets = useSafeAreaInsets();
+  const cramped = useCramped();
   const keyboard = useKeyboardHeight();
   const locked = useContext(LockedContext);
   // Undo appears under the finger, where the second tap of a double tap would hit it.
@@ -78,7 +80,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
         >
           {toast && !locked && (
             <View role="status" style={styles.toast}>
-              <Txt size="small" tone="onToast" style={styles.message}>
+              <Txt
+                size="small"
+                tone="onToast"
+                maxFontSizeMultiplier={cramped ? 1.4 : 2}
+                style={styles.message}
+              >
                 {toast.message}
               </Txt>
               {toast.action && (

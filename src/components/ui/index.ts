@@ -28,6 +28,7 @@ export { READING_WIDTH, Screen } from './Screen';
 export { Tap, type TapProps } from './Tap';
 export { Txt, type TxtProps } from './Txt';
 export { LockedContext, useStillness, useWide } from './environment';
+export { useCramped } from './useCramped';
 export { useTextScale } from './textScale';
 export { FULL_WINDOW } from './modalProps';
 export { useToast, useToastClearance, type Toast } from './toasts';
