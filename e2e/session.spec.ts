@@ -131,9 +131,11 @@ test('acceptance 3: the right PIN after two wrong ones opens the app and resets 
   await expect(shown(page, '3 attempts left')).toBeVisible();
 });
 
-test('a face unlocks, and five failed ones leave three attempts', async ({
+test('a face unlocks and signs, and five failed ones leave three attempts', async ({
+  office,
   device,
 }) => {
+  const { number } = await office.load({ title: 'Order', purpose: 'sign' });
   const page = await device(null);
   const cdp = await page.context().newCDPSession(page);
   await cdp.send('WebAuthn.enable');
@@ -165,6 +167,14 @@ test('a face unlocks, and five failed ones leave three attempts', async ({
   await field(page, 'PIN').fill(PIN);
   await button(page, 'Turn on').click();
   await expect(toggle).toBeChecked();
+
+  await button(page, 'Back').click();
+  await button(page, /Inbox/).click();
+  await button(page, `Sign ${number}`).click();
+  await button(page, 'Use face').click();
+  await expect
+    .poll(async () => (await office.records()).decisions)
+    .toMatchObject([{ kind: 'signed' }]);
 
   await recognise(false);
   await page.reload();

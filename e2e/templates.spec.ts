@@ -72,7 +72,7 @@ test('a template is made offline, kept up, and reaches the second device', async
     button(assistant, /^(Ask Legal|Discuss with me|Urgent)/),
   ).toHaveText([
     /^Urgent/,
-    /^Ask LegalCheck \{number\} \{today\}\sHead of Legal · 3 working days/,
+    /^Ask LegalCheck ‹number› \{today\}\sHead of Legal · 3 working days/,
     /^Discuss with me/,
     /^Ask Legal \(copy\)/,
   ]);

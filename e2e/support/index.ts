@@ -55,7 +55,13 @@ export const test = base.extend<Fixtures, { blankData: string }>({
     await provide(async (who, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      context.on('weberror', fault => faults.push(String(fault.error().stack)));
+      context.on('weberror', fault => {
+        const { message, stack = message } = fault.error();
+        // This is how pdf.js abandons a file that is closed while it is still being opened.
+        if (message !== 'Worker was terminated') {
+          faults.push(stack);
+        }
+      });
       context.on('request', request => {
         if (
           request.url().startsWith('http') &&
