@@ -23,6 +23,7 @@ for (const platform of ['ios', 'android']) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    '--max-workers=2',
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${script}`,

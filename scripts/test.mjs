@@ -1,20 +1,25 @@
-import { installAndBuild, run } from './run.mjs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
+import { installAndBuild, root, run } from './run.mjs';
 
 installAndBuild();
 
-const CHECKS = [
-  ['npm', 'run', 'lint'],
-  ['npm', 'run', 'typecheck'],
-  ['jest'],
-  ['node', 'scripts/native.mjs'],
-  ['npm', 'run', 'bundle'],
-  ['playwright', 'test'],
-];
+// These checks have no time-outs, so they run beside the tests on whatever CPU those leave idle.
+const checks = spawn('node', ['scripts/checks.mjs'], {
+  cwd: root,
+  stdio: 'inherit',
+});
+setPriority(checks.pid, constants.priority.PRIORITY_LOW);
+process.on('exit', () => checks.kill());
 
-for (const [command, ...args] of CHECKS) {
-  const start = Date.now();
-  run(command, args);
-  console.log(
-    `✓ ${[command, ...args].join(' ')} (${Math.round((Date.now() - start) / 1000)} s)\n`,
-  );
-}
+run('jest', ['--maxWorkers=2']);
+run('playwright', ['test']);
+
+const [status] = await once(checks, 'exit');
+console.log(
+  status === 0
+    ? 'All checks passed'
+    : 'Lint, types or a bundle failed: see "Failed:" above',
+);
+process.exitCode = status ?? 1;
