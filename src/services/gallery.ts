@@ -1,6 +1,17 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { PHOTO_TYPE } from './photo';
 import type { PickedImage } from './pickedImage';
 import { removeTempFile, takeTempFile } from './tempFiles';
+
+function labelOf(name: string, type: string) {
+  // Android encodes all but PNG as JPEG, yet reports the original's name and type.
+  if (Platform.OS === 'android' && !['image/png', PHOTO_TYPE].includes(type)) {
+    return { name: `${name.replace(/\.\w+$/, '')}.jpg`, type: PHOTO_TYPE };
+  }
+  // iOS reports the unregistered `image/jpg`.
+  return { name, type: type.replace('/jpg', '/jpeg') };
+}
 
 /** Opens the system's photo picker, which needs no permission. Resolves to nothing if it is cancelled. */
 export async function pickImages(most: number): Promise<PickedImage[]> {
@@ -19,12 +30,10 @@ export async function pickImages(most: number): Promise<PickedImage[]> {
     throw new Error(errorMessage ?? errorCode);
   }
   return assets.flatMap(
-    ({ uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = 0 }) =>
+    ({ uri, fileName = 'photo.jpg', type = PHOTO_TYPE, fileSize = 0 }) =>
       uri
         ? {
-            name: fileName,
-            // iOS reports the unregistered `image/jpg`.
-            type: type.replace('/jpg', '/jpeg'),
+            ...labelOf(fileName, type),
             size: fileSize,
             read: () => takeTempFile(uri),
             discard: () => removeTempFile(uri),
