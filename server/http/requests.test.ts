@@ -51,6 +51,23 @@ test.each([
   },
 );
 
+test.each(['0', '1970-01-01T00:00:00Z', '1970-01-01T00:00:00.000Z'])(
+  'a pull since %s starts from nothing',
+  async since => {
+    const reply = await answerOf(office.manager.get(`/sync?since=${since}`));
+    expect(reply).toMatchObject({
+      status: 200,
+      body: {
+        folders: expect.arrayContaining([
+          expect.objectContaining({ system: 'inbox' }),
+          expect.objectContaining({ system: 'archive' }),
+        ]),
+      },
+    });
+    expect(reply.body).not.toHaveProperty('restored');
+  },
+);
+
 test('a client that sends all of an oversized upload still reads the 413', async () => {
   const photo = Buffer.alloc(LIMITS.photoBytes + 1);
   expect((await office.manager.upload(photo, 'image/jpeg')).status).toBe(413);

@@ -11,9 +11,12 @@ const PAGE_BYTES = 2_000_000;
 /** Larger records are fetched only once they are known to fit the page. */
 const SMALL_BYTES = 4000;
 
+/** How a client that has no cursor yet may say "from the start". */
+const BEGINNING = /^(0|1970-01-01T00:00:00(\.0+)?Z)$/;
+
 /** A cursor is `epoch.seq`. One from another epoch, or from the future, means a restore. */
 function startOf(since: string | null | undefined, head: Caller['head']) {
-  if (!since) {
+  if (!since || BEGINNING.test(since)) {
     return { after: 0, restored: false };
   }
   const [, epoch, seq] = /^([0-9a-f]+)\.(\d{1,15})$/.exec(since) ?? [];

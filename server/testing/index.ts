@@ -1,13 +1,10 @@
 export type { Caller } from '../accounts/callers';
-export { addContact, removeContact } from '../accounts/contacts';
-export { listDevices, revokeDevice } from '../accounts/devices';
-export { addUser, disableUser, linkAssistant } from '../accounts/users';
+export { addUser, linkAssistant } from '../accounts/users';
 export { backup } from '../backup/backup';
 export { restore } from '../backup/restore';
-export { listDocuments, withdrawDocument } from '../documents/documents';
+export { withdrawDocument } from '../documents/documents';
 export { loadDocument } from '../documents/loadDocument';
 export { openOrganisation, type Organisation } from '../organisation';
 export { createService, type Service } from '../service';
-export { applyAs } from '../sync/push';
 export { openMemoryOrganisation, startTestServer } from './organisations';
 export { tinyPdf } from './tinyPdf';

@@ -24,7 +24,6 @@ export const recordSchemas = {
 
 export type Entity = keyof typeof recordSchemas;
 export type Records = { [E in Entity]: z.infer<(typeof recordSchemas)[E]> };
-export type RecordOf<E extends Entity> = Records[E];
 export type AnyRecord = Records[Entity];
 
 export const ENTITIES = Object.keys(recordSchemas) as Entity[];

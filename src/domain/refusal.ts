@@ -9,7 +9,7 @@ export const processedSchema = z.object({
 /** Who closed a document, how and when. */
 export type Processed = z.infer<typeof processedSchema>;
 
-export const REFUSAL_STATUS = {
+const REFUSAL_STATUS = {
   forbidden: 403,
   not_found: 404,
   already_processed: 409,

@@ -37,7 +37,7 @@ export function centredOn(spot: Spot, figure: Figure): Geometry {
 }
 
 /** Takes a stroke through a map that keeps shapes, scaling its width alike. */
-export const mapStroke = (matrix: Matrix, stroke: Stroke): Stroke => ({
+const mapStroke = (matrix: Matrix, stroke: Stroke): Stroke => ({
   ...stroke,
   width: stroke.width * Math.hypot(matrix[0], matrix[1]),
   points: stroke.points.map(point => ({

@@ -11,7 +11,7 @@ import {
   orNull,
 } from './fields';
 
-export const assignmentStatusSchema = z.enum([
+const assignmentStatusSchema = z.enum([
   'issued',
   'inProgress',
   'done',
@@ -19,7 +19,7 @@ export const assignmentStatusSchema = z.enum([
 ]);
 export type AssignmentStatus = z.infer<typeof assignmentStatusSchema>;
 
-export const attachmentSchema = z.object({
+const attachmentSchema = z.object({
   mediaKey: hashSchema,
   name: z.string().max(255),
   type: z.string().max(100),

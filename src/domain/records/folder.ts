@@ -13,10 +13,9 @@ export const sortFieldSchema = z.enum([
 export type SortField = z.infer<typeof sortFieldSchema>;
 
 export const sortDirSchema = z.enum(['asc', 'desc']);
-export type SortDir = z.infer<typeof sortDirSchema>;
 
 /** Which new documents a folder takes: those of any listed purpose or sender. */
-export const intakeSchema = z.object({
+const intakeSchema = z.object({
   purposes: z.array(purposeSchema).max(4),
   senders: z.array(nameUpTo(200)).max(50),
 });

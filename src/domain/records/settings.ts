@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { editable, idSchema } from './fields';
 
-export const savedSearchSchema = z.object({
+const savedSearchSchema = z.object({
   id: idSchema,
   text: z.string().max(500),
   filters: z.record(z.string(), z.unknown()),

@@ -8,7 +8,7 @@ export type TemplateKind = z.infer<typeof templateKindSchema>;
 
 export const DEADLINE_DAYS = 365;
 
-export const deadlineSchema = z.union([
+const deadlineSchema = z.union([
   z.object({
     unit: z.enum(['calendarDays', 'workingDays']),
     days: z.number().int().min(0).max(DEADLINE_DAYS),
