@@ -10,6 +10,12 @@ module.exports = {
   },
   overrides: [
     {
+      // Metro drops no unused code, so the package's index would put all of it on the phone.
+      files: ['src/**/*.{ts,tsx}'],
+      excludedFiles: ['*.test.ts', '*.test.tsx'],
+      rules: { 'no-restricted-imports': ['error', 'date-fns'] },
+    },
+    {
       files: ['*.mjs'],
       parser: '@typescript-eslint/parser',
       env: { node: true, es2022: true },

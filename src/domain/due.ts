@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** The local calendar day of a moment, as `YYYY-MM-DD`. */
 export const dayOf = (moment: Date): string => format(moment, 'yyyy-MM-dd');

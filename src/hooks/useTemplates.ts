@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TemplateKind } from '../domain/records/template';
 import type { Setting, Subject } from '../domain/templates/applyTemplate';
 import { rankTemplates } from '../domain/templates/ranking';
-import { useDates } from '../i18n';
+import { datesIn, useDates } from '../i18n';
 import { readTemplateUse } from '../usecases/templates/noteTemplateUse';
 import { useAll } from './useRecords';
 import { useWorkspace } from './useWorkspace';
@@ -32,7 +32,8 @@ export function useTemplateSetting(): (document?: Subject) => Setting {
       document,
       now: workspace.now(),
       nameOf: id => workspace.records.get('contact', id)?.name,
-      spell: dates.full,
+      spell: (date, language) =>
+        (language ? datesIn(language) : dates).full(date),
       labelOf: name => t(`templates.placeholder.${name}`).toLowerCase(),
     }),
     [dates, t, workspace],

@@ -1,8 +1,3 @@
-export {
-  LANGUAGES,
-  createI18n,
-  deviceLanguage,
-  type Language,
-} from './createI18n';
+export type { Language } from './createI18n';
 export { datesIn, useDates, useLanguage, type Dates, type When } from './dates';
 export { LanguageProvider, type LanguageChoice } from './LanguageProvider';

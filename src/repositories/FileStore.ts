@@ -9,7 +9,7 @@ export interface StoredFile {
   type: string;
 }
 
-export class DamagedFileError extends Error {}
+class DamagedFileError extends Error {}
 
 // The type rides in the name, so that a file is one write and needs no index.
 const nameOf = (hash: string, type: string) =>

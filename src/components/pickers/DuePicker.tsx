@@ -1,4 +1,5 @@
-import { addDays, nextFriday } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { nextFriday } from 'date-fns/nextFriday';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '../../domain/due';
 import { dueDayOf } from '../../domain/templates/deadline';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Contact } from '../../domain/records/people';
-import { Button, EmptyState, IconButton, ListRow } from '../ui';
+import { Button, EmptyState, Icon, IconButton, ListRow } from '../ui';
 import { SearchSheet } from './SearchSheet';
 
 interface Props {
@@ -42,7 +42,17 @@ export function ExecutorSheet({
           title={name}
           subtitle={position ?? undefined}
           value={id === value[0] ? t('pickers.responsible') : undefined}
-          selected={value.includes(id)}
+          aria-checked={value.includes(id)}
+          leading={
+            <Icon
+              name={
+                value.includes(id)
+                  ? 'checkbox-marked'
+                  : 'checkbox-blank-outline'
+              }
+              tone={value.includes(id) ? 'brand' : 'faint'}
+            />
+          }
           onPress={() => onToggle(id)}
           actions={
             value.indexOf(id) > 0 && (

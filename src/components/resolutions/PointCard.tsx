@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, type TextStyle } from 'react-native';
 import { countCharacters } from '../../domain/characters';
 import { LIMITS } from '../../domain/limits';
 import type { Point } from '../../domain/records/resolution';
@@ -75,10 +74,6 @@ export function PointCard({
 const useStyles = makeStyles(({ space }) => ({
   card: { padding: space.gap },
   name: { flex: 1 },
-  text: {
-    minHeight: 68,
-    // A phone's field grows with its text by itself.
-    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
-  },
+  text: { minHeight: 68 },
   remove: { marginVertical: -space.gap, marginRight: -space.sm },
 }));

@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { makeStyles, useLook } from '../../theme';
 import { atTextScale } from './textScale';
 
@@ -73,5 +79,11 @@ const useStyles = makeStyles(({ colours, space, radius, target, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingTop: 10, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingTop: 10,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
 }));

@@ -21,7 +21,6 @@ export { Skeleton } from './Skeleton';
 export { Tag } from './Tag';
 export { ToastHost } from './ToastHost';
 export { ToggleRow } from './ToggleRow';
-export { TopBar } from './TopBar';
 export { Field, type FieldProps } from './Field';
 export { Icon, type IconName } from './Icon';
 export { READING_WIDTH, Screen } from './Screen';

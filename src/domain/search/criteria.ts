@@ -1,11 +1,9 @@
-import {
-  addDays,
-  addMonths,
-  addYears,
-  startOfDay,
-  startOfMonth,
-  startOfYear,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
 import { z } from 'zod';
 import { startOf } from '../due';
 import { documentStatusSchema, purposeSchema } from '../records/document';

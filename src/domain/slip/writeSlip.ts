@@ -1,5 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { shorten } from '../characters';
 import type { Stroke } from '../ink/stroke';
 import { pointsOf } from '../instruction';

@@ -25,7 +25,8 @@ export interface Setting {
   now: Date;
   /** `undefined` for someone who is no longer a contact. */
   nameOf(contactId: string): string | undefined;
-  spell(date: string): string;
+  /** In the app's language, unless another is named. */
+  spell(date: string, language?: 'en' | 'ru'): string;
   labelOf(name: Exclude<Placeholder, 'blank'>): string;
 }
 
@@ -41,11 +42,17 @@ export const templatePointsOf = ({
   ...morePoints,
 ];
 
-/** A placeholder's value for one point, or a labelled blank while it has none. */
+function languageOf(body: string) {
+  const words = fillBody(body, () => '');
+  return /[а-яё]/i.test(words) ? 'ru' : /[a-z]/i.test(words) ? 'en' : undefined;
+}
+
+/** A placeholder's value for one point, or a labelled blank while it has none. A date is in the language of the `body` that it goes into. */
 export function wordsFor(
   name: Placeholder,
   point: Omit<Point, 'text'>,
   setting: Setting,
+  body = '',
 ): string {
   if (name === 'blank') {
     return blankFor();
@@ -55,9 +62,9 @@ export function wordsFor(
     name === 'executor'
       ? point.executorIds.flatMap(id => nameOf(id) ?? []).join(', ')
       : name === 'due'
-        ? point.dueAt && spell(point.dueAt)
+        ? point.dueAt && spell(point.dueAt, languageOf(body))
         : name === 'date'
-          ? document && spell(document.receivedAt)
+          ? document && spell(document.receivedAt, languageOf(body))
           : document?.[name];
   return value || blankFor(labelOf(name));
 }
@@ -80,7 +87,9 @@ function fillPoint(
         ? dueDayOf(deadline, setting.now, setting.document?.dueAt)
         : null),
   };
-  const words = fillBody(source.body, name => wordsFor(name, fields, setting));
+  const words = fillBody(source.body, name =>
+    wordsFor(name, fields, setting, source.body),
+  );
   const blank = firstBlank(words) ?? { start: words.length, end: words.length };
   return {
     point: {

@@ -1,4 +1,7 @@
-import { addBusinessDays, addDays, isWeekend, previousFriday } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
+import { isWeekend } from 'date-fns/isWeekend';
+import { previousFriday } from 'date-fns/previousFriday';
 import { dayOf } from '../due';
 import type { Deadline } from '../records/template';
 

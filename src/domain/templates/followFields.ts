@@ -30,10 +30,10 @@ export function followFields(
     }
     let { text } = point;
     for (const name of ['executor', 'due'] as const) {
-      const words = wordsFor(name, point, setting);
-      const parts = splitAtWhole(text, wordsFor(name, old, setting));
-      const written =
-        parts.length === 2 && bodies.some(body => body.includes(`{${name}}`));
+      const body = bodies.find(each => each.includes(`{${name}}`));
+      const words = wordsFor(name, point, setting, body ?? text);
+      const parts = splitAtWhole(text, wordsFor(name, old, setting, body));
+      const written = parts.length === 2 && body !== undefined;
       text = written
         ? parts.join(words)
         : text.split(wordsFor(name, EMPTY_POINT, setting)).join(words);

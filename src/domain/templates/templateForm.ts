@@ -1,4 +1,4 @@
-import { differenceInBusinessDays } from 'date-fns';
+import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { fitsIn, shorten } from '../characters';
 import { startOf } from '../due';
 import { summarise } from '../instruction';

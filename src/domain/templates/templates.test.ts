@@ -101,6 +101,20 @@ describe('applying a template', () => {
     });
   });
 
+  test('spells a date in the language of the template', () => {
+    const spelling: Setting = {
+      ...setting,
+      spell: (_, language) => language ?? 'own',
+    };
+    const textOf = (body: string) =>
+      applyTemplate({ body, deadline: working(3) }, spelling).points[0]!.text;
+    expect(['До {due}', 'By {due}', '{due}'].map(textOf)).toEqual([
+      'До ru',
+      'By en',
+      'own',
+    ]);
+  });
+
   test('a blank takes the cursor, in whichever point it is', () => {
     const filled = applyTemplate(
       { body: 'One', morePoints: [{ body: 'Ask {blank} now' }] },

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const auth: Translation<typeof en> = {
   appName: 'ExecDocs',
-  tagline: 'Рассматривайте, утверждайте и подписывайте где угодно',
+  tagline: 'Рассматривайте, согласовывайте и подписывайте где угодно',
   email: 'Эл. почта',
   password: 'Пароль',
   server: 'Адрес сервера',

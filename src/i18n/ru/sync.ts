@@ -58,11 +58,11 @@ export const sync: Translation<typeof en> = {
   },
   outcome: {
     acknowledged: 'Ознакомление',
-    approved: 'Утверждено',
+    approved: 'Согласовано',
     rejected: 'Отклонено',
     endorsed: 'Завизировано',
     signed: 'Подписано',
-    resolved: 'Наложена резолюция',
+    resolved: 'Резолюция вынесена',
   },
   what: {
     forwarded: 'Передано руководителю',
