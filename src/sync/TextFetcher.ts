@@ -85,13 +85,13 @@ export class TextFetcher {
     const lacking = index.list(WITHOUT_TEXT, this.waiting.size + ROUND);
     const listed = new Set(lacking);
     this.waiting.forEach((_, id) => listed.has(id) || this.waiting.delete(id));
-    const due = lacking
-      .filter(id => (this.waiting.get(id)?.until ?? 0) <= clock.now())
-      .sort(
-        (a, b) =>
-          (this.waiting.get(a)?.wait ?? 0) - (this.waiting.get(b)?.wait ?? 0),
-      )
-      .slice(0, ROUND);
+    // Each kind has its own share: a new document's text must not wait behind a whole archive.
+    const again = [...this.waiting]
+      .filter(([, { until }]) => until <= clock.now())
+      .sort(([, a], [, b]) => a.wait - b.wait)
+      .map(([id]) => id);
+    const unasked = lacking.filter(id => !this.waiting.has(id));
+    const due = [...again.slice(0, ROUND), ...unasked.slice(0, ROUND)];
     let arrived = false;
     for (let at = 0; at < due.length && !this.isStopped; at += AT_ONCE) {
       const some = await Promise.all(

@@ -53,6 +53,24 @@ test('page text is asked for until the server has read it, and leaves with its d
   ]);
 });
 
+test('a file that the server was still reading is asked for again ahead of a backlog', async () => {
+  const asked: string[] = [];
+  const start = desk.clock.now();
+  jest
+    .spyOn(desk.clock, 'now')
+    .mockImplementation(() => start + asked.length * 100);
+  jest
+    .spyOn(manager.api, 'fileText')
+    .mockImplementation(async key =>
+      asked.push(key) === 1 ? null : { pages: [] },
+    );
+  Array.from({ length: 150 }, () => desk.admit());
+  await desk.settle();
+  await searchOf(manager.workspace).catchUp();
+  expect(asked).toHaveLength(151);
+  expect(asked.lastIndexOf(asked[0]!)).toBeLessThan(100);
+});
+
 test('a full disk is reported, and the index catches up once there is room', async () => {
   await desk.load({ number: 'old', title: 'Lease' });
   await found(manager, '');
