@@ -214,6 +214,7 @@ export class Office {
         undefined,
         token,
       );
+      all.lastSyncAt = page.lastSyncAt;
       for (const key of ENTITIES.map(entity => SYNC_KEY[entity])) {
         (all[key] as unknown[]).push(...page[key]);
       }
