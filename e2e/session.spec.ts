@@ -271,8 +271,9 @@ test('a new password keeps unsent work for its user, and a revoked device wipes 
     'list',
   ]);
   const { id } = devices.find(({ name }) => name?.startsWith('Browser'))!;
-  await office.command(['device', 'revoke', id]);
+  // Locked first: an open app would hear at once, and be wiped before it could be unlocked.
   await page.reload();
+  await office.command(['device', 'revoke', id]);
   await unlock(page);
   await expect(shown(page, /ended this device’s access/)).toBeVisible();
   expect((await stored(page)).count).toBe(0);
