@@ -18,6 +18,8 @@ export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? onPath,
   args: [
     '--disable-quic',
+    // With no GPU, compositing in plain software is much cheaper than through SwiftShader.
+    '--disable-gpu-compositing',
     '--use-fake-device-for-media-stream',
     '--enable-unsafe-swiftshader',
   ],
