@@ -5,6 +5,7 @@ import { login } from './accounts/login';
 import { logout, refresh } from './accounts/sessions';
 import { SignInGuard } from './accounts/SignInGuard';
 import type { Chunks, Span } from './blobs/BlobStore';
+import { fileText, fileTexts } from './documents/fileTexts';
 import { addMedia } from './media/addMedia';
 import { findBlob } from './media/findBlob';
 import type { Organisation } from './organisation';
@@ -20,23 +21,17 @@ export function createService(org: Organisation) {
     refresh: (refreshToken: string) => refresh(org, refreshToken),
     logout: (refreshToken: string) => logout(org, refreshToken),
     authenticate: (accessToken: string) => authenticate(org, accessToken),
-    pull: (caller: Caller, since?: string | null) => pull(org, caller, since),
+    pull: (caller: Caller, since?: string | null, first?: 'open') =>
+      pull(org, caller, since, first),
     push: ({ user }: Caller, item: SentItem) => pushes.add({ user, item }),
     addMedia: ({ user }: Caller, type: string, chunks: Chunks) =>
       addMedia(org, user, type, chunks),
     findBlob: ({ user }: Caller, kind: 'file' | 'media', key: string) =>
       findBlob(org, user, kind, key),
     readBlob: (key: string, span?: Span) => org.blobs.read(key, span),
-    /** The JSON of a file's text, or `undefined` while it is being read. */
-    async fileText({ user }: Caller, key: string) {
-      await findBlob(org, user, 'file', key);
-      const text = await org.db
-        .selectFrom('texts')
-        .select('body')
-        .where('key', '=', key)
-        .executeTakeFirst();
-      return text?.body ?? undefined;
-    },
+    fileText: ({ user }: Caller, key: string) => fileText(org, user, key),
+    fileTexts: ({ user }: Caller, keys: readonly string[]) =>
+      fileTexts(org, user, keys),
   };
 }
 

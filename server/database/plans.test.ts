@@ -1,4 +1,5 @@
 import Sqlite from 'better-sqlite3';
+import { openWorkOf } from '../sync/openWork';
 import { openOffice } from '../testing/office';
 import { testLocation } from '../testing/testLocation';
 
@@ -18,6 +19,12 @@ test("no device's request reads a whole table, or all records of a kind", async 
   await manager.refresh();
   await manager.pull();
   await manager.statusOf(`/files/${fileKey}/text`);
+  await manager.texts([fileKey]);
+  await openWorkOf(office.org.db, {
+    ...manager,
+    role: 'manager',
+    managerId: null,
+  });
   await executor.statusOf(`/media/${mediaKey}`);
 
   const connection = prepare.mock.contexts.at(-1) as Sqlite.Database;

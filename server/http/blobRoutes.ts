@@ -2,16 +2,11 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import parseRange from 'range-parser';
 import { z } from 'zod';
-import {
-  errorBodySchema,
-  fileTextSchema,
-  mediaReplySchema,
-} from '../../src/domain/wire';
+import { errorBodySchema, mediaReplySchema } from '../../src/domain/wire';
 import type { Span } from '../blobs/BlobStore';
 import { Failure } from '../failure';
 import { checkMediaSize } from '../media/addMedia';
 import type { Service } from '../service';
-import { sendJson } from './signedIn';
 
 const UNSATISFIABLE = -1;
 const MAX_TYPE_LENGTH = 200;
@@ -99,33 +94,14 @@ export const blobRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
     (request, reply) => send(request, reply, 'media', request.params.mediaKey),
   );
 
-  const params = z.object({ fileKey: z.string() });
-
   app.get(
     '/files/:fileKey',
-    { schema: { summary: "A document's PDF, whole or a range", params } },
-    (request, reply) => send(request, reply, 'file', request.params.fileKey),
-  );
-
-  app.get(
-    '/files/:fileKey/text',
     {
       schema: {
-        summary: 'The text of each page',
-        params,
-        response: {
-          200: fileTextSchema,
-          202: z.object({}).describe('The file is still being read'),
-          default: errorBodySchema,
-        },
+        summary: "A document's PDF, whole or a range",
+        params: z.object({ fileKey: z.string() }),
       },
     },
-    async (request, reply) => {
-      const text = await service.fileText(
-        request.caller,
-        request.params.fileKey,
-      );
-      return text ? sendJson(reply, text) : reply.code(202).send({});
-    },
+    (request, reply) => send(request, reply, 'file', request.params.fileKey),
   );
 };

@@ -15,6 +15,7 @@ import { loggerFor, logRequests, type LogOptions } from './logging';
 import { describeApi } from './openApi';
 import { requireToken } from './signedIn';
 import { syncRoutes } from './syncRoutes';
+import { textRoutes } from './textRoutes';
 import { webApp } from './webApp';
 
 /** Long enough for the largest upload on a slow mobile link. */
@@ -66,6 +67,7 @@ async function addRoutes(
   await app.register(async signedIn => {
     requireToken(signedIn, service);
     await signedIn.register(syncRoutes, { service, hub });
+    await signedIn.register(textRoutes, { service });
     await signedIn.register(blobRoutes, { service });
   });
 }

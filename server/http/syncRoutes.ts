@@ -31,12 +31,18 @@ export const syncRoutes: FastifyPluginAsyncZod<{
     {
       schema: {
         summary: 'One page of what has changed since a cursor',
-        querystring: z.object({ since: z.string().optional() }),
+        querystring: z.object({
+          since: z.string().optional(),
+          first: z
+            .literal('open')
+            .optional()
+            .describe('With no cursor: start with the work that is waiting'),
+        }),
         response: { 200: syncPageSchema, default: errorBodySchema },
       },
     },
     async ({ caller, query }, reply) =>
-      sendJson(reply, await service.pull(caller, query.since)),
+      sendJson(reply, await service.pull(caller, query.since, query.first)),
   );
 
   app.post(

@@ -2,18 +2,13 @@ import {
   parentOf,
   type AnyRecord,
   type Change,
-  type Entity,
+  type Ref,
 } from '../../src/domain/entities';
 import { mediaKeysOf } from '../../src/domain/media';
 import { slices } from '../database/slices';
 import type { Db, Tables } from '../database/tables';
 import { audiencesOf } from './audiences';
 import { keyOf, RecordCache } from './RecordCache';
-
-interface Ref {
-  entity: Entity;
-  id: string;
-}
 
 export const blobKeysOf = (record: AnyRecord | null | undefined): string[] =>
   !record ? [] : 'fileKey' in record ? [record.fileKey] : mediaKeysOf(record);

@@ -1,31 +1,45 @@
+import { sql } from 'kysely';
 import { deskOf, type Actor } from '../../src/domain/desk';
 import type { Db } from '../database/tables';
-import { audiencesWith, reaches } from '../ledger/audiences';
+import { audiencesWith, deskAudience, reaches } from '../ledger/audiences';
 
-async function seesMention(
-  db: Db,
-  actor: Actor,
-  key: string,
-  kind: 'file' | 'media',
-) {
-  const rows = await db
+const mentioningRecords = (db: Db) =>
+  db
     .selectFrom('mentions')
     .innerJoin('records', join =>
       join
         .onRef('records.entity', '=', 'mentions.entity')
         .onRef('records.id', '=', 'mentions.id'),
-    )
+    );
+
+async function seesMention(db: Db, actor: Actor, key: string) {
+  const rows = await mentioningRecords(db)
     .select('audience')
     .distinct()
     .where('key', '=', key)
-    .where('mentions.entity', kind === 'file' ? '=' : '!=', 'document')
+    .where('mentions.entity', '!=', 'document')
     .execute();
   const audiences = audiencesWith(actor);
   return rows.some(({ audience }) => reaches(audience, audiences));
 }
 
-export const mayReadFile = (db: Db, actor: Actor, key: string) =>
-  seesMention(db, actor, key, 'file');
+/** The PDFs among `keys` that a document of the actor's desk names. The first such document settles it. */
+export const filesSeenBy = (db: Db, actor: Actor, keys: readonly string[]) =>
+  db
+    .selectFrom('blobs')
+    .where('blobs.key', 'in', keys)
+    .where(({ exists }) =>
+      exists(
+        mentioningRecords(db)
+          .select('mentions.id')
+          .where('mentions.key', '=', sql.ref<string>('blobs.key'))
+          .where('mentions.entity', '=', 'document')
+          .where('audience', '=', deskAudience(deskOf(actor))),
+      ),
+    );
+
+export const mayReadFile = async (db: Db, actor: Actor, key: string) =>
+  (await filesSeenBy(db, actor, [key]).select('key').execute()).length > 0;
 
 /** Knowing a key grants nothing: the desk uploaded the bytes, or sees a record that names them. */
 export async function mayReadMedia(
@@ -38,5 +52,5 @@ export async function mayReadMedia(
     .select('key')
     .where(where => where.and({ key, desk: deskOf(actor) }))
     .executeTakeFirst();
-  return upload !== undefined || seesMention(db, actor, key, 'media');
+  return upload !== undefined || seesMention(db, actor, key);
 }

@@ -1,15 +1,17 @@
-import { sql } from 'kysely';
-import { ENTITIES, type Entity } from '../../src/domain/entities';
-import { SYNC_KEY } from '../../src/domain/wire';
+import type { Ref } from '../../src/domain/entities';
 import type { Caller } from '../accounts/callers';
 import { Failure } from '../failure';
-import { audiencesWith, reaches } from '../ledger/audiences';
+import { audiencesWith } from '../ledger/audiences';
 import type { Organisation } from '../organisation';
-
-const PAGE_RECORDS = 1000;
-const PAGE_BYTES = 2_000_000;
-/** Larger records are fetched only once they are known to fit the page. */
-const SMALL_BYTES = 4000;
+import { openWorkOf } from './openWork';
+import {
+  CONTENT,
+  firstToFit,
+  judge,
+  PAGE_RECORDS,
+  writePage,
+  type Sent,
+} from './page';
 
 /** How a client that has no cursor yet may say "from the start". */
 const BEGINNING = /^(0|1970-01-01T00:00:00(\.0+)?Z)$/;
@@ -61,85 +63,38 @@ function newsFor({ db }: Organisation, { user, head }: Caller, after: number) {
         .onRef('records.entity', '=', 'news.entity')
         .onRef('records.id', '=', 'news.id'),
     )
-    .select([
-      'news.entity',
-      'news.id',
-      'seq',
-      'audience',
-      sql<number | null>`octet_length(body)`.as('size'),
-      sql<
-        string | null
-      >`case when octet_length(body) <= ${SMALL_BYTES} then body end`.as(
-        'body',
-      ),
-    ])
+    .select(['news.entity', 'news.id', 'seq', ...CONTENT])
     .orderBy('seq')
     .execute();
 }
 
-type Row = Awaited<ReturnType<typeof newsFor>>[number];
-
-async function fetchLarge({ db }: Organisation, rows: Row[]) {
-  const large = rows.filter(({ size }) => size && size > SMALL_BYTES);
-  for (const entity of new Set(large.map(row => row.entity))) {
-    const wanted = new Map(
-      large.filter(row => row.entity === entity).map(row => [row.id, row]),
-    );
-    const found = await db
-      .selectFrom('records')
-      .select(['id', 'audience', 'body'])
-      .where('entity', '=', entity)
-      .where('id', 'in', [...wanted.keys()])
-      .execute();
-    found.forEach(record => Object.assign(wanted.get(record.id) ?? {}, record));
-  }
-}
-
-/** One page of what has changed for the caller, as JSON. Records go out as stored, unparsed. */
+/** One page of what has changed for the caller, as JSON. */
 export async function pull(
   org: Organisation,
   caller: Caller,
   since?: string | null,
+  first?: 'open',
 ): Promise<string> {
-  const { head } = caller;
+  const { head, user } = caller;
   const { after, restored } = startOf(since, head);
   const rows = after < head.seq ? await newsFor(org, caller, after) : [];
-  const audiences = audiencesWith(caller.user);
+  const taken = firstToFit(rows);
+  const hasMore = taken.length < rows.length;
+  const page = (seq: number, sent: Sent[], deleted: Ref[]) =>
+    writePage(sent, {
+      lastSyncAt: `${head.epoch}.${seq}`,
+      hasMore,
+      serverTime: new Date(org.now()).toISOString(),
+      restored: restored || undefined,
+      deleted,
+    });
 
-  const latest = new Map<string, Row>();
-  let taken = 0;
-  let bytes = 0;
-  for (const row of rows) {
-    if (taken === PAGE_RECORDS || bytes > PAGE_BYTES) {
-      break;
-    }
-    latest.set(`${row.entity}/${row.id}`, row);
-    bytes += row.size ?? 0;
-    taken += 1;
+  if (first && !since && hasMore) {
+    // The cursor stays at the start, so all of this comes again in its turn, deletes included.
+    const open = firstToFit(await openWorkOf(org.db, user));
+    return page(0, (await judge(org.db, user, open)).sent, []);
   }
-
-  await fetchLarge(org, [...latest.values()]);
-
-  const bodies = new Map(ENTITIES.map(entity => [entity, [] as string[]]));
-  const deleted: { entity: Entity; id: string }[] = [];
-  for (const { entity, id, audience, body } of latest.values()) {
-    if (body && audience && reaches(audience, audiences)) {
-      bodies.get(entity)?.push(body);
-    } else if (since) {
-      deleted.push({ entity, id });
-    }
-  }
-
-  const hasMore = taken < rows.length;
-  const rest = JSON.stringify({
-    lastSyncAt: `${head.epoch}.${hasMore ? rows[taken - 1]?.seq : head.seq}`,
-    hasMore,
-    serverTime: new Date(org.now()).toISOString(),
-    restored: restored || undefined,
-    deleted,
-  });
-  const lists = [...bodies].map(
-    ([entity, list]) => `"${SYNC_KEY[entity]}":[${list.join(',')}]`,
-  );
-  return `${rest.slice(0, -1)},${lists.join(',')}}`;
+  const { sent, gone } = await judge(org.db, user, taken);
+  const last = hasMore ? taken.at(-1)?.seq : undefined;
+  return page(last ?? head.seq, sent, since ? gone : []);
 }

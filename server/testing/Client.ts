@@ -99,9 +99,13 @@ export class Client {
     );
   }
 
+  texts(fileKeys: string[]) {
+    return post(`${this.url}/files/text`, { fileKeys }, this.headers);
+  }
+
   /** Pulls until there is no more, and resolves to the pages. */
-  async pull(): Promise<SyncPage[]> {
-    const reply = await this.get(`/sync?since=${this.cursor}`);
+  async pull(query = ''): Promise<SyncPage[]> {
+    const reply = await this.get(`/sync?since=${this.cursor}${query}`);
     const page = syncPageSchema.parse(await reply.json());
     if (page.restored) {
       this.records.clear();
@@ -111,7 +115,7 @@ export class Client {
     }
     page.deleted.forEach(one => this.records.delete(`${one.entity}/${one.id}`));
     this.cursor = page.lastSyncAt;
-    return page.hasMore ? [page, ...(await this.pull())] : [page];
+    return page.hasMore ? [page, ...(await this.pull(query))] : [page];
   }
 
   /** The ids of an entity's records, after a pull. */

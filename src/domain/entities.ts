@@ -28,6 +28,11 @@ export type AnyRecord = Records[Entity];
 
 export const ENTITIES = Object.keys(recordSchemas) as Entity[];
 
+export interface Ref {
+  entity: Entity;
+  id: string;
+}
+
 /** A record as it now is, or `null` once it is deleted. */
 export type Change = {
   [E in Entity]: { entity: E; id: string; record: Records[E] | null };

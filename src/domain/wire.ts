@@ -99,3 +99,17 @@ export const fileTextSchema = z.object({
   ),
 });
 export type FileText = z.infer<typeof fileTextSchema>;
+
+export const MAX_TEXT_KEYS = 200;
+
+export const fileTextsBodySchema = z.object({
+  fileKeys: z.array(hashSchema).min(1).max(MAX_TEXT_KEYS),
+});
+
+/** A key in neither list did not fit the reply, and is to be asked for again. */
+export const fileTextsSchema = z.object({
+  texts: z.array(fileTextSchema.extend({ fileKey: hashSchema })),
+  /** The files that are still being read, and alike those that the caller may not see. */
+  pending: z.array(hashSchema),
+});
+export type FileTexts = z.infer<typeof fileTextsSchema>;
