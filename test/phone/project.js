@@ -25,6 +25,7 @@ module.exports = platform => ({
   moduleNameMapper: {
     '^@dr.pogodin/react-native-fs$': fake('fs'),
     '^@react-native-community/netinfo$': fake('netInfo'),
+    '^@sayem314/react-native-keep-awake$': fake('keepAwake'),
     '^react-native-biometrics$': fake('biometrics'),
     '^react-native-blob-util$': fake('blobUtil'),
     '^react-native-device-info$': fake('deviceInfo'),
