@@ -1,5 +1,6 @@
 import { inOtherLayout } from './layout';
 import { parseQuery, type Query, type Term } from './query';
+import { rewordings } from './rewordings';
 import { isFigure, wordOf } from './tokens';
 import { oneTypoAway } from './typos';
 
@@ -15,6 +16,11 @@ export interface Haystack {
 const SHORTEST_OPEN_GUESS = 5;
 /** When every word is found on its own, the typo could be in any; only a short query is tried. */
 const MOST_SUSPECTS = 4;
+const SHORTEST_PART = 3;
+
+/** Whether it is neither a figure nor part of a reference. */
+const isPlainWord = ({ word, inNumber }: Term) =>
+  !isFigure(word.key) && inNumber === word.key;
 
 function withGuess(query: Query, wrong: Term, guess: string): Query {
   const term: Term = {
@@ -45,9 +51,7 @@ function suspects(query: Query, haystack: Haystack): Term[] {
     unknown.length > 0 || query.terms.length > MOST_SUSPECTS
       ? unknown
       : query.terms
-  ).filter(
-    ({ word, inNumber }) => !isFigure(word.key) && inNumber === word.key,
-  );
+  ).filter(isPlainWord);
 }
 
 function mendTypo(query: Query, haystack: Haystack): Query | undefined {
@@ -77,9 +81,33 @@ function mendTypo(query: Query, haystack: Haystack): Query | undefined {
   return undefined;
 }
 
+/** The text with one space put in between two known words, or taken out to make one. */
+function respaced({ text, terms }: Query, haystack: Haystack): string[] {
+  const words = terms.filter(isPlainWord);
+  return words.slice(0, MOST_SUSPECTS).flatMap(({ word, start, end }, at) => {
+    const { key, folded } = word;
+    const readings: string[] = [];
+    const next = words[at + 1];
+    if (
+      next &&
+      next.start === end + 1 &&
+      haystack.begins(key + next.word.key)
+    ) {
+      readings.push(text.slice(0, end) + text.slice(next.start));
+    }
+    for (let cut = SHORTEST_PART; cut <= key.length - SHORTEST_PART; cut++) {
+      if (haystack.has(key.slice(0, cut)) && haystack.has(key.slice(cut))) {
+        const parts = `${folded.slice(0, cut)} ${folded.slice(cut)}`;
+        readings.push(text.slice(0, start) + parts + text.slice(end));
+      }
+    }
+    return readings;
+  });
+}
+
 /**
  * What to search instead of a query that matches nothing: the same keys in the other keyboard
- * layout, or else one typo mended. Figures and references are never changed.
+ * layout, one typo mended, or else the same thing put another way. No figure changes its value.
  */
 export function respell(
   query: Query,
@@ -93,5 +121,11 @@ export function respell(
       other =>
         other.number.length >= query.number.length && haystack.count(other) > 0,
     );
-  return retyped ?? mendTypo(query, haystack);
+  return (
+    retyped ??
+    mendTypo(query, haystack) ??
+    [...rewordings(query.text), ...respaced(query, haystack)]
+      .map(text => parse(text))
+      .find(other => other.terms.length > 0 && haystack.count(other) > 0)
+  );
 }

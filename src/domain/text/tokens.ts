@@ -34,6 +34,8 @@ const TOKEN = new RegExp(
   'gu',
 );
 const JOINER = new RegExp(`[${JOINERS}]`, 'g');
+const AMOUNT =
+  /\d{1,3}([, \u00a0\u202f'’])\d{3}(?:\1\d{3}){0,3}(?:\.\d+)?(?!\d)/y;
 const LINE_BREAK = /^-\r?\n$/;
 
 export const isFigure = (key: string): boolean => key.charCodeAt(0) <= 0x39;
@@ -86,9 +88,15 @@ export function splitTokens(text: string, read: WordReader = wordOf): Token[] {
   return tokens;
 }
 
+/** The amount that begins at `start`, if its thousands are set apart, as in 18,400 or 1 250 000. */
+function amountAt(text: string, start: number): string | undefined {
+  AMOUNT.lastIndex = start;
+  return AMOUNT.exec(text)?.[0];
+}
+
 /**
  * Everything by which a text can be found: its tokens, a figure from each of its groups onward,
- * and a word that a line break split in two.
+ * an amount as one figure, and a word that a line break split in two.
  */
 export function findableTokens(
   text: string,
@@ -104,6 +112,10 @@ export function findableTokens(
       for (const { index } of figure.matchAll(JOINER)) {
         const word = read(figure.slice(index + 1));
         tokens.push({ word, start: start + index + 1, end });
+      }
+      const amount = end - start <= 3 && amountAt(text, start);
+      if (amount) {
+        tokens.push({ word: read(amount), start, end: start + amount.length });
       }
       before = undefined;
       continue;
@@ -130,7 +142,7 @@ export function piecesOf(text: string): string[] {
   for (let start = 0; start < text.length;) {
     const gap = text
       .slice(start + PIECE, start + 2 * PIECE)
-      .search(/ |[^-\r]\n/);
+      .search(/ (?!\d{3}\b)|[^-\r]\n/);
     const end = start + (gap < 0 ? 2 * PIECE : PIECE + gap + 1);
     pieces.push(text.slice(start, end));
     start = end;
