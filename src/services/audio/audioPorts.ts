@@ -4,7 +4,7 @@ export class MicrophoneDeniedError extends Error {}
 
 export const TICK_MS = 100;
 
-/** Comes every `TICK_MS` while sound is being taken. An interruption, such as a call, just ends them. */
+/** Comes every `TICK_MS` while sound is being taken. On iOS a call just ends them; Android records silence. */
 export interface Tick {
   ms: number;
   decibels: number;
@@ -29,6 +29,7 @@ export interface PlayOptions {
   fromMs: number;
   speed: number;
   onPosition(ms: number, lengthMs: number): void;
+  /** The sound has stopped by itself: at its end, or wherever a call came. */
   onEnd(): void;
 }
 

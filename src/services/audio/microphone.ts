@@ -1,5 +1,9 @@
 import { readFile } from '@dr.pogodin/react-native-fs';
 import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import {
   AudioEncoderAndroidType,
   createSound,
   OutputFormatAndroidType,
@@ -48,19 +52,28 @@ export const microphone: Microphone = {
       await removeTempFile(path);
       throw error;
     }
+    // A screen that went to sleep would end the recording.
+    activateKeepAwake();
 
     return {
       async pause() {
         await sound.pauseRecorder();
+        deactivateKeepAwake();
       },
       async resume() {
         await sound.resumeRecorder();
+        activateKeepAwake();
       },
       soFar: async () => takeOfAdts(fromBase64(await readFile(path, 'base64'))),
       async stop() {
         sound.removeRecordBackListener();
-        // Android refuses to stop a recorder that has lost its source. Its frames are still good.
-        await sound.stopRecorder().catch(() => {});
+        deactivateKeepAwake();
+        // Android refuses to stop a recorder that has lost its source. Its frames are still good,
+        // but its timer runs on until a second call.
+        await sound
+          .stopRecorder()
+          .catch(() => sound.stopRecorder())
+          .catch(() => {});
         return takeOfAdts(await takeTempFile(path));
       },
     };

@@ -1,3 +1,7 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
 import { audioExtensionOf } from '../../domain/voice/clip';
 import { removeTempFile, writeTempFile } from '../tempFiles';
@@ -18,6 +22,7 @@ export const playSound: PlaySound = async (
       await sound.setPlaybackSpeed(rate);
     },
     async stop() {
+      deactivateKeepAwake();
       sound.removePlayBackListener();
       sound.removePlaybackEndListener();
       await sound.stopPlayer().finally(() => removeTempFile(path));
@@ -27,7 +32,8 @@ export const playSound: PlaySound = async (
   // iOS ends its progress timer for good if it ticks with no listener.
   sound.setSubscriptionDuration(TICK_MS / 1000);
   sound.addPlayBackListener(({ currentPosition, duration }) => {
-    if (placed) {
+    // iOS reports playback that a call has stopped as having reached its end.
+    if (placed && currentPosition < duration) {
       onPosition(currentPosition, duration);
     }
   });
@@ -38,6 +44,7 @@ export const playSound: PlaySound = async (
     await playback.seek(fromMs);
     await playback.setSpeed(speed);
     placed = true;
+    activateKeepAwake();
   } catch (error) {
     await playback.stop();
     throw error;

@@ -139,7 +139,7 @@ export class Dictation {
     }
   };
 
-  /** A call gives no event: the ticks just stop. One silent spell may only be a busy thread. */
+  /** A call on iOS gives no event: the ticks just stop. One silent spell may only be a busy thread. */
   private watch(silentSpells = 0) {
     const heard = this.levels.length;
     this.stopWatching = this.workspace.ports.clock.after(WATCH_MS, () => {

@@ -6,6 +6,8 @@ import type { Workspace } from '../Workspace';
 import { takeTheFloor } from './takeTheFloor';
 
 const SPEEDS = [1, 1.5, 2];
+/** A sound that stops earlier than this before its end was interrupted, and keeps its place. */
+const NEAR_END_MS = 1500;
 
 export interface ListeningState {
   phase: 'stopped' | 'loading' | 'playing';
@@ -81,10 +83,17 @@ export class Listening {
       fromMs: ms < lengthMs ? ms : 0,
       speed,
       onPosition: (at, length) => this.show({ ms: at, lengthMs: length }),
-      onEnd: () => this.pause().then(() => this.show({ ms: 0 })),
+      onEnd: () => this.pause().then(this.rewindIfOver),
     });
     this.show({ phase: 'playing' });
   }
+
+  private rewindIfOver = () => {
+    const { ms, lengthMs } = this.state.current();
+    if (lengthMs - ms < NEAR_END_MS) {
+      this.show({ ms: 0 });
+    }
+  };
 
   /** A player that has just ended refuses, and then there is nothing to steer. */
   private steer(change: (playback: Playback) => Promise<void>) {

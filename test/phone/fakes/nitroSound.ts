@@ -18,6 +18,9 @@ const android = Platform.OS === 'android';
 class FakeSound {
   recorder?: { path: string; set: AudioSet; ms: number; running: boolean };
   player?: { path: string; ms: number; speed: number };
+  /** Android's timer, which a refused stop leaves running. */
+  ticking = false;
+  private decibels = -20;
   private tickMs = 60;
   private onRecord?: RecordBackListener;
   private onPlay?: PlayBackListener;
@@ -39,6 +42,7 @@ class FakeSound {
       throw new Error("Directory doesn't exist");
     }
     this.recorder = { path, set, ms: 0, running: true };
+    this.ticking = true;
     this.write();
     return `file://${path}`;
   }
@@ -47,7 +51,7 @@ class FakeSound {
     if (!this.recorder?.running && !android) {
       throw new Error('Recorder is not recording');
     }
-    this.interrupt();
+    this.recorder!.running = false;
   }
 
   async resumeRecorder() {
@@ -57,10 +61,10 @@ class FakeSound {
   async stopRecorder() {
     const { recorder } = this;
     this.recorder = undefined;
-    if (!recorder || (android && recorder.ms === 0)) {
+    if (android ? recorder?.ms === 0 : !recorder) {
       throw new Error('stop failed.');
     }
-    return `file://${recorder.path}`;
+    this.ticking = false;
   }
 
   async startPlayer(path: string) {
@@ -92,25 +96,37 @@ class FakeSound {
       this.recorder.ms += this.tickMs;
       this.onRecord?.({
         currentPosition: this.recorder.ms,
-        currentMetering: -20,
+        currentMetering: this.decibels,
       });
     }
     this.write();
   }
 
-  /** A call takes the microphone, with no event to say so. */
-  interrupt() {
-    this.recorder!.running = false;
+  /** A call comes. Android's recorder and player go on, the recorder hearing nothing. */
+  interrupt(duration = 0) {
+    if (android) {
+      this.decibels = -160;
+    } else if (this.recorder) {
+      this.recorder.running = false;
+    } else {
+      this.reportEnd(duration);
+    }
   }
 
   playFor(ms: number, duration: number) {
     const player = this.started();
     player.ms = Math.min(duration, player.ms + ms * player.speed);
-    const progress = { duration, currentPosition: player.ms };
-    this.onPlay?.(progress);
+    const currentPosition = Math.min(player.ms, duration - this.tickMs);
+    this.onPlay?.({ duration, currentPosition });
     if (player.ms === duration) {
-      this.onEnd?.(progress);
+      this.reportEnd(duration);
     }
+  }
+
+  private reportEnd(duration: number) {
+    const progress = { duration, currentPosition: duration };
+    this.onPlay?.(progress);
+    this.onEnd?.(progress);
   }
 
   private started() {
