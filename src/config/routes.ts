@@ -3,13 +3,17 @@ import type { TemplateKind } from '../domain/records/template';
 /** The screens of an unlocked app. Parameters are ids and plain values, never records. */
 export type Routes = {
   Folders: undefined;
-  FolderEditor: { folderId?: string };
+  FolderEditor: {
+    folderId?: string;
+    /** Documents to move into the new folder once it is saved. */
+    moving?: string[];
+  };
   FolderSettings: undefined;
   ManagerLists: undefined;
   DocumentList: { folderId: string };
   DocumentViewer: {
     documentId: string;
-    /** The documents to work through, in order. */
+    /** The documents to list beside it, in order. Those that wait make the run. */
     run?: string[];
     page?: number;
     /** Words to mark on the pages. */

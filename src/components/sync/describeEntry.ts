@@ -8,14 +8,14 @@ import { RETRY_MS } from '../../sync/timing';
 export function whatOf({ entity, op, payload }: Entry, t: TFunction): string {
   switch (entity) {
     case 'decision':
-      return t(`sync.outcome.${decisionKindSchema.parse(payload.kind)}`);
+      return t(`documents.result.${decisionKindSchema.parse(payload.kind)}`);
     case 'resolution':
       return t(
-        op === 'create' ? 'sync.outcome.resolved' : 'sync.what.transcript',
+        op === 'create' ? 'documents.result.resolved' : 'sync.what.transcript',
       );
     case 'document':
       if (payload.forwardedByAssistant || payload.status === 'forwarded') {
-        return t('sync.what.forwarded');
+        return t('documents.result.forwarded');
       }
       return t(payload.folderId ? 'sync.what.moved' : 'sync.what.note');
     case 'user':

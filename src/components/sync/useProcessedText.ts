@@ -11,7 +11,7 @@ export function useProcessedText(processed: Processed | undefined) {
   return (
     processed &&
     t('sync.processed.by', {
-      outcome: t(`sync.outcome.${processed.outcome}`),
+      outcome: t(`documents.result.${processed.outcome}`),
       name: names([processed.by]),
       when: dates.dayAndTime(processed.at),
     })

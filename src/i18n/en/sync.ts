@@ -38,7 +38,6 @@ export const sync = {
     discardTitle: 'Discard this change?',
     discardHint:
       'It will never be sent, nor will later changes that build on it.',
-    tooLate: 'It has already been sent, so it cannot be undone',
     resent: 'Sent again, because the server was restored from a backup.',
   },
   why: {
@@ -54,16 +53,7 @@ export const sync = {
     refused: 'The server refused it: {{message}}',
     again: '{{reason}}. Attempt {{attempt}} of {{of}} follows.',
   },
-  outcome: {
-    acknowledged: 'Acknowledged',
-    approved: 'Approved',
-    rejected: 'Rejected',
-    endorsed: 'Endorsed',
-    signed: 'Signed',
-    resolved: 'Resolution issued',
-  },
   what: {
-    forwarded: 'Forwarded',
     moved: 'Moved to a folder',
     note: 'Note changed',
     transcript: 'Transcript',

@@ -40,7 +40,6 @@ export const sync: Translation<typeof en> = {
     discardTitle: 'Отказаться от изменения?',
     discardHint:
       'Оно не будет отправлено, как и более поздние изменения, которые от него зависят.',
-    tooLate: 'Уже отправлено, отменить нельзя',
     resent: 'Отправляется заново: сервер восстановлен из резервной копии.',
   },
   why: {
@@ -56,16 +55,7 @@ export const sync: Translation<typeof en> = {
     refused: 'Сервер отказал: {{message}}',
     again: '{{reason}}. Будет попытка {{attempt}} из {{of}}.',
   },
-  outcome: {
-    acknowledged: 'Ознакомление',
-    approved: 'Согласовано',
-    rejected: 'Отклонено',
-    endorsed: 'Завизировано',
-    signed: 'Подписано',
-    resolved: 'Резолюция вынесена',
-  },
   what: {
-    forwarded: 'Передано руководителю',
     moved: 'Перенос в папку',
     note: 'Изменена записка',
     transcript: 'Расшифровка',

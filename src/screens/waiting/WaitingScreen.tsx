@@ -47,7 +47,7 @@ export function WaitingScreen({ navigation }: ScreenProps<'Waiting'>) {
     ({ id }: Entry) =>
       outbox
         .undo([id])
-        .then(done => done || toast(t('sync.waiting.tooLate')), notSaved),
+        .then(done => done || toast(t('documents.tooLate')), notSaved),
     [outbox, notSaved, t, toast],
   );
   const retry = useCallback(({ id }: Entry) => outbox.retry(id), [outbox]);
