@@ -5,9 +5,14 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 const iconFont = new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`);
 document.fonts.add(iconFont);
 
-// Skia reads CanvasKit as it is imported, so the app must come after it.
-await Promise.all([
-  LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
-  iconFont.load(),
-]);
-await import('./mount');
+try {
+  // Skia reads CanvasKit as it is imported, so the app must come after it.
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
+    iconFont.load(),
+  ]);
+  await import('./mount');
+} catch (error) {
+  document.getElementById('starting')?.classList.add('failed');
+  console.error(error);
+}

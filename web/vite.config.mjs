@@ -50,6 +50,23 @@ const contentPolicy = {
   },
 };
 
+/** The app's code may run only after CanvasKit, but can be fetched and compiled beside it. */
+const fetchAppEarly = {
+  name: 'fetch-app-early',
+  transformIndexHtml: (_, { bundle }) =>
+    Object.values(bundle)
+      .filter(({ name }) => name === 'mount')
+      .map(({ fileName }) => ({
+        tag: 'link',
+        attrs: {
+          rel: 'modulepreload',
+          crossorigin: true,
+          href: `/${fileName}`,
+        },
+        injectTo: 'head',
+      })),
+};
+
 export default defineConfig({
   root: fromHere('.'),
   logLevel: 'warn',
@@ -79,6 +96,7 @@ export default defineConfig({
   plugins: [
     worklets,
     contentPolicy,
+    fetchAppEarly,
     VitePWA({
       injectRegister: 'script-defer',
       manifest: {

@@ -2,9 +2,11 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { DocumentActionsHost } from '../components/documents/DocumentActionsHost';
 import { NoRoomBanner } from '../components/sync/NoRoomBanner';
 import { OvertakenBanner } from '../components/sync/OvertakenBanner';
@@ -34,6 +36,14 @@ const SCREENS = Object.entries({
   ...settingsScreens,
 }) as [keyof Routes, ComponentType][];
 
+/** A browser's Back goes back one screen. The address never changes, so its history names no document. */
+const BROWSER_BACK: LinkingOptions<Routes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
 const guarded: ComponentProps<typeof Stack.Navigator>['screenLayout'] = ({
   navigation,
   children,
@@ -50,6 +60,7 @@ export function MainStack() {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
+      linking={BROWSER_BACK}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
     >
@@ -59,6 +70,8 @@ export function MainStack() {
           screenOptions={{
             headerShown: false,
             animation: still ? 'none' : 'default',
+            // From iOS 26 a swipe anywhere goes back, and would take pen strokes and card swipes.
+            fullScreenGestureEnabled: false,
           }}
           screenLayout={guarded}
         >

@@ -1,9 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Appearance, Platform, StatusBar } from 'react-native';
 import { useStore } from 'zustand';
 import { SessionContext, useSessionState } from '../../hooks/useSession';
 import { WorkspaceContext } from '../../hooks/useWorkspace';
 import { LanguageProvider } from '../../i18n';
+import { declareLanguage } from '../../services/declareLanguage';
 import { LookProvider, useLook } from '../../theme';
 import { lockWhenAway } from '../../usecases/session/lockWhenAway';
 import type { Session } from '../../usecases/session/Session';
@@ -53,6 +55,8 @@ function Gate({ children }: { children: ReactNode }) {
   const phase = useSessionState('phase');
   const workspace = useSessionState('workspace');
   const dark = useLook().scheme === 'dark';
+  const { language } = useTranslation().i18n;
+  useEffect(() => declareLanguage(language), [language]);
   const entry = phase !== 'open' && <EntryScreen phase={phase} />;
   return (
     <>
