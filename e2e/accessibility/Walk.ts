@@ -9,38 +9,27 @@ import {
   field,
   PASSWORD,
   PIN,
+  test,
 } from '../support';
 import type { Who } from '../support/Office';
+import { layoutFaults } from './faults';
 
 /** A translation's key, or a value that was never put into one. */
 const UNTRANSLATED = new RegExp(
   `\\b(${Object.keys(en).join('|')})\\.[a-z]\\w+|\\{\\{\\w+|\\bundefined\\b`,
 );
 
-/** Words and controls that pass the window's side, other than in a strip that scrolls sideways. */
-const overflowing = (page: Page) =>
-  page.evaluate(() => {
-    const scrolls = (node: Element | null): boolean =>
-      !!node &&
-      (/auto|scroll/.test(getComputedStyle(node).overflowX) ||
-        scrolls(node.parentElement));
-    return [...document.querySelectorAll('[dir=auto], button, input, textarea')]
-      .filter(node => {
-        const { left, right } = node.getBoundingClientRect();
-        return (
-          (left < -1 || right > innerWidth + 1) &&
-          node.checkVisibility({ opacityProperty: true }) &&
-          !scrolls(node.parentElement)
-        );
-      })
-      .map(node => node.ariaLabel ?? node.textContent);
-  });
+/** A screen may still be sliding in or loading when it is first judged. */
+const SETTLED = { timeout: 10_000 };
 
 /** Goes through the app in any language, by the keys of its labels. */
 export class Walk {
+  private stops = 0;
+
   constructor(
     readonly page: Page,
     readonly t: TFunction,
+    readonly who: Who,
   ) {}
 
   /** Presses the topmost button with this label, or with a name that fits the pattern. */
@@ -66,24 +55,47 @@ export class Walk {
         .or(page.getByRole('heading', { name, exact: true }))
         .last(),
     ).toBeVisible();
-    const soft = expect.configure({ soft: true, message: `At ${sign}` });
-    await soft(expectAccessible(page)).resolves.toBeUndefined();
-    soft(await overflowing(page)).toEqual([]);
-    soft(await page.locator('body').ariaSnapshot()).not.toMatch(UNTRANSLATED);
+    await this.judge(sign);
   }
 
-  /** Opens a sheet, checks it and closes it. */
-  async peek(opener: ParseKeys | RegExp) {
+  private async judge(where: ParseKeys | RegExp) {
+    const { page } = this;
+    const soft = expect.configure({ soft: true, message: `At ${where}` });
+    await soft.poll(() => layoutFaults(page), SETTLED).toEqual([]);
+    await soft(() => expectAccessible(page)).toPass(SETTLED);
+    soft(await page.locator('body').ariaSnapshot()).not.toMatch(UNTRANSLATED);
+    if (process.env.PICTURES) {
+      const stop = String(++this.stops).padStart(2, '0');
+      await page.screenshot({
+        path: test.info().outputPath(`${this.who}${stop}.png`),
+      });
+    }
+  }
+
+  /** Opens a sheet or dialog, checks it and closes it. Several labels lead through a menu. */
+  async peek(...openers: (ParseKeys | RegExp)[]) {
     const sheets = this.page.getByRole('dialog');
-    await this.press(opener);
+    await this.press(...openers);
     await expect(sheets).not.toHaveCount(0);
-    await this.check('common.close');
-    await this.press('common.close');
+    await this.judge(openers.at(-1)!);
+    await this.page.keyboard.press('Escape');
     await expect(sheets).toHaveCount(0);
   }
 
-  async signIn(who: Who) {
-    await this.fill('auth.email', ACCOUNTS[who].email);
+  /** Goes back until the home screen shows. */
+  async home() {
+    const there = button(this.page, this.t('folders.settings'));
+    const back = button(this.page, this.t('common.back'));
+    await expect(async () => {
+      if (!(await there.isVisible())) {
+        await back.first().click({ timeout: 2_000 });
+      }
+      expect(await there.isVisible()).toBe(true);
+    }).toPass({ intervals: [100], timeout: 30_000 });
+  }
+
+  async signIn() {
+    await this.fill('auth.email', ACCOUNTS[this.who].email);
     await this.fill('auth.password', PASSWORD);
     await this.check('auth.signIn');
     await this.press('auth.signIn');
