@@ -68,6 +68,8 @@ export interface DeviceServices extends Omit<DevicePorts, 'storage'> {
   sendBytes: SendBytes;
   /** A browser is tied to the server that served it; a phone starts from the build's address. */
   server: { address: string; fixed: boolean };
+  /** Milliseconds on a clock that nobody can set. It may stand still while the device sleeps. */
+  uptime(): number;
   identify(): Promise<{ id: string; name: string }>;
   /** Resolves once no other copy of the app uses the storage. Calls back if it has to wait. */
   claimStorage(onWait: () => void): Promise<void>;

@@ -1,10 +1,11 @@
-import { Buffer } from 'react-native-quick-crypto';
+import { bufferToString, toArrayBuffer } from 'react-native-quick-crypto';
 
-/** The part of `TextDecoder` that the app uses, for Hermes, which has none. */
+/** The part of `TextDecoder` that the app uses, for Hermes, which has none. It decodes natively. */
 export class Utf8Decoder {
   readonly encoding = 'utf-8';
 
   decode(input: Uint8Array | ArrayBuffer = new Uint8Array()): string {
-    return Buffer.from(new Uint8Array(input)).toString('utf8');
+    const bytes = 'buffer' in input ? toArrayBuffer(input) : input;
+    return bufferToString(bytes, 'utf8');
   }
 }

@@ -10,12 +10,21 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import { fromBase64, toBase64 } from './base64';
-import type { Biometrics } from './DeviceServices';
+import type { Biometrics, SensorPrompt } from './DeviceServices';
 
 const ITEM = {
   service: 'execdocs.biometric',
   accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
 };
+
+/** A cancel resolves, and every other failure rejects. */
+const askSensor = ({ title, cancel }: SensorPrompt) =>
+  new Sensor()
+    .simplePrompt({ promptMessage: title, cancelButtonText: cancel })
+    .then(
+      ({ success }) => success,
+      () => false,
+    );
 
 export const biometrics: Biometrics = {
   async sensor() {
@@ -27,31 +36,25 @@ export const biometrics: Biometrics = {
   },
 
   async keep(key, prompt) {
-    try {
-      // Android prompts to write the item. iOS does not, so the sensor is tried first.
-      if (Platform.OS === 'ios') {
-        const { success } = await new Sensor().simplePrompt({
-          promptMessage: prompt.title,
-          cancelButtonText: prompt.cancel,
-        });
-        if (!success) {
-          return false;
-        }
-      }
-      const saved = await setGenericPassword('1', toBase64(key), {
-        ...ITEM,
-        accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-        // Unless it is named, Android may choose a storage that asks for nothing.
-        storage: STORAGE_TYPE.AES_GCM,
-        authenticationPrompt: prompt,
-      });
-      return saved !== false;
-    } catch {
+    if (!(await askSensor(prompt))) {
       return false;
     }
+    const saved = await setGenericPassword('1', toBase64(key), {
+      ...ITEM,
+      accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+      // Unless it is named, Android may choose a storage that asks for nothing.
+      storage: STORAGE_TYPE.AES_GCM,
+      authenticationPrompt: prompt,
+    }).catch(() => false);
+    return saved !== false;
   },
 
   async release(prompt) {
+    // Android opens the item unasked for five seconds after any unlock, even by the device's
+    // passcode. So the sensor is asked first, and its match is what opens the item.
+    if (Platform.OS === 'android' && !(await askSensor(prompt))) {
+      return undefined;
+    }
     const item = await getGenericPassword({
       ...ITEM,
       authenticationPrompt: prompt,

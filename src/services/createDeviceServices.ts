@@ -10,6 +10,8 @@ import type { Clock } from './ports';
 import { sendBytes } from './sendBytes';
 import { disk } from './storage/disk';
 
+declare const performance: { now(): number };
+
 const clock: Clock = {
   now: () => Date.now(),
   after(ms, call) {
@@ -34,5 +36,6 @@ export function createDeviceServices(): DeviceServices {
     keychain,
     sendBytes,
     signingKeys,
+    uptime: () => performance.now(),
   };
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { getDeviceName, getUniqueId } from 'react-native-device-info';
 import { MMKVLoader } from 'react-native-mmkv-storage';
 import { serverAddress } from '../../app.json';
@@ -10,6 +11,12 @@ export function createHost(): Host {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const connected = createSignal(true);
   NetInfo.addEventListener(state => connected.set(state.isConnected !== false));
+  // iOS sends no news of the network in the background, and a stale "offline" would stop sync.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
+  });
 
   const plain = new MMKVLoader().withInstanceID('preferences-1').initialize();
 

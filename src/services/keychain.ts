@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   STORAGE_TYPE,
@@ -12,9 +13,12 @@ import { createTurns } from './inTurn';
 const PREFIX = 'execdocs.secret.';
 
 /**
- * iOS replaces an item by deleting it and then adding it, so a kill could lose both values. Each
- * secret therefore alternates between two items, and the user name says which is the newer.
+ * iOS replaces an item by deleting it and then adding it, so a kill could lose both values. There a
+ * secret alternates between two items, and the user name says which is the newer. Android is the
+ * reverse: it replaces an item in one step, but a kill while it deletes one leaves it unreadable.
  */
+const VERSION_STEP = Platform.OS === 'ios' ? 1 : 0;
+
 const slotOf = (name: string, version: number) =>
   `${PREFIX}${name}.${version % 2}`;
 
@@ -37,15 +41,16 @@ export const keychain: Keychain = {
   write: (name, value) =>
     inTurn(async () => {
       const last = (await versionsOf(name)).pop()?.version ?? 0;
-      const saved = await setGenericPassword(String(last + 1), value, {
-        service: slotOf(name, last + 1),
+      const next = last + VERSION_STEP;
+      const saved = await setGenericPassword(String(next), value, {
+        service: slotOf(name, next),
         accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
       if (!saved) {
         throw new Error('The keychain refused the item');
       }
-      await resetGenericPassword({ service: slotOf(name, last) });
+      await resetGenericPassword({ service: slotOf(name, next + 1) });
     }),
 
   remove: name =>

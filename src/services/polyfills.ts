@@ -1,4 +1,3 @@
-import 'react-native-get-random-values';
 import 'intl-pluralrules';
 import { deserialize, serialize } from '@ungap/structured-clone';
 import { install } from 'react-native-quick-crypto';

@@ -8,6 +8,7 @@ export class DiskFullError extends Error {}
 /**
  * Encrypted text by key. A write shows in `get` at once and is durable when its promise resolves;
  * if it rejects, the old value is back. Writes land in order, and none spans two keys.
+ * A value holds no NUL and no lone surrogate, which a phone would not give back.
  * Keep keys few: each new one rewrites MMKV's index of keys on iOS.
  */
 export interface TextStore {

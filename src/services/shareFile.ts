@@ -4,7 +4,7 @@ import Share from 'react-native-share';
 import { pour, safeFileName, type SharedContent } from './sharedContent';
 import { appendToTempFile, removeTempFile, tempPath } from './tempFiles';
 
-/** Android answers as soon as an app is chosen, before that app has read the file. */
+/** Android answers before the chosen app has read the file, and most often with "cancelled". */
 const ANDROID_READING_MS = 2 * 60_000;
 
 /** Opens the share sheet with a plain copy, which is then removed. Cancelling is no error. */
@@ -19,12 +19,12 @@ export async function shareFile(
   try {
     await mkdir(folder);
     await pour(content, bytes => appendToTempFile(path, bytes));
-    const { success } = await Share.open({
+    await Share.open({
       url: `file://${encodeURI(path)}`,
       type,
       failOnCancel: false,
     });
-    stillNeeded = success && Platform.OS === 'android';
+    stillNeeded = Platform.OS === 'android';
   } finally {
     if (stillNeeded) {
       setTimeout(() => removeTempFile(folder), ANDROID_READING_MS);

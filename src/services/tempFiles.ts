@@ -1,7 +1,7 @@
-import { appendFile, mkdir, readFile } from '@dr.pogodin/react-native-fs';
+import { mkdir, readFile } from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
-import { fromBase64, toBase64 } from './base64';
-import { FOLDERS, removePath, rethrowDiskFull } from './storage/phoneFolders';
+import { fromBase64 } from './base64';
+import { FOLDERS, appendBytes, removePath } from './storage/phoneFolders';
 
 /*
  * Plain files, for the phone libraries that work only with paths. Remove each as soon as it is
@@ -13,8 +13,7 @@ export async function tempPath(extension: string): Promise<string> {
   return `${FOLDERS.plain}/${uuid()}.${extension}`;
 }
 
-export const appendToTempFile = (path: string, bytes: Uint8Array) =>
-  appendFile(path, toBase64(bytes), 'base64').catch(rethrowDiskFull);
+export const appendToTempFile = appendBytes;
 
 export async function writeTempFile(bytes: Uint8Array, extension: string) {
   const path = await tempPath(extension);

@@ -57,6 +57,7 @@ export class TestPhone {
   readonly office = openOffice(this.clock);
   readonly foreground = createSignal(true);
   online = true;
+  uptime = 0;
   session!: Session;
   api!: StandInApi;
   private stopWatching?: () => void;
@@ -85,7 +86,12 @@ export class TestPhone {
     const { clock, foreground } = this;
     this.session = createSession(
       {
-        device: { ...createDeviceServices(), clock, foreground },
+        device: {
+          ...createDeviceServices(),
+          clock,
+          foreground,
+          uptime: () => this.uptime,
+        },
         openWorkspace,
         connect: (_, tokens) => {
           this.api = connectTo(this.office.server, tokens.read()?.accessToken);

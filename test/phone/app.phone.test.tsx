@@ -1,9 +1,9 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createHttpApi } from '../../src/api/httpApi';
 import { connectTo } from '../../src/api/standIn/connectTo';
 import { LOCK_AFTER_MS } from '../../src/usecases/session/lockWhenAway';
+import { moveAppTo } from './fakes/appState';
 import { handset } from './fakes/handset';
 import { press, type } from './screenSteps';
 import { openOffice, PASSWORD, PIN } from './TestPhone';
@@ -15,18 +15,11 @@ async function enter(pin: string) {
   await press('Unlock');
 }
 
-function moveTo(state: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() =>
-    calls.forEach(([event, tell]) => event === 'change' && tell(state)),
-  );
-}
-
 function leaveForAMinute() {
   const back = Date.now() + LOCK_AFTER_MS + 1000;
-  moveTo('background');
+  act(() => moveAppTo('background'));
   const later = jest.spyOn(Date, 'now').mockReturnValue(back);
-  moveTo('active');
+  act(() => moveAppTo('active'));
   later.mockRestore();
 }
 

@@ -27,7 +27,6 @@ module.exports = platform => ({
     '^@react-native-community/netinfo$': fake('netInfo'),
     '^@sayem314/react-native-keep-awake$': fake('keepAwake'),
     '^react-native-biometrics$': fake('biometrics'),
-    '^react-native-blob-util$': fake('blobUtil'),
     '^react-native-device-info$': fake('deviceInfo'),
     '^react-native-image-picker$': fake('imagePicker'),
     '^react-native-keychain$': fake('keychain'),

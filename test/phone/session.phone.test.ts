@@ -123,6 +123,27 @@ describe('the lock', () => {
     },
   );
 
+  test('comes though the clock is set back to just after the app was left', async () => {
+    const phone = await openPhone();
+    phone.foreground.set(false);
+    phone.uptime += LOCK_AFTER_MS;
+    phone.foreground.set(true);
+    expect(phone.state.phase).toBe('locked');
+  });
+
+  test('opens after a kill at any step of checking the PIN', async () => {
+    for (let step = 0; step < 7; step++) {
+      const phone = await openPhone();
+      killAtChange(step);
+      await confirmPin(phone.session, PIN).catch(() => undefined);
+      const promised = phone.state.attemptsLeft;
+      await phone.start();
+      expect(phone.state.attemptsLeft).toBe(promised);
+      await phone.enter(PIN);
+      expect(phone.state.phase).toBe('open');
+    }
+  });
+
   test('opens by a changed PIN only', async () => {
     const phone = await openPhone();
     const proof = await confirmPin(phone.session, PIN);
@@ -163,6 +184,19 @@ describe('face unlock', () => {
     handset.ownerPresent = true;
     await unlock(phone.session, (await confirmFace(phone.session, PROMPT))!);
     expect(phone.workspace.records.all('document')).toHaveLength(1);
+  });
+
+  test('asks the sensor once, even just after the device itself was unlocked', async () => {
+    const { session } = await openPhoneWithFace();
+    Object.assign(handset, { justUnlocked: true, ownerPresent: false });
+    expect(await confirmFace(session, PROMPT)).toBeUndefined();
+    Object.assign(handset, {
+      justUnlocked: false,
+      ownerPresent: true,
+      prompts: 0,
+    });
+    expect(await confirmFace(session, PROMPT)).toBeDefined();
+    expect(handset.prompts).toBe(1);
   });
 
   test('releases the signing key, which no other key opens', async () => {

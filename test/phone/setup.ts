@@ -1,5 +1,6 @@
 import '../../src/services/polyfills';
-import { NativeModules } from 'react-native';
+import { installBlobUtil } from './fakes/blobUtil';
+import { installDateTimePicker } from './fakes/dateTimePicker';
 import { installMmkv } from './fakes/mmkv';
 
 jest.mock(
@@ -7,14 +8,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The date picker asks for these on Android as soon as it is imported.
-for (const name of [
-  'RNCDatePicker',
-  'RNCTimePicker',
-  'RNCMaterialDatePicker',
-  'RNCMaterialTimePicker',
-]) {
-  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
-}
-
+installBlobUtil();
+installDateTimePicker();
 installMmkv();

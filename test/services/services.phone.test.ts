@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { randomBytes } from '../../src/services/crypto/webCrypto';
 import { DiskFullError } from '../../src/services/ports';
@@ -9,7 +9,7 @@ import {
   CHUNK_BYTES,
 } from '../../src/services/storage/sealedFiles';
 import { takeTempFile, writeTempFile } from '../../src/services/tempFiles';
-import { toUtf8 } from '../../src/services/utf8';
+import { fromUtf8, toUtf8 } from '../../src/services/utf8';
 import {
   everythingStored,
   handset,
@@ -17,6 +17,8 @@ import {
   resetHandset,
 } from '../phone/fakes/handset';
 import { closeMmkv } from '../phone/fakes/mmkv';
+import { moveAppTo } from '../phone/fakes/appState';
+import { setConnected } from '../phone/fakes/netInfo';
 import { CONTRACT } from './contract';
 import { startEchoServer } from './echoServer';
 
@@ -60,6 +62,48 @@ test('a full disk is reported, and the old value stays', async () => {
   expect(store.get('items')).toBe('old');
   const writer = await storage.files.create('clip');
   await expect(writer.commit()).rejects.toThrow(DiskFullError);
+  await expect(store.remove('items')).rejects.toThrow(DiskFullError);
+});
+
+test('a disk that fills in the middle of a file is reported', async () => {
+  const { files } = await device.disk.open(randomBytes(32));
+  const writer = await files.create('pdf');
+  await writer.append(new Uint8Array(CHUNK_BYTES + 1));
+  handset.diskFull = true;
+  await expect(writer.commit()).rejects.toThrow(DiskFullError);
+});
+
+test('a value is written to the store once', async () => {
+  const storage = await device.disk.open(randomBytes(32));
+  const store = await storage.openStore('outbox');
+  handset.beforeChange = jest.fn();
+  await store.set('items', 'new');
+  expect(handset.beforeChange).toHaveBeenCalledTimes(1);
+});
+
+test('a transfer leaves no listener that would keep its bytes in memory', async () => {
+  for (const path of ['/', '/hang-up']) {
+    await device
+      .sendBytes({ method: 'GET', url: echo.url + path, headers: {} })
+      .catch(() => undefined);
+  }
+  const left = ['Progress', 'Progress-upload', 'State', 'Expire', 'ServerPush']
+    .map(event => `ReactNativeBlobUtil${event}`)
+    .filter(event => DeviceEventEmitter.listenerCount(event) > 0);
+  expect(left).toEqual([]);
+});
+
+test('a network that came back in the background is noticed on return', () => {
+  setConnected(false);
+  moveAppTo('background');
+  setConnected(true, { unannounced: true });
+  expect(device.connected.current()).toBe(false);
+  moveAppTo('active');
+  expect(device.connected.current()).toBe(true);
+});
+
+test('text is decoded from its own part of a buffer', () => {
+  expect(fromUtf8(toUtf8('<Приказ 🖊>').subarray(1, -1))).toBe('Приказ 🖊');
 });
 
 test('a file that has lost its last chunk does not read as a shorter file', async () => {
@@ -82,7 +126,7 @@ test('a plain file is gone once it is taken, or at the next start', async () => 
 });
 
 test.each([false, true])(
-  'a shared copy is removed afterwards (cancelled: %s)',
+  'a shared copy is removed once the other app has had it (cancelled: %s)',
   async cancelled => {
     jest.useFakeTimers();
     handset.shareCancelled = cancelled;
@@ -97,9 +141,7 @@ test.each([false, true])(
     const [{ path, bytes } = {}] = handset.shared;
     expect(path).toMatch(/\/Приказ 01-15-2347\.pdf$/);
     expect(String(bytes)).toBe('%PDF lease');
-    expect(handset.files.has(path!)).toBe(
-      Platform.OS === 'android' && !cancelled,
-    );
+    expect(handset.files.has(path!)).toBe(Platform.OS === 'android');
     await jest.runAllTimersAsync();
     jest.useRealTimers();
     expect(handset.files.has(path!)).toBe(false);

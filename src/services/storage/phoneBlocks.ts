@@ -1,20 +1,9 @@
-import {
-  appendFile,
-  mkdir,
-  moveFile,
-  read,
-  stat,
-} from '@dr.pogodin/react-native-fs';
+import { mkdir, moveFile, read, stat } from '@dr.pogodin/react-native-fs';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { v4 as uuid } from 'uuid';
-import { fromBase64, toBase64 } from '../base64';
+import { fromBase64 } from '../base64';
 import { fromUtf8, toUtf8 } from '../utf8';
-import {
-  FOLDERS,
-  entriesOf,
-  removePath,
-  rethrowDiskFull,
-} from './phoneFolders';
+import { FOLDERS, appendBytes, entriesOf, removePath } from './phoneFolders';
 import { BLOCK_BYTES, type BlockFiles, type Shelf } from './sealedFiles';
 
 export async function openPhoneBlocks(shelf: Shelf): Promise<BlockFiles> {
@@ -34,8 +23,7 @@ export async function openPhoneBlocks(shelf: Shelf): Promise<BlockFiles> {
     async create(name) {
       const draft = `${FOLDERS.unfinished}/${uuid()}`;
       return {
-        append: block =>
-          appendFile(draft, toBase64(block), 'base64').catch(rethrowDiskFull),
+        append: block => appendBytes(draft, block),
         async commit() {
           // iOS refuses to move onto a file.
           await removePath(pathOf(name));

@@ -3,11 +3,13 @@ import {
   DocumentDirectoryPath,
   LibraryDirectoryPath,
   TemporaryDirectoryPath,
+  appendFile,
   exists,
   readDir,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { toBase64 } from '../base64';
 import { DiskFullError } from '../ports';
 
 const IOS = Platform.OS === 'ios';
@@ -39,9 +41,19 @@ export async function removePath(path: string) {
 export const entriesOf = async (folder: string) =>
   (await exists(folder)) ? readDir(folder) : [];
 
-/** Neither system gives a code for a full disk through this library, only its message. */
-export function rethrowDiskFull(error: unknown): never {
-  const full = /ENOSPC|No space left|NSCocoaErrorDomain640|out of space/i;
-  const { code = '', message = '' } = error as Record<string, string>;
-  throw full.test(`${code} ${message}`) ? new DiskFullError(message) : error;
+interface AppendError {
+  code?: string;
+  message?: string;
+  userInfo?: { ExceptionReason?: string };
 }
+
+/** Neither system has a code for a full disk here. iOS calls a file that it cannot begin missing. */
+const meansDiskFull = ({ code, message, userInfo }: AppendError) =>
+  (IOS && code === 'ENOENT') ||
+  /No space left/.test(userInfo?.ExceptionReason ?? message ?? '');
+
+/** Begins the file if need be. Its folder must exist. */
+export const appendBytes = (path: string, bytes: Uint8Array) =>
+  appendFile(path, toBase64(bytes), 'base64').catch((error: AppendError) => {
+    throw meansDiskFull(error) ? new DiskFullError(error.message) : error;
+  });

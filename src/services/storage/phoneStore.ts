@@ -24,17 +24,24 @@ export async function openPhoneStore(
     .disableIndexing()
     .initialize();
 
+  const get = (entry: string) => mmkv.getString(entry) ?? undefined;
+
+  /** The library reports success even when MMKV could not grow its file, as a removal also must. */
+  function check(entry: string, value?: string) {
+    if (get(entry) !== value) {
+      throw new DiskFullError('The store could not be written');
+    }
+  }
+
   return {
-    get: entry => mmkv.getString(entry) ?? undefined,
+    get,
     async set(entry, value) {
       mmkv.setString(entry, value);
-      // The library reports success even when MMKV could not grow its file.
-      if (mmkv.getString(entry) !== value) {
-        throw new DiskFullError('The store could not be written');
-      }
+      check(entry, value);
     },
     async remove(entry) {
       mmkv.removeItem(entry);
+      check(entry);
     },
   };
 }

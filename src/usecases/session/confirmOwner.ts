@@ -18,7 +18,11 @@ export const confirmPin = (session: Session, pin: string) =>
     if (!isPin(pin) || (phase !== 'locked' && phase !== 'open')) {
       return undefined;
     }
-    const { key, attemptsLeft } = await vault.tryPin(pin);
+    const { key, attemptsLeft } = await vault.tryPin(pin).catch(async error => {
+      // The attempt may have been counted, and the prompt must not promise one too many.
+      state.setState({ ...(await vault.status()) });
+      throw error;
+    });
     if (attemptsLeft === 0) {
       await wipe(session, 'wrongPin');
       return undefined;

@@ -16,19 +16,21 @@ function lock({ state, held }: Session) {
 
 /** Locks after a minute in the background. Returns a function that stops watching. */
 export function lockWhenAway(session: Session): () => void {
-  const { clock, foreground } = session.device;
-  let away: { since: number; cancel(): void } | undefined;
+  const { clock, foreground, uptime } = session.device;
+  let away: { since: number; sinceUptime: number; cancel(): void } | undefined;
 
   const stop = foreground.subscribe(inFront => {
     if (!inFront) {
       away = {
         since: clock.now(),
+        sinceUptime: uptime(),
         cancel: clock.after(LOCK_AFTER_MS, () => lock(session)),
       };
     } else if (away) {
       // A phone stops timers in the background, and its clock can be set back meanwhile.
       const elapsed = clock.now() - away.since;
-      if (elapsed >= LOCK_AFTER_MS || elapsed < 0) {
+      const awake = uptime() - away.sinceUptime;
+      if (Math.max(elapsed, awake) >= LOCK_AFTER_MS || elapsed < 0) {
         lock(session);
       }
       away.cancel();

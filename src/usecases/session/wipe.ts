@@ -7,11 +7,12 @@ import type { Session, SignOutCause } from './Session';
 export const INSTALLED = 'installed';
 
 /**
- * Deletes the keys, then all that they protected. The vault goes first, and a start that finds no
- * vault runs this again, so a Wipe that is cut short is finished.
+ * Deletes the keys, then all that they protected. A start that finds no mark runs this again without
+ * reading the keychain, so a Wipe that is cut short is finished even if it left an item unreadable.
  */
 export async function erase(session: Session, lastWords?: () => Promise<void>) {
   const { device, held, vault, state } = session;
+  device.preferences.remove(INSTALLED);
   await vault.destroy();
   await device.biometrics.forget();
   await lastWords?.();

@@ -1,4 +1,4 @@
-import { handset } from './handset';
+import { handset, passesSensor } from './handset';
 
 export const BiometryTypes = {
   TouchID: 'TouchID',
@@ -12,5 +12,5 @@ export default class Sensor {
     biometryType: handset.sensor,
   });
 
-  simplePrompt = async () => ({ success: handset.ownerPresent });
+  simplePrompt = async () => ({ success: passesSensor() });
 }

@@ -1,14 +1,18 @@
 import { Buffer } from 'node:buffer';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 const AS_BASE64 = /;base64|^application\/octet/i;
 
-/** As in the library, a body is text unless its type says base64, and any status resolves. */
+type Headers = Record<string, string>;
+
+/** As in the library, a body is text unless its type says base64, and any status is a reply. */
 async function send(
   method: string,
   url: string,
-  { 'RNFB-Response': wanted, ...headers }: Record<string, string>,
+  given: Headers,
   body?: string,
 ) {
+  const { 'RNFB-Response': wanted, ...headers } = given;
   const type = headers['Content-Type'];
   const reply = await fetch(url, {
     method,
@@ -19,10 +23,11 @@ async function send(
     body:
       body && Buffer.from(body, AS_BASE64.test(type ?? '') ? 'base64' : 'utf8'),
   });
-  const bytes = Buffer.from(await reply.arrayBuffer());
-  const delivered = wanted === 'base64' ? bytes : Buffer.from(bytes.toString());
+  const format = wanted === 'base64' ? 'base64' : 'utf8';
   return {
-    info: () => ({
+    format,
+    data: Buffer.from(await reply.arrayBuffer()).toString(format),
+    info: {
       status: reply.status,
       // The names keep the case that the system gives them.
       headers: Object.fromEntries(
@@ -31,9 +36,39 @@ async function send(
           value,
         ]),
       ),
-    }),
-    base64: () => delivered.toString('base64'),
+    },
   };
 }
 
-export default { config: () => ({ fetch: send }) };
+function fetchBlob(
+  _options: object,
+  taskId: string,
+  method: string,
+  url: string,
+  headers: Headers,
+  body: string | undefined,
+  finish: (error: string | null, ...reply: unknown[]) => void,
+) {
+  send(method, url, headers, body).then(
+    ({ format, data, info }) => {
+      const state = { ...info, taskId };
+      DeviceEventEmitter.emit(
+        'ReactNativeBlobUtilState',
+        Platform.OS === 'ios' ? JSON.stringify(state) : state,
+      );
+      finish(null, format, data, info);
+    },
+    (error: Error) => finish(error.message),
+  );
+}
+
+/** Stands in for the native module only: the library's own JavaScript, as patched, runs on top. */
+export function installBlobUtil() {
+  NativeModules.ReactNativeBlobUtil = {
+    fetchBlob,
+    fetchBlobForm: jest.fn(),
+    getConstants: () => ({}),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  };
+}

@@ -43,6 +43,17 @@ function put(path: string, content: Buffer) {
   handset.files.set(plain(path), content);
 }
 
+function diskFullAt(path: string) {
+  if (!IOS) {
+    return new Error('write failed: ENOSPC (No space left on device)');
+  }
+  const ExceptionReason =
+    '*** -[NSConcreteFileHandle writeData:]: No space left on device';
+  return isThere(path)
+    ? Object.assign(failure('RNFS:0', path), { userInfo: { ExceptionReason } })
+    : failure('ENOENT', path);
+}
+
 export const exists = async (path: string) => isThere(path);
 
 export const mkdir = async (path: string) => {
@@ -55,7 +66,7 @@ export async function appendFile(
   encoding: Encoding = 'utf8',
 ) {
   if (handset.diskFull) {
-    throw new Error('write failed: ENOSPC (No space left on device)');
+    throw diskFullAt(path);
   }
   const old = handset.files.get(plain(path)) ?? Buffer.alloc(0);
   put(path, Buffer.concat([old, Buffer.from(text, encoding)]));
@@ -90,7 +101,7 @@ export async function readDir(folder: string) {
 
 export async function moveFile(from: string, to: string) {
   if (IOS && isThere(to)) {
-    throw failure('ENSCOCOAERRORDOMAIN516', to);
+    throw failure('NSCocoaErrorDomain:516', to);
   }
   put(to, contentOf(from));
   handset.files.delete(plain(from));

@@ -6,6 +6,8 @@ export interface KeychainItem {
   accessible?: string;
   accessControl?: string;
   storage?: string;
+  /** Android's item outlives its Keystore key for a moment. */
+  keyDeleted?: boolean;
 }
 
 const factoryNew = () => ({
@@ -16,6 +18,10 @@ const factoryNew = () => ({
   /** What react-native-biometrics would report, or `undefined` with no sensor. */
   sensor: undefined as 'FaceID' | 'TouchID' | 'Biometrics' | undefined,
   ownerPresent: true,
+  /** Whether the device's passcode or sensor was passed in the last five seconds. */
+  justUnlocked: false,
+  /** How many times the sensor has been asked. */
+  prompts: 0,
   /** What each share sheet was given. */
   shared: [] as { path: string; type?: string; bytes: Buffer }[],
   shareCancelled: false,
@@ -27,6 +33,13 @@ const factoryNew = () => ({
 export const handset = factoryNew();
 
 export const resetHandset = () => Object.assign(handset, factoryNew());
+
+/** Shows the system's prompt, and answers whether the sensor matched. */
+export function passesSensor() {
+  handset.prompts++;
+  handset.justUnlocked ||= Boolean(handset.sensor) && handset.ownerPresent;
+  return Boolean(handset.sensor) && handset.ownerPresent;
+}
 
 /** Every byte that the phone holds, in files and in the keychain, as Latin-1 text. */
 export const everythingStored = () =>

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { handset, type KeychainItem } from './handset';
+import { handset, passesSensor, type KeychainItem } from './handset';
 
 export const { ACCESSIBLE, ACCESS_CONTROL, STORAGE_TYPE } = jest.requireActual(
   'react-native-keychain/src/enums',
@@ -14,7 +14,7 @@ const guarded = ({ accessControl, storage }: Partial<KeychainItem>) =>
   IOS ? Boolean(accessControl) : storage === STORAGE_TYPE.AES_GCM;
 
 function prompt() {
-  if (!handset.sensor || !handset.ownerPresent) {
+  if ((IOS || !handset.justUnlocked) && !passesSensor()) {
     throw Object.assign(new Error('Authentication failed'), {
       code: 'E_AUTH_ERROR',
     });
@@ -22,6 +22,11 @@ function prompt() {
 }
 
 export async function resetGenericPassword({ service }: Options) {
+  const item = handset.keychain.get(service);
+  if (item && !IOS) {
+    handset.beforeChange();
+    item.keyDeleted = true;
+  }
   handset.beforeChange();
   handset.keychain.delete(service);
   return true;
@@ -45,6 +50,9 @@ export async function setGenericPassword(
 
 export async function getGenericPassword({ service }: Options) {
   const item = handset.keychain.get(service);
+  if (item?.keyDeleted) {
+    throw new Error('Decryption failed');
+  }
   if (item && guarded(item)) {
     prompt();
   }

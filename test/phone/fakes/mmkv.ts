@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv } from 'node:crypto';
+import { Platform } from 'react-native';
 import { DocumentDirectoryPath, LibraryDirectoryPath } from './fs';
 import { handset } from './handset';
 
@@ -42,13 +43,19 @@ function instanceOf(id: string) {
   return instances.get(id);
 }
 
+/** Text crosses as UTF-8, and on iOS as a C string. */
+function acrossBindings(text: string) {
+  const crossed = Buffer.from(text).toString();
+  return Platform.OS === 'ios' ? crossed.split('\0', 1).join() : crossed;
+}
+
 function change(name: string, value: string | boolean | undefined, id: string) {
   const instance = instanceOf(id);
   if (!instance) {
     return undefined;
   }
   // The bindings ignore MMKV's own result, so a full disk still reads as success.
-  if (handset.diskFull && value !== undefined) {
+  if (handset.diskFull) {
     return true;
   }
   handset.beforeChange();
@@ -72,7 +79,8 @@ export function installMmkv() {
   Object.assign(globalThis, {
     setupMMKVInstance: (id: string, _mode: number, key: string) =>
       open(id, key),
-    setStringMMKV: change,
+    setStringMMKV: (name: string, text: string, id: string) =>
+      change(name, acrossBindings(text), id),
     setBoolMMKV: change,
     removeValueMMKV: (name: string, id: string) => change(name, undefined, id),
     getStringMMKV(name: string, id: string) {

@@ -4,15 +4,21 @@ const listeners = new Set<Listener>();
 let shouldProbe = () => true;
 let isConnected = true;
 
-export function setConnected(connected: boolean) {
+const announce = () => listeners.forEach(listener => listener({ isConnected }));
+
+/** A change in the background goes unannounced until the app asks. */
+export function setConnected(connected: boolean, { unannounced = false } = {}) {
   isConnected = connected;
-  listeners.forEach(listener => listener({ isConnected }));
+  if (!unannounced) {
+    announce();
+  }
 }
 
 export default {
   configure({ reachabilityShouldRun = () => true as boolean }) {
     shouldProbe = reachabilityShouldRun;
   },
+  refresh: async () => announce(),
   addEventListener(listener: Listener) {
     if (shouldProbe()) {
       throw new Error('NetInfo would now probe an outside address');

@@ -5,6 +5,11 @@ import { webcrypto } from 'node:crypto';
 export { Buffer };
 export { createHash, createSign } from 'node:crypto';
 
+export const toArrayBuffer = (view: Uint8Array) => new Uint8Array(view).buffer;
+
+export const bufferToString = (bytes: ArrayBuffer, encoding: 'utf8') =>
+  Buffer.from(bytes).toString(encoding);
+
 export function install() {
   Object.assign(globalThis, { Buffer, crypto: webcrypto });
 }

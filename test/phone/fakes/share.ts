@@ -17,10 +17,12 @@ export default {
     if (!bytes || !reachable) {
       throw new Error(`Cannot share ${url}`);
     }
-    if (handset.shareCancelled && failOnCancel) {
+    // Android passes on the chosen app's own result, and one that opens in its own task has none.
+    const success = Platform.OS === 'ios' && !handset.shareCancelled;
+    if (!success && failOnCancel) {
       throw new Error('User did not share');
     }
     handset.shared.push({ path, type, bytes });
-    return { success: !handset.shareCancelled };
+    return { success };
   },
 };
