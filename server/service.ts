@@ -2,7 +2,7 @@ import type { SentItem } from '../src/domain/outboxItem';
 import type { LoginBody } from '../src/domain/wire';
 import { authenticate, type Caller } from './accounts/callers';
 import { login } from './accounts/login';
-import { logout, refresh } from './accounts/sessions';
+import { logout, refresh, standing } from './accounts/sessions';
 import { SignInGuard } from './accounts/SignInGuard';
 import type { Chunks, Span } from './blobs/BlobStore';
 import { fileText, fileTexts } from './documents/fileTexts';
@@ -20,6 +20,7 @@ export function createService(org: Organisation) {
     login: (body: LoginBody, address = '') => login(org, guard, body, address),
     refresh: (refreshToken: string) => refresh(org, refreshToken),
     logout: (refreshToken: string) => logout(org, refreshToken),
+    standing: (refreshHash: string) => standing(org, refreshHash),
     authenticate: (accessToken: string) => authenticate(org, accessToken),
     pull: (caller: Caller, since?: string | null, first?: 'open') =>
       pull(org, caller, since, first),

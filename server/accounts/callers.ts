@@ -1,5 +1,8 @@
 import type { User } from '../../src/domain/records/people';
+import { prepared } from '../database/prepared';
+import type { Db } from '../database/tables';
 import { Failure } from '../failure';
+import type { Head } from '../ledger/head';
 import type { Organisation } from '../organisation';
 import { sha256 } from '../sha256';
 
@@ -7,10 +10,10 @@ export interface Caller {
   user: User;
   sessionId: string;
   /** The last commit at the moment when `user` was read. */
-  head: { epoch: string; seq: number };
+  head: Head;
 }
 
-const liveSessions = ({ db }: Organisation) =>
+const liveSessions = (db: Db) =>
   db
     .selectFrom('sessions')
     .innerJoin('records', join =>
@@ -22,9 +25,7 @@ const liveSessions = ({ db }: Organisation) =>
     .select(['sessions.id', 'body', 'epoch', 'seq'])
     .where('ended', 'is', null);
 
-const toCaller = (
-  row?: Caller['head'] & { id: string; body: string | null },
-) =>
+const toCaller = (row?: Head & { id: string; body: string | null }) =>
   row?.body
     ? {
         user: JSON.parse(row.body) as User,
@@ -38,23 +39,29 @@ export const callerOfSession = async (
   sessionId: string,
 ): Promise<Caller | undefined> =>
   toCaller(
-    await liveSessions(org)
+    await liveSessions(org.db)
       .where('sessions.id', '=', sessionId)
       .executeTakeFirst(),
   );
+
+const sessionsOfToken = prepared((db, hash: string, now: number) =>
+  liveSessions(db)
+    .innerJoin('accessTokens', 'sessionId', 'sessions.id')
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now),
+);
 
 /** Looked up on every request, so that a revocation holds at once and on every server. */
 export async function authenticate(
   org: Organisation,
   accessToken: string,
 ): Promise<Caller> {
-  const caller = toCaller(
-    await liveSessions(org)
-      .innerJoin('accessTokens', 'sessionId', 'sessions.id')
-      .where('hash', '=', sha256(accessToken))
-      .where('expiresAt', '>', org.now())
-      .executeTakeFirst(),
+  const [session] = await sessionsOfToken(
+    org.db,
+    sha256(accessToken),
+    org.now(),
   );
+  const caller = toCaller(session);
   if (!caller) {
     throw new Failure(
       'unauthorized',

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { sha256 } from '../sha256';
 import { Client, PASSWORD, post } from '../testing/Client';
 import { openOffice, type Office } from '../testing/office';
 import { listDevices, revokeDevice } from './devices';
@@ -145,4 +146,28 @@ test('passwords are Argon2id, however an accent was typed', async () => {
   expect(hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2/);
   expect(await argon2Passwords.verify(hash, 'cafe\u0301 au lait')).toBe(true);
   expect(await argon2Passwords.verify(hash, 'cafe au lait')).toBe(false);
+});
+
+test("a token's hash tells of a revocation, and grants nothing", async () => {
+  const { manager, assistant, executor, url, org } = office;
+  const hashes = [manager, assistant, executor]
+    .map(({ login }) => sha256(login.refreshToken))
+    .concat(sha256('unknown'));
+  const revoked = () =>
+    Promise.all(
+      hashes.map(
+        async refreshHash =>
+          (await post(`${url}/auth/standing`, { refreshHash })).body.revoked,
+      ),
+    );
+  expect(await revoked()).toEqual([false, false, false, false]);
+  const asToken = await post(`${url}/auth/refresh`, {
+    refreshToken: hashes[0],
+  });
+  expect(asToken.status).toBe(401);
+
+  await revokeDevice(org, manager.deviceId);
+  await disableUser(org, assistant.email);
+  await changePassword(org, executor.email, 'another password');
+  expect(await revoked()).toEqual([true, true, false, false]);
 });

@@ -51,17 +51,24 @@ export async function startSession(
   return { accessToken: await grantAccess(db, id, now), refreshToken };
 }
 
+const findSession = (db: Db, refreshHash: string) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('refreshHash', '=', refreshHash)
+    .executeTakeFirst();
+
+export const standing = async ({ db }: Organisation, refreshHash: string) => ({
+  revoked: (await findSession(db, refreshHash))?.ended === 'revoked',
+});
+
 /** The refresh token stays the same, so a reply lost on the way signs nobody out. */
 export async function refresh(
   org: Organisation,
   refreshToken: string,
 ): Promise<Tokens> {
   const now = org.now();
-  const session = await org.db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('refreshHash', '=', sha256(refreshToken))
-    .executeTakeFirst();
+  const session = await findSession(org.db, sha256(refreshToken));
   if (session?.ended === 'revoked') {
     throw new Failure('revoked', 'This device has been revoked');
   }

@@ -14,6 +14,7 @@ import {
   type Db,
   type Tables,
 } from '../database/tables';
+import { headOf } from '../ledger/head';
 import type { Organisation } from '../organisation';
 import { silent, type Progress } from '../progress';
 import { CHECKSUM, FORMAT, MANIFEST, type Manifest } from './format';
@@ -80,10 +81,7 @@ async function fill(
     return addText(name, text);
   }
 
-  const { seq } = await view
-    .selectFrom('head')
-    .select('seq')
-    .executeTakeFirstOrThrow();
+  const { seq } = await headOf(view);
   if (seq === 0) {
     throw new Error('There is nothing to back up. Check --data');
   }

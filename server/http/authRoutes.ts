@@ -5,6 +5,8 @@ import {
   loginBodySchema,
   loginReplySchema,
   refreshBodySchema,
+  standingBodySchema,
+  standingSchema,
   tokensSchema,
 } from '../../src/domain/wire';
 import type { Service } from '../service';
@@ -37,6 +39,19 @@ export const authRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
       },
     },
     request => service.refresh(request.body.refreshToken),
+  );
+
+  app.post(
+    '/auth/standing',
+    {
+      schema: {
+        summary: 'Whether a session was revoked, for a device that is locked',
+        security: [],
+        body: standingBodySchema,
+        response: { 200: standingSchema, default: errorBodySchema },
+      },
+    },
+    request => service.standing(request.body.refreshHash),
   );
 
   app.post(

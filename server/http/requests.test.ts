@@ -207,6 +207,7 @@ test('every route but sign-in and health needs a token', async () => {
     '/auth/login',
     '/auth/logout',
     '/auth/refresh',
+    '/auth/standing',
     '/health',
   ]);
 

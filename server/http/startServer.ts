@@ -4,6 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { LIMITS } from '../../src/domain/limits';
 import { Failure } from '../failure';
+import { headOf } from '../ledger/head';
 import type { Organisation } from '../organisation';
 import { createService } from '../service';
 import { authorityOf } from '../signing/authority';
@@ -59,7 +60,7 @@ async function addRoutes(
     '/health',
     { schema: { summary: '200 while the database answers', security: [] } },
     async () => {
-      await org.db.selectFrom('head').select('id').execute();
+      await headOf(org.db);
       return { status: 'ok' };
     },
   );

@@ -19,7 +19,9 @@ export function audiencesOf<E extends Entity>(
   ];
 }
 
-export const audiencesWith = (actor: Actor): string[] => [
+export type OwnAudiences = [desk: string, user: string, everyone: string];
+
+export const audiencesWith = (actor: Actor): OwnAudiences => [
   deskAudience(deskOf(actor)),
   userAudience(actor.id),
   EVERYONE,

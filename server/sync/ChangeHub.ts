@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import { callerOfSession, type Caller } from '../accounts/callers';
-import { audiencesWith } from '../ledger/audiences';
+import { prepared } from '../database/prepared';
+import { audiencesWith, userAudience } from '../ledger/audiences';
+import { headOf, type Head } from '../ledger/head';
 import type { Organisation } from '../organisation';
 
 const RETRY_MS = 1000;
@@ -9,17 +12,22 @@ export interface Watcher {
   end(): void;
 }
 
-const interestOf = ({ user, sessionId }: Caller) => ({
-  userId: user.id,
-  sessionId,
-  hears: audiencesWith(user),
-});
-type Interest = ReturnType<typeof interestOf>;
+/** Who has news, and which users' own records are among it. */
+const newsAfter = prepared((db, seq: number) =>
+  db
+    .selectFrom('feed')
+    .select([
+      'audience',
+      sql<string | null>`case when entity = 'user' then id end`.as('userId'),
+    ])
+    .where('seq', '>', seq),
+);
 
 /** Tells connected devices when there is something for them, whichever process wrote it. */
 export class ChangeHub {
-  private readonly watchers = new Map<Watcher, Interest>();
-  private seen: Caller['head'] = { epoch: '', seq: 0 };
+  private readonly watchers = new Map<Watcher, Caller>();
+  private readonly byAudience = new Map<string, Set<Watcher>>();
+  private seen: Head = { epoch: '', seq: 0 };
   private running?: Promise<void>;
   private due = false;
   private retry?: NodeJS.Timeout;
@@ -32,7 +40,7 @@ export class ChangeHub {
 
   /** Resolves to the way to stop. */
   async start(): Promise<() => Promise<void>> {
-    this.seen = await this.head();
+    this.seen = await headOf(this.org.db);
     this.org.ledger.on('commit', this.wake);
     const stopListening = await this.org.database.listen(this.wake);
     return async () => {
@@ -44,10 +52,29 @@ export class ChangeHub {
   }
 
   watch(caller: Caller, watcher: Watcher): () => void {
-    this.watchers.set(watcher, interestOf(caller));
+    this.add(watcher, caller);
     // Covers whatever changed between the device's last pull and now.
     watcher.pullNow();
-    return () => this.watchers.delete(watcher);
+    return () => this.remove(watcher);
+  }
+
+  private add(watcher: Watcher, caller: Caller) {
+    this.watchers.set(watcher, caller);
+    for (const audience of audiencesWith(caller.user)) {
+      this.byAudience.set(audience, this.hearing(audience).add(watcher));
+    }
+  }
+
+  private remove(watcher: Watcher) {
+    const caller = this.watchers.get(watcher);
+    this.watchers.delete(watcher);
+    for (const audience of caller ? audiencesWith(caller.user) : []) {
+      this.hearing(audience).delete(watcher);
+    }
+  }
+
+  private hearing(audience: string) {
+    return this.byAudience.get(audience) ?? new Set();
   }
 
   private readonly wake = () => {
@@ -67,15 +94,8 @@ export class ChangeHub {
     this.running = undefined;
   }
 
-  private head() {
-    return this.org.db
-      .selectFrom('head')
-      .select(['epoch', 'seq'])
-      .executeTakeFirstOrThrow();
-  }
-
   private async spread() {
-    const head = await this.head();
+    const head = await headOf(this.org.db);
     const restored = head.epoch !== this.seen.epoch;
     if (!restored && head.seq === this.seen.seq) {
       return;
@@ -88,28 +108,30 @@ export class ChangeHub {
   }
 
   private async tellWatchers(restored: boolean) {
-    const news = await this.org.db
-      .selectFrom('feed')
-      .select(['audience', 'entity', 'id'])
-      .where('seq', '>', this.seen.seq)
-      .execute();
-    const audiences = new Set(news.map(({ audience }) => audience));
-    const users = new Set(
-      news.filter(({ entity }) => entity === 'user').map(({ id }) => id),
+    const news = await newsAfter(this.org.db, this.seen.seq);
+    const within = (audiences: string[]) =>
+      restored
+        ? [...this.watchers.keys()]
+        : [...new Set(audiences)].flatMap(name => [...this.hearing(name)]);
+    // Their desk may have changed, or their session ended. A pull tells them either.
+    const moved = within(
+      news.flatMap(({ userId }) => (userId ? [userAudience(userId)] : [])),
     );
-    for (const [watcher, { userId, sessionId, hears }] of this.watchers) {
-      if (restored || users.has(userId)) {
-        // Their desk may have changed, or their session ended. A pull tells them either.
-        watcher.pullNow();
-        const caller = await callerOfSession(this.org, sessionId);
-        if (!caller) {
-          watcher.end();
-        } else if (this.watchers.has(watcher)) {
-          this.watchers.set(watcher, interestOf(caller));
-        }
-      } else if (hears.some(name => audiences.has(name))) {
-        watcher.pullNow();
-      }
+    const told = within(news.map(({ audience }) => audience));
+    new Set([...moved, ...told]).forEach(watcher => watcher.pullNow());
+    for (const watcher of moved) {
+      await this.recheck(watcher);
+    }
+  }
+
+  private async recheck(watcher: Watcher) {
+    const sessionId = this.watchers.get(watcher)?.sessionId ?? '';
+    const caller = await callerOfSession(this.org, sessionId);
+    if (!caller) {
+      watcher.end();
+    } else if (this.watchers.has(watcher)) {
+      this.remove(watcher);
+      this.add(watcher, caller);
     }
   }
 }

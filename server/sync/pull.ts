@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
 import type { Ref } from '../../src/domain/entities';
 import type { Caller } from '../accounts/callers';
+import { prepared } from '../database/prepared';
 import { Failure } from '../failure';
-import { audiencesWith } from '../ledger/audiences';
+import { audiencesWith, type OwnAudiences } from '../ledger/audiences';
+import type { Head } from '../ledger/head';
 import type { Organisation } from '../organisation';
 import { openWorkOf } from './openWork';
 import {
@@ -17,7 +20,7 @@ import {
 const BEGINNING = /^(0|1970-01-01T00:00:00(\.0+)?Z)$/;
 
 /** A cursor is `epoch.seq`. One from another epoch, or from the future, means a restore. */
-function startOf(since: string | null | undefined, head: Caller['head']) {
+function startOf(since: string | null | undefined, head: Head) {
   if (!since || BEGINNING.test(since)) {
     return { after: 0, restored: false };
   }
@@ -32,41 +35,41 @@ function startOf(since: string | null | undefined, head: Caller['head']) {
   return { after: restored ? 0 : Number(seq), restored };
 }
 
-/**
- * Reads no further than the head that the caller was authenticated at, so that the news is
- * judged by the desk that they had then.
- */
-function newsFor({ db }: Organisation, { user, head }: Caller, after: number) {
-  const news = audiencesWith(user)
-    .map(audience =>
-      db
-        .selectFrom(
-          db
-            .selectFrom('feed')
-            .select(['entity', 'id', 'seq'])
-            .where('audience', '=', audience)
-            .where('seq', '>', after)
-            .where('seq', '<=', head.seq)
-            .orderBy('seq')
-            .limit(PAGE_RECORDS + 1)
-            .as('part'),
-        )
-        .selectAll(),
-    )
-    .reduce((all, part) => all.union(part))
-    .orderBy('seq')
-    .limit(PAGE_RECORDS + 1);
-  return db
-    .selectFrom(news.as('news'))
-    .leftJoin('records', join =>
-      join
-        .onRef('records.entity', '=', 'news.entity')
-        .onRef('records.id', '=', 'news.id'),
-    )
-    .select(['news.entity', 'news.id', 'seq', ...CONTENT])
-    .orderBy('seq')
-    .execute();
-}
+// As a parameter, a limit would make SQLite plan the query again on every call.
+const ONE_MORE_THAN_A_PAGE = sql.lit(PAGE_RECORDS + 1);
+
+const newsBetween = prepared(
+  (db, after: number, upTo: number, ...audiences: OwnAudiences) => {
+    const news = audiences
+      .map(audience =>
+        db
+          .selectFrom(
+            db
+              .selectFrom('feed')
+              .select(['entity', 'id', 'seq'])
+              .where('audience', '=', audience)
+              .where('seq', '>', after)
+              .where('seq', '<=', upTo)
+              .orderBy('seq')
+              .limit(ONE_MORE_THAN_A_PAGE)
+              .as('part'),
+          )
+          .selectAll(),
+      )
+      .reduce((all, part) => all.union(part))
+      .orderBy('seq')
+      .limit(ONE_MORE_THAN_A_PAGE);
+    return db
+      .selectFrom(news.as('news'))
+      .leftJoin('records', join =>
+        join
+          .onRef('records.entity', '=', 'news.entity')
+          .onRef('records.id', '=', 'news.id'),
+      )
+      .select(['news.entity', 'news.id', 'seq', ...CONTENT])
+      .orderBy('seq');
+  },
+);
 
 /** One page of what has changed for the caller, as JSON. */
 export async function pull(
@@ -77,7 +80,12 @@ export async function pull(
 ): Promise<string> {
   const { head, user } = caller;
   const { after, restored } = startOf(since, head);
-  const rows = after < head.seq ? await newsFor(org, caller, after) : [];
+  // No further than the head that the caller was authenticated at, so that the news is judged by
+  // the desk that they had then.
+  const rows =
+    after < head.seq
+      ? await newsBetween(org.db, after, head.seq, ...audiencesWith(user))
+      : [];
   const taken = firstToFit(rows);
   const hasMore = taken.length < rows.length;
   const page = (seq: number, sent: Sent[], deleted: Ref[]) =>

@@ -46,6 +46,10 @@ export const refreshBodySchema = z.object({
   refreshToken: z.string().max(1024),
 });
 
+/** The SHA-256 of a refresh token is no credential, so a locked device may keep it and ask. */
+export const standingBodySchema = z.object({ refreshHash: hashSchema });
+export const standingSchema = z.object({ revoked: z.boolean() });
+
 /** The key under which each entity's records travel in a sync page. */
 export const SYNC_KEY = {
   user: 'users',
