@@ -1,13 +1,18 @@
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { PHOTO_TYPE } from './photo';
-import type { PickedImage } from './pickedImage';
+import {
+  PICKED_LONGEST_SIDE,
+  PICKED_QUALITY,
+  type PickedImage,
+  renamed,
+} from './pickedImage';
 import { removeTempFile, takeTempFile } from './tempFiles';
 
 function labelOf(name: string, type: string) {
   // Android encodes all but PNG as JPEG, yet reports the original's name and type.
   if (Platform.OS === 'android' && !['image/png', PHOTO_TYPE].includes(type)) {
-    return { name: `${name.replace(/\.\w+$/, '')}.jpg`, type: PHOTO_TYPE };
+    return { name: renamed(name, 'jpg'), type: PHOTO_TYPE };
   }
   // iOS reports the unregistered `image/jpg`.
   return { name, type: type.replace('/jpg', '/jpeg') };
@@ -24,7 +29,9 @@ export async function pickImages(most: number): Promise<PickedImage[]> {
     selectionLimit: most,
     // Encoding again turns HEIC into JPEG, which every device shows, and drops the location.
     assetRepresentationMode: 'compatible',
-    quality: 0.9,
+    quality: PICKED_QUALITY,
+    maxWidth: PICKED_LONGEST_SIDE,
+    maxHeight: PICKED_LONGEST_SIDE,
   });
   if (errorCode) {
     throw new Error(errorMessage ?? errorCode);

@@ -5,6 +5,7 @@ import {
   PHOTO_QUALITY,
   PHOTO_TYPE,
 } from '../../services/photo';
+import { redraw } from '../../services/redraw.web';
 import type { CameraState, ViewfinderProps } from './viewfinderProps';
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
@@ -14,20 +15,12 @@ const STATE_OF_ERROR: Record<string, CameraState> = {
   NotFoundError: 'missing',
 };
 
-/** A frame of the live picture is upright, and has no metadata to begin with. */
 async function snap(video: HTMLVideoElement): Promise<Photo> {
-  const { videoWidth, videoHeight } = video;
-  const longest = Math.max(videoWidth, videoHeight);
-  const scale = Math.min(1, PHOTO_LONGEST_SIDE / longest);
-  const width = Math.round(videoWidth * scale);
-  const height = Math.round(videoHeight * scale);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(video, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({
+  const { blob, ...size } = await redraw(video, PHOTO_LONGEST_SIDE, {
     type: PHOTO_TYPE,
     quality: PHOTO_QUALITY,
   });
-  return { bytes: new Uint8Array(await blob.arrayBuffer()), width, height };
+  return { bytes: new Uint8Array(await blob.arrayBuffer()), ...size };
 }
 
 /** The camera's live picture, which fills its parent. */
