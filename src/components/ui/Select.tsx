@@ -37,7 +37,8 @@ export function Select<Value extends string>({
           itemStyle={styles.wheel}
         >
           {options.map(option => (
-            <Picker.Item key={option.value} {...option} />
+            // Android would colour the rows by the theme that the app was started in.
+            <Picker.Item key={option.value} {...option} style={styles.option} />
           ))}
         </Picker>
       </View>
@@ -60,5 +61,6 @@ const useStyles = makeStyles(({ colours, space, radius, type }) => ({
     color: colours.text,
     backgroundColor: colours.field,
   },
+  option: { color: colours.text, backgroundColor: colours.field },
   wheel: { height: 132, fontSize: type.body.fontSize, color: colours.text },
 }));

@@ -2,6 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   View,
   useWindowDimensions,
@@ -30,8 +31,9 @@ interface Props {
 const CENTRED_FROM = 600;
 
 /**
- * Rises from the bottom of a phone, and is centred on a tablet. It closes at
- * once, since iOS cannot present a modal while another is still leaving.
+ * Rises from the bottom of a phone, and is centred on a tablet. One sheet may replace another in one
+ * render, or hold another: on iOS, ModalTurns.m makes them take turns. Open a system picker or the
+ * share sheet while the sheet is still there, and close the sheet after it.
  */
 export function Sheet({ visible = true, ...props }: Props) {
   const locked = useContext(LockedContext);
@@ -68,6 +70,8 @@ function OpenSheet({
       animationIn={centred || still ? 'fadeIn' : 'slideInUp'}
       animationInTiming={still ? 1 : 200}
       backdropTransitionInTiming={still ? 1 : 200}
+      // A busy JavaScript thread then cannot stall the sheet halfway.
+      useNativeDriver={Platform.OS !== 'web'}
       onBackdropPress={close}
       onBackButtonPress={close}
       style={styles.modal}
@@ -82,6 +86,7 @@ function OpenSheet({
         ]}
       >
         <GestureHandlerRootView
+          onAccessibilityEscape={close}
           style={[
             styles.sheet,
             !scroll && styles.tall,

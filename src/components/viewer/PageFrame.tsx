@@ -10,6 +10,9 @@ const ADDRESS = 'https://viewer.invalid/';
 /** An address outside this list would open in the system's browser, so all are refused below. */
 const ANY_ORIGIN = ['*'];
 
+/** The library warns if this array changes, and Android takes no plain string. */
+const NO_DETECTORS: ['none'] = ['none'];
+
 /** The PDF page, shut off from the network, files and storage. */
 export function PageFrame({ ref, label, onMessage, onGone }: PageFrameProps) {
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function PageFrame({ ref, label, onMessage, onGone }: PageFrameProps) {
       allowFileAccess={false}
       domStorageEnabled={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       bounces={false}
       overScrollMode="never"
       setBuiltInZoomControls={false}
