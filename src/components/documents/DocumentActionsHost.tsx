@@ -1,12 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   Fragment,
+  useContext,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { holdTaps } from '../../store/tapGuard';
+import { LockedContext } from '../ui';
 import { ActionsHostContext, type ActionsHost } from './actionsHost';
+import { useHoldOnChange } from './useHoldOnChange';
 import { useShortcuts } from './useShortcuts';
 
 /** Draws the sheets that document actions open, above every screen. */
@@ -26,6 +31,10 @@ export function DocumentActionsHost({ children }: { children: ReactNode }) {
     }),
     [],
   );
+  // A screen that comes into view, or from under the lock, may have an action right under the finger.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('state', holdTaps), [navigation]);
+  useHoldOnChange(useContext(LockedContext));
   useShortcuts({ KeyU: () => host.latestUndo.current?.() });
   return (
     <ActionsHostContext value={host}>

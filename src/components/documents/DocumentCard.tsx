@@ -60,11 +60,11 @@ export function DocumentCard({
     });
 
   return (
-    <Guarded>
+    <Guarded style={styles.grow}>
       <Card
         flush
         edge={colours[purpose]}
-        style={(checked || current) && styles.chosen}
+        style={[styles.grow, (checked || current) && styles.chosen]}
       >
         <Tap
           // It stays a button: a browser would swap the element under a long press, and lose the touch.
@@ -81,6 +81,7 @@ export function DocumentCard({
           ]
             .filter(Boolean)
             .join(', ')}
+          style={styles.grow}
           onPress={open}
           onLongPress={onLongPress && (() => onLongPress(document))}
         >
@@ -146,6 +147,8 @@ export function DocumentCard({
 }
 
 const useStyles = makeStyles(({ colours, space }) => ({
+  // Cards in one row of a grid end together.
+  grow: { flexGrow: 1 },
   chosen: { borderColor: colours.brand },
   body: {
     gap: space.sm,

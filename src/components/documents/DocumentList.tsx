@@ -1,35 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Doc } from '../../domain/records/document';
 import type { FolderRow } from '../../hooks/useFolderList';
-import { useWorkspace } from '../../hooks/useWorkspace';
 import { holdTaps } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
 import { DateHeading } from '../folders/DateHeading';
-import type { DocumentCardProps } from './DocumentCard';
 import { DocumentRow } from './DocumentRow';
+import { PullToSync } from './PullToSync';
 
 /** Lets the last card scroll clear of a toast. */
 const TOAST_ROOM = 72;
 
-interface Props extends Pick<
-  DocumentCardProps,
-  'onOpen' | 'onLongPress' | 'onResolve'
-> {
+interface Props {
   rows: readonly FolderRow[];
   /** Present while a selection is being made. */
   checkedIds?: ReadonlySet<string>;
   currentId?: string;
-  empty: ReactElement;
+  empty?: ReactElement;
+  onOpen(document: Doc): void;
+  onResolve(document: Doc): void;
+  onLongPress?(document: Doc): void;
 }
 
 /** Cards also shift when another device sends or closes a document, just as a finger comes down. */
@@ -47,19 +47,31 @@ function useHoldOnShift(rows: readonly FolderRow[]) {
   }, [focused, rows]);
 }
 
+/** Keeps one identity for a handler, so that memoised rows are not redrawn for it. */
+function useSteady(handler: (document: Doc) => void) {
+  const latest = useRef(handler);
+  useLayoutEffect(() => {
+    latest.current = handler;
+  });
+  return useCallback((document: Doc) => latest.current(document), []);
+}
+
 export function DocumentList({
   rows,
   checkedIds,
   currentId,
   empty,
-  ...handlers
+  ...given
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { sync } = useWorkspace();
   const list = useRef<FlashListRef<FolderRow>>(null);
-  const [syncing, setSyncing] = useState(false);
   useHoldOnShift(rows);
+  const handlers = {
+    onOpen: useSteady(given.onOpen),
+    onResolve: useSteady(given.onResolve),
+    onLongPress: given.onLongPress,
+  };
 
   const revealCurrent = useEffectEvent(() => {
     const index = rows.findIndex(({ key }) => key === currentId);
@@ -78,11 +90,7 @@ export function DocumentList({
       getItemType={row => row.type}
       // Undo puts a card back at the top, where it must be seen.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={syncing}
-      onRefresh={() => {
-        setSyncing(true);
-        void sync.run().then(() => setSyncing(false));
-      }}
+      refreshControl={<PullToSync />}
       ListEmptyComponent={<View style={styles.row}>{empty}</View>}
       contentContainerStyle={{ paddingBottom: insets.bottom + TOAST_ROOM }}
       renderItem={({ item }) =>

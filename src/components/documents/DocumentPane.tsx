@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { useSlice } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { keys } from '../../services/keyboard';
 import { unlessHeld } from '../../store/tapGuard';
-import { makeStyles } from '../../theme';
 import { nextIn, previousIn } from '../../usecases/documents/followRun';
 import { markOpened } from '../../usecases/documents/markOpened';
 import {
@@ -20,6 +18,7 @@ import { ProcessedNotice } from '../sync/ProcessedNotice';
 import { IconButton, Screen, useTextScale } from '../ui';
 import type { TopBarProps } from '../ui/TopBar';
 import { DocumentPages } from '../viewer/DocumentPages';
+import { ActionsDock } from './ActionsDock';
 import { useActionsHost } from './actionsHost';
 import type { Steps } from './MainAction';
 import type { MenuItem } from './MenuSheet';
@@ -30,7 +29,7 @@ import { useShortcuts } from './useShortcuts';
 import { ViewerFooter } from './ViewerFooter';
 import { ViewerTitle } from './ViewerTitle';
 
-const ONE_LINE_FROM = 700;
+const ONE_LINE_FROM = 730;
 
 /** Where a search found its words. */
 export interface Hit {
@@ -63,7 +62,6 @@ export function DocumentPane({
   ...bar
 }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const workspace = useWorkspace();
   const focused = useIsFocused();
   const { present, dismiss } = useActionsHost();
@@ -132,72 +130,68 @@ export function DocumentPane({
     focused && !reading.editor && !dictating,
   );
 
+  const buttons = !reading.editor && (
+    <>
+      <ProcessedNotice document={document} />
+      {dictating ? (
+        <DictatePanel
+          key={id}
+          document={document}
+          onClose={() => setDictatingOn(undefined)}
+          onEdit={() => control.edit()}
+        />
+      ) : (
+        // A tap on its way to this document's buttons must not reach the next one's.
+        <ViewerFooter
+          key={id}
+          document={document}
+          actions={offered ? actions : undefined}
+          steps={steps}
+          roomy={width >= ONE_LINE_FROM * textScale}
+          onEdit={control.edit}
+          onDictate={() => setDictatingOn(id)}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen
-      pane
-      scroll={false}
-      maxWidth="none"
-      {...bar}
-      title={<ViewerTitle document={document} ids={reading.ids} />}
-      actions={
-        <>
-          <IconButton
-            icon="magnify"
-            label={t('documents.viewer.find')}
-            onPress={find}
-          />
-          <IconButton
-            icon="dots-vertical"
-            label={t('common.more')}
-            onPress={() =>
-              actions.showMenu([], keys.available ? [share, help] : [share])
-            }
-          />
-        </>
-      }
-      footer={
-        !reading.editor && (
-          <View
-            style={styles.footer}
-            onLayout={event => setWidth(event.nativeEvent.layout.width)}
-          >
-            <ProcessedNotice document={document} />
-            {dictating ? (
-              <DictatePanel
-                key={id}
-                document={document}
-                onClose={() => setDictatingOn(undefined)}
-                onEdit={() => control.edit()}
-              />
-            ) : (
-              // A tap on its way to this document's buttons must not reach the next one's.
-              <ViewerFooter
-                key={id}
-                document={document}
-                actions={offered ? actions : undefined}
-                steps={steps}
-                roomy={width >= ONE_LINE_FROM * textScale}
-                onEdit={control.edit}
-                onDictate={() => setDictatingOn(id)}
-              />
-            )}
-          </View>
-        )
-      }
-    >
-      <DocumentPages
-        document={document}
-        next={next}
-        page={page}
-        find={hit?.find}
-        finding={findingIn === id}
-        onFindClose={() => setFindingIn(undefined)}
-        onPageChange={shown => {
-          void rememberPage(workspace, id, shown);
-        }}
-      />
-    </Screen>
+    <ActionsDock actions={buttons} onWidth={setWidth}>
+      <Screen
+        pane
+        scroll={false}
+        maxWidth="none"
+        {...bar}
+        title={<ViewerTitle document={document} ids={reading.ids} />}
+        actions={
+          <>
+            <IconButton
+              icon="magnify"
+              label={t('documents.viewer.find')}
+              onPress={find}
+            />
+            <IconButton
+              icon="dots-vertical"
+              label={t('common.more')}
+              onPress={() =>
+                actions.showMenu([], keys.available ? [share, help] : [share])
+              }
+            />
+          </>
+        }
+      >
+        <DocumentPages
+          document={document}
+          next={next}
+          page={page}
+          find={hit?.find}
+          finding={findingIn === id}
+          onFindClose={() => setFindingIn(undefined)}
+          onPageChange={shown => {
+            void rememberPage(workspace, id, shown);
+          }}
+        />
+      </Screen>
+    </ActionsDock>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({ footer: { gap: space.sm } }));

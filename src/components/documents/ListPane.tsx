@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Doc, Purpose } from '../../domain/records/document';
@@ -7,7 +7,14 @@ import { makeStyles } from '../../theme';
 import { FolderTitle } from '../folders/FolderTitle';
 import { SortSheet } from '../folders/SortSheet';
 import { OfflineNotice } from '../sync/OfflineNotice';
-import { Button, EmptyState, IconButton, Screen, useTextScale } from '../ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  useSideways,
+  useTextScale,
+} from '../ui';
 import { DocumentList } from './DocumentList';
 import { LARGE_TEXT } from './looks';
 import { NoDocuments } from './NoDocuments';
@@ -26,24 +33,14 @@ interface Props {
   onBack(): void;
 }
 
-/** Keeps one identity for a handler, so that memoised rows are not redrawn for it. */
-function useSteady(handler: (document: Doc) => void) {
-  const latest = useRef(handler);
-  useLayoutEffect(() => {
-    latest.current = handler;
-  });
-  return useCallback((document: Doc) => latest.current(document), []);
-}
-
 export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { folder, all, documents, rows, loading } = list;
-  const selection = useSelection(documents);
+  const selection = useSelection(documents, all);
   const largeText = useTextScale() > LARGE_TEXT;
   const [sorting, setSorting] = useState(false);
-  const onOpen = useSteady(selection.ids ? selection.toggle : props.onOpen);
-  const onResolve = useSteady(props.onResolve);
+  const sideways = useSideways();
 
   if (!folder) {
     return (
@@ -101,26 +98,36 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
         ),
       };
 
+  const pills = all.length > 0 && (
+    <PurposePills documents={all} value={purpose} onChange={onPurposeChange} />
+  );
+  // A phone that is held sideways has width to spare and no height.
+  const pillsInBar = sideways && !largeText;
+
   return (
-    <Screen pane scroll={false} {...frame}>
-      <View style={styles.head}>
+    <Screen
+      pane
+      scroll={false}
+      {...frame}
+      actions={
+        <>
+          {pillsInBar && <View style={styles.inBar}>{pills}</View>}
+          {frame.actions}
+        </>
+      }
+    >
+      <View style={[styles.head, pillsInBar && styles.bare]}>
         <OfflineNotice />
-        {all.length > 0 && (
-          <PurposePills
-            documents={all}
-            value={purpose}
-            onChange={onPurposeChange}
-          />
-        )}
+        {!pillsInBar && pills}
       </View>
       <DocumentList
         key={`${purpose} ${folder.sortField} ${folder.sortDir}`}
         rows={rows}
         checkedIds={selection.ids}
         currentId={props.currentId}
-        onOpen={onOpen}
+        onOpen={selection.ids ? selection.toggle : props.onOpen}
         onLongPress={selectable ? selection.toggle : undefined}
-        onResolve={onResolve}
+        onResolve={props.onResolve}
         empty={
           <NoDocuments
             folder={folder}
@@ -142,4 +149,6 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.gap,
   },
+  bare: { paddingVertical: space.xs },
+  inBar: { flex: 2.4, paddingHorizontal: space.md },
 }));

@@ -7,6 +7,8 @@ import { LARGE_TEXT } from './looks';
 import type { MenuItem } from './MenuSheet';
 import { Standing } from './Standing';
 
+export const MAIN_HEIGHT = 56;
+
 export interface Steps {
   previous?(): void;
   skip(): void;
@@ -61,7 +63,7 @@ export function MainAction({ document, main, steps }: Props) {
 }
 
 const useStyles = makeStyles(({ colours, space, target }) => ({
-  main: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
-  step: { height: 56, backgroundColor: colours.field },
+  main: { flex: 1, minHeight: MAIN_HEIGHT, paddingHorizontal: space.xs },
+  step: { height: MAIN_HEIGHT, backgroundColor: colours.field },
   standing: { flex: 1, minHeight: target, justifyContent: 'center' },
 }));

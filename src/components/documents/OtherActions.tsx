@@ -1,75 +1,52 @@
-import { useTranslation } from 'react-i18next';
-import { useGo } from '../../hooks/useGo';
-import { useMe } from '../../hooks/useRecords';
+import { useWindowDimensions } from 'react-native';
 import { unlessHeld } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
-import { Button, IconButton, Notice, Row } from '../ui';
-import type { MenuItem } from './MenuSheet';
+import { Button, IconButton, Row, useSideways } from '../ui';
 import type { DocumentActions } from './useDocumentActions';
 
+/** In a narrower window two long words and their icons do not fit in one line. */
+const ICONS_FROM = 385;
+
+/** The row of lesser actions. The first has words, and the extras after it have only icons. */
 export function OtherActions({ actions }: { actions: DocumentActions }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const go = useGo();
-  const { role } = useMe();
-  const { main, others, comment } = actions;
-  const press = (item: MenuItem) => () => unlessHeld(item.run);
+  const sideways = useSideways();
+  const icons = useWindowDimensions().width >= ICONS_FROM && !sideways;
+  const all = [...actions.others, ...actions.extras];
+  const worded = Math.max(1, actions.others.length);
 
   return (
-    <>
-      {!main && role === 'manager' && others.length === 0 && (
-        <Notice
-          icon="eye-off-outline"
-          message={t('documents.viewer.allHidden')}
-          action={{
-            label: t('documents.viewer.openSettings'),
-            onPress: () => go.navigate('ButtonSettings'),
-          }}
-        />
-      )}
-      {(others.length > 0 || comment) && (
-        <Row wrap>
-          {others.map(item => (
+    all.length > 0 && (
+      <Row wrap>
+        {all.map(({ label, icon, run }, index) =>
+          index < worded ? (
             <Button
-              key={item.label}
+              key={icon}
+              small
               variant="outline"
-              label={item.label}
-              icon={item.icon}
-              style={styles.other}
-              onPress={press(item)}
+              label={label}
+              icon={icons ? icon : undefined}
+              style={styles.worded}
+              onPress={() => unlessHeld(run)}
             />
-          ))}
-          {comment &&
-            (others.length > 0 ? (
-              <IconButton
-                icon={comment.icon}
-                size={20}
-                label={comment.label}
-                style={styles.framed}
-                onPress={press(comment)}
-              />
-            ) : (
-              <Button
-                variant="outline"
-                label={comment.label}
-                icon={comment.icon}
-                style={styles.other}
-                onPress={press(comment)}
-              />
-            ))}
-        </Row>
-      )}
-    </>
+          ) : (
+            <IconButton
+              key={icon}
+              icon={icon}
+              size={20}
+              label={label}
+              style={styles.framed}
+              onPress={() => unlessHeld(run)}
+            />
+          ),
+        )}
+      </Row>
+    )
   );
 }
 
-const useStyles = makeStyles(({ colours, space, target }) => ({
-  other: {
-    flexGrow: 1,
-    minWidth: '30%',
-    minHeight: target,
-    paddingHorizontal: space.sm,
-  },
+const useStyles = makeStyles(({ colours }) => ({
+  worded: { flexGrow: 1, minWidth: '30%' },
   framed: {
     backgroundColor: colours.page,
     borderWidth: 1,

@@ -5,7 +5,8 @@ import {
   type Doc,
   type Purpose,
 } from '../../domain/records/document';
-import { Pill, PillRow } from '../ui';
+import { keys } from '../../services/keyboard';
+import { Pill, PillRow, useWide } from '../ui';
 
 interface Props {
   documents: readonly Doc[];
@@ -16,6 +17,7 @@ interface Props {
 /** A pill for each purpose that the list has. The chosen one stays even when it runs out. */
 export function PurposePills({ documents, value, onChange }: Props) {
   const { t } = useTranslation();
+  const wide = useWide();
   const counts = useMemo(() => {
     const found = { familiarise: 0, review: 0, approve: 0, sign: 0 };
     documents.forEach(({ purpose }) => found[purpose]++);
@@ -26,7 +28,8 @@ export function PurposePills({ documents, value, onChange }: Props) {
   );
   return (
     <PillRow
-      scroll
+      // A mouse cannot drag a row sideways.
+      scroll={!(wide && keys.available)}
       bleed
       role="radiogroup"
       aria-label={t('documents.list.filter')}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Doc } from '../../domain/records/document';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import {
-  recentReasons,
+  reasonsToOffer,
   rememberReason,
 } from '../../usecases/documents/recentReasons';
 import { ACTION_ICONS } from './looks';
@@ -15,7 +15,7 @@ export function RejectSheet({ document }: { document: Doc }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const decide = useDecide();
-  const recent = recentReasons(workspace);
+  const common = COMMON_REASONS.map(key => t(`documents.remark.${key}`));
 
   return (
     <RemarkSheet
@@ -23,14 +23,10 @@ export function RejectSheet({ document }: { document: Doc }) {
       subject={document.title}
       label={t('documents.remark.reason')}
       needed={t('documents.remark.reasonNeeded')}
-      suggestions={
-        recent.length > 0
-          ? { title: t('documents.remark.recent'), texts: recent }
-          : {
-              title: t('documents.remark.suggested'),
-              texts: COMMON_REASONS.map(key => t(`documents.remark.${key}`)),
-            }
-      }
+      suggestions={{
+        title: t('documents.remark.suggested'),
+        texts: reasonsToOffer(workspace, common),
+      }}
       choices={[
         {
           label: t('documents.action.reject'),

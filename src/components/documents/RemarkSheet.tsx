@@ -58,6 +58,11 @@ export function RemarkSheet({
     setTyped(byHand && next.trim() !== '');
     setError(undefined);
   };
+  // What was typed by hand stays, and the ready-made words follow it.
+  const suggest = (words: string) =>
+    !typed
+      ? change(words)
+      : !text.includes(words) && change(`${text.trimEnd()}\n${words}`, true);
   const submit = (choice: RemarkChoice) => {
     const words = text.trim();
     if (needed && !words) {
@@ -98,8 +103,8 @@ export function RemarkSheet({
               <Pill
                 key={each}
                 label={each}
-                selected={each === text}
-                onPress={() => change(each)}
+                selected={text.includes(each)}
+                onPress={() => suggest(each)}
               />
             ))}
           </PillRow>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DECISION_OF } from '../../domain/actions';
 import { shownActions } from '../../domain/buttons';
 import { isForwarded } from '../../domain/desk';
@@ -14,7 +15,8 @@ import {
   clearingObjection,
 } from '../../usecases/documents/clearDocuments';
 import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { Button, PillRow, Row, Txt } from '../ui';
+import { Button, PillRow, Txt, useSideways, useWide } from '../ui';
+import { ActionPills } from './ActionPills';
 import { useActionsHost } from './actionsHost';
 import { ForwardSheet } from './ForwardSheet';
 import { Guarded } from './Guarded';
@@ -50,6 +52,12 @@ function useSelectionActions({ documents, onDone }: Props): MenuItem[] {
   const items: MenuItem[] = [];
   const offer = (count: number, { label, ...item }: MenuItem) =>
     count > 0 && items.push({ ...item, label: `${label} · ${count}` });
+  const move: MenuItem = {
+    label: t('documents.selection.move'),
+    icon: 'folder-move-outline',
+    run: () =>
+      present(<MoveDocumentsSheet documents={documents} onDone={onDone} />),
+  };
 
   if (role === 'assistant') {
     offer(documents.filter(each => !isForwarded(each)).length, {
@@ -57,7 +65,7 @@ function useSelectionActions({ documents, onDone }: Props): MenuItem[] {
       icon: ACTION_ICONS.forward,
       run: () => forward(documents).then(finish),
     });
-    items.push({
+    items.push(move, {
       label: t('documents.selection.withNote'),
       icon: 'message-text-outline',
       run: () =>
@@ -96,19 +104,16 @@ function useSelectionActions({ documents, onDone }: Props): MenuItem[] {
     run: () => present(<SignSheet documents={documents} onDone={onDone} />),
   });
 
-  items.push({
-    label: t('documents.selection.move'),
-    icon: 'folder-move-outline',
-    run: () =>
-      present(<MoveDocumentsSheet documents={documents} onDone={onDone} />),
-  });
-  return items;
+  return role === 'manager' ? [...items, move] : items;
 }
 
 export function SelectionBar(props: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const go = useGo();
+  const { role } = useMe();
+  const wide = useWide();
+  const sideways = useSideways();
   const [main, ...others] = useSelectionActions(props);
   if (props.documents.length === 0 || !main) {
     return (
@@ -117,35 +122,28 @@ export function SelectionBar(props: Props) {
       </Txt>
     );
   }
+  const reviews = props.documents.filter(({ purpose }) => purpose === 'review');
+  // An assistant's template makes a draft in the editor, which takes one document.
+  const templates = role === 'manager' || reviews.length === 1;
   return (
-    <Guarded style={styles.bar}>
-      {props.documents.some(({ purpose }) => purpose === 'review') && (
-        <PillRow scroll bleed>
-          <PinnedTemplates
-            documents={props.documents}
-            onEdit={({ id }, templateId) =>
-              go.navigate('ResolutionEditor', { documentId: id, templateId })
-            }
-          />
-        </PillRow>
-      )}
-      {others.length > 0 && (
-        <Row wrap>
-          {others.map(({ label, icon, run }) => (
-            <Button
-              key={icon}
-              grow
-              variant="outline"
-              label={label}
-              icon={icon}
-              onPress={() => unlessHeld(run)}
+    <Guarded style={[styles.bar, sideways && styles.line]}>
+      <View style={sideways && styles.strip}>
+        <PillRow scroll={!wide} bleed>
+          <ActionPills items={others} />
+          {templates && (
+            <PinnedTemplates
+              documents={props.documents}
+              onEdit={({ id }, templateId) =>
+                go.navigate('ResolutionEditor', { documentId: id, templateId })
+              }
             />
-          ))}
-        </Row>
-      )}
+          )}
+        </PillRow>
+      </View>
       <Button
         label={main.label}
         icon={main.icon}
+        style={sideways && styles.beside}
         onPress={() => unlessHeld(main.run)}
       />
     </Guarded>
@@ -154,5 +152,8 @@ export function SelectionBar(props: Props) {
 
 const useStyles = makeStyles(({ space }) => ({
   bar: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  strip: { flex: 1 },
+  beside: { maxWidth: '50%' },
   hint: { paddingVertical: space.gap },
 }));

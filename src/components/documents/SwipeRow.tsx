@@ -19,10 +19,12 @@ const SLOP = 16;
 interface Props {
   rightwards?: MenuItem;
   leftwards?: MenuItem;
+  /** Names what the swipes would do. A swipe does nothing if this changes under it. */
+  subject: string;
   children: ReactNode;
 }
 
-export function SwipeRow({ rightwards, leftwards, children }: Props) {
+export function SwipeRow({ rightwards, leftwards, subject, children }: Props) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   /** The direction, doubled once the card is far enough. */
@@ -31,11 +33,19 @@ export function SwipeRow({ rightwards, leftwards, children }: Props) {
   const most = rightwards ? Infinity : 0;
   const least = leftwards ? -Infinity : 0;
 
+  const [begunOn, setBegunOn] = useState(subject);
+  if (shownStage === 0 && begunOn !== subject) {
+    setBegunOn(subject);
+  }
+  const live = begunOn === subject;
+
   const release = (reached: number) => {
     // In a browser, letting go is also a click on the card.
     holdTaps();
     setShownStage(0);
-    (reached === 2 ? rightwards : reached === -2 ? leftwards : null)?.run();
+    if (live && Math.abs(reached) === 2) {
+      (reached > 0 ? rightwards : leftwards)?.run();
+    }
   };
 
   const pan = usePanGesture({
@@ -68,7 +78,7 @@ export function SwipeRow({ rightwards, leftwards, children }: Props) {
   }));
 
   const item = shownStage > 0 ? rightwards : shownStage < 0 && leftwards;
-  const armed = Math.abs(shownStage) === 2;
+  const armed = live && Math.abs(shownStage) === 2;
   const tone = armed ? 'onBrand' : 'secondary';
   return (
     <View>

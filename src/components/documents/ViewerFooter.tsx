@@ -1,24 +1,23 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { useMe } from '../../hooks/useRecords';
 import { makeStyles } from '../../theme';
 import { DictateChip } from '../resolutions/DictateChip';
-import { DraftNotice } from '../resolutions/DraftNotice';
-import { ResolutionSummary } from '../resolutions/ResolutionSummary';
 import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { Pill, PillRow, Row, Tap, useTextScale } from '../ui';
-import { Aside } from './Aside';
+import { PillRow, Row, useLow, useSideways, useTextScale } from '../ui';
+import { ActionPills } from './ActionPills';
+import { Briefing } from './Briefing';
 import { Guarded } from './Guarded';
+import { LARGE_TEXT } from './looks';
 import { MainAction, type Steps } from './MainAction';
+import { NoActionsNotice } from './NoActionsNotice';
 import { OtherActions } from './OtherActions';
 import type { DocumentActions } from './useDocumentActions';
+import { useHoldOnChange } from './useHoldOnChange';
 import type { EditorStart } from './useReading';
 
-/** The note, draft and chips scroll past this share of the window, so that the page stays in view. */
+/** What stands above the buttons scrolls past this share of the window, so that the page stays in view. */
 const MOST_OF_WINDOW = 0.3;
-/** In a lower window, or with larger text, the lesser actions scroll with them. */
-const FIXED_FROM = 560;
 
 interface Props {
   document: Doc;
@@ -31,6 +30,7 @@ interface Props {
   onDictate(): void;
 }
 
+/** What to do with the open document: below its pages, or beside them on a phone that is held sideways. */
 export function ViewerFooter({
   document,
   actions,
@@ -39,63 +39,60 @@ export function ViewerFooter({
   onEdit,
   onDictate,
 }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const cramped = height < FIXED_FROM * useTextScale();
+  const sideways = useSideways();
+  const low = useLow();
+  const largeText = useTextScale() > LARGE_TEXT;
   const { role } = useMe();
-  const { id, note, status } = document;
-  const open = status !== 'done';
-  const others = actions && <OtherActions actions={actions} />;
+  // A draft that arrives, changes or is withdrawn changes what the main action sends.
+  useHoldOnChange(actions?.draft?.updatedAt);
+  const resolves = document.status !== 'done' && actions?.resolves;
+  // The lesser actions join the pills where a row of their own would cost too much of the page.
+  const asPills =
+    !roomy &&
+    ((low && largeText) || (resolves && (low || Boolean(actions.draft))));
+  const others = actions && !asPills && <OtherActions actions={actions} />;
 
   return (
-    <Guarded>
+    <Guarded style={sideways && styles.column}>
       <ScrollView
-        style={[styles.upper, { maxHeight: height * MOST_OF_WINDOW }]}
+        style={[
+          styles.upper,
+          !sideways && { maxHeight: height * MOST_OF_WINDOW },
+        ]}
         contentContainerStyle={styles.content}
       >
-        <ResolutionSummary documentId={id} />
-        {note && actions ? (
-          <Tap
-            aria-label={`${t('documents.viewer.noteFrom')}: ${note}`}
-            style={styles.note}
-            onPress={actions.details.run}
-          >
-            <Aside icon="message-text-outline" lines={2}>
-              {note}
-            </Aside>
-          </Tap>
-        ) : null}
-        {open && (
-          <DraftNotice
-            document={document}
-            onEdit={draftId => onEdit({ draftId })}
-          />
-        )}
-        {open && actions?.resolves && (
-          <PillRow scroll bleed>
-            {actions.write && (
-              <Pill
-                icon={actions.write.icon}
-                label={actions.write.label}
-                onPress={actions.write.run}
+        <Briefing
+          document={document}
+          roomy={roomy}
+          onReadNote={actions?.details.run}
+          onEdit={onEdit}
+        />
+        {actions && <NoActionsNotice actions={actions} />}
+        {actions && (resolves || asPills) && (
+          <PillRow scroll={!sideways} bleed>
+            {resolves && <ActionPills items={[actions.write]} />}
+            {resolves && role === 'manager' && (
+              <DictateChip onPress={onDictate} />
+            )}
+            {asPills && <ActionPills items={actions.others} />}
+            {asPills && <ActionPills iconOnly items={actions.extras} />}
+            {resolves && (
+              <PinnedTemplates
+                documents={[document]}
+                onEdit={(_, templateId) => onEdit({ templateId })}
               />
             )}
-            {role === 'manager' && <DictateChip onPress={onDictate} />}
-            <PinnedTemplates
-              documents={[document]}
-              onEdit={(_, templateId) => onEdit({ templateId })}
-            />
           </PillRow>
         )}
-        {!roomy && cramped && others}
-        {/* Leaves a gap above the main action only if there is something to part it from. */}
+        {/* Leaves a gap above the buttons only if there is something to part them from. */}
         <View />
       </ScrollView>
       <Row style={styles.line}>
         {roomy && <View style={styles.half}>{others}</View>}
         <View style={styles.half}>
-          {!roomy && !cramped && others}
+          {!roomy && others}
           <MainAction document={document} main={actions?.main} steps={steps} />
         </View>
       </Row>
@@ -103,10 +100,10 @@ export function ViewerFooter({
   );
 }
 
-const useStyles = makeStyles(({ space, target }) => ({
+const useStyles = makeStyles(({ space }) => ({
+  column: { flex: 1, justifyContent: 'space-between' },
   line: { gap: space.lg },
   half: { flex: 1, gap: space.sm },
   upper: { flexGrow: 0, marginHorizontal: -space.md },
   content: { gap: space.sm, paddingHorizontal: space.md },
-  note: { minHeight: target, justifyContent: 'center' },
 }));

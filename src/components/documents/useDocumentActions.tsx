@@ -14,6 +14,7 @@ import { ForwardSheet } from './ForwardSheet';
 import { ACTION_ICONS } from './looks';
 import { MenuSheet, type MenuItem } from './MenuSheet';
 import { MoveDocumentsSheet } from './MoveDocumentsSheet';
+import { NoteSheet } from './NoteSheet';
 import { RejectSheet } from './RejectSheet';
 import { SignSheet } from './SignSheet';
 import { useDecide } from './useDecide';
@@ -74,7 +75,14 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
             `documents.menu.${isForwarded(document) ? 'note' : 'forwardWithNote'}`,
           ),
           icon: 'message-text-outline',
-          run: () => present(<ForwardSheet documents={[document]} />),
+          run: () =>
+            present(
+              isForwarded(document) ? (
+                <NoteSheet document={document} />
+              ) : (
+                <ForwardSheet documents={[document]} />
+              ),
+            ),
         }
       : withComment.length > 0
         ? {
@@ -129,6 +137,10 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
         ? itemFor(action)
         : undefined,
     comment,
+    /** What stands beside the lesser actions. Sorting is half of the assistant's work. */
+    extras: [comment, role === 'assistant' && open ? move : undefined].flatMap(
+      item => item ?? [],
+    ),
     move,
     details,
     /** Shows a menu: the given items, then those that every document has. */

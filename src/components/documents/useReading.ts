@@ -18,12 +18,12 @@ export interface Reading extends Run {
 }
 
 /** Keeps what is being read, and follows it as the user acts. */
-export function useReading(initial?: Reading) {
+export function useReading(initial?: () => Reading) {
   const workspace = useWorkspace();
   const go = useGo();
   const wide = useWide();
   const focused = useIsFocused();
-  const [reading, setReading] = useState(initial);
+  const [reading, setReading] = useState<Reading | undefined>(initial);
   const change = (next: Partial<Reading>) =>
     setReading(before => before && { ids: before.ids, ...next });
 

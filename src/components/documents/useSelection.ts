@@ -3,16 +3,16 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 
-/** Picks documents from a list. Only those still in the list count as picked. */
-export function useSelection(documents: readonly Doc[]) {
+/** Picks documents from a list. Only those that its filter shows, of `all`, count as picked. */
+export function useSelection(documents: readonly Doc[], all: readonly Doc[]) {
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const active = ids !== undefined;
   const picked = useMemo(
     () => (ids ? documents.filter(({ id }) => ids.has(id)) : []),
     [documents, ids],
   );
-  if (ids && ids.size > 0 && picked.length === 0) {
-    // All that was picked has left the list.
+  if (ids?.size && !all.some(({ id }) => ids.has(id))) {
+    // All that was picked has left the folder.
     setIds(undefined);
   }
   const end = useCallback(() => setIds(undefined), []);

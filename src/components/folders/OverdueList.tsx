@@ -9,7 +9,7 @@ import { useGo } from '../../hooks/useGo';
 import { useNow } from '../../hooks/useNow';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useDates } from '../../i18n';
-import { ListRow, Section } from '../ui';
+import { ListRow, Section, useWide } from '../ui';
 import { FolderIcon } from './FolderIcon';
 
 interface Props {
@@ -24,6 +24,7 @@ export function OverdueList({ manager, summaries }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
   const go = useGo();
+  const wide = useWide();
   const { records } = useWorkspace();
   const now = useNow().toISOString();
   const [shown, setShown] = useState(PAGE);
@@ -53,7 +54,10 @@ export function OverdueList({ manager, summaries }: Props) {
           ].join(' · ')}
           leading={<FolderIcon folder={folder} />}
           onPress={() =>
-            go.navigate('DocumentViewer', { documentId: document.id })
+            go.navigate('DocumentViewer', {
+              documentId: document.id,
+              run: wide ? overdue.map(each => each.document.id) : undefined,
+            })
           }
         />
       ))}

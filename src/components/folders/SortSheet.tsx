@@ -4,6 +4,7 @@ import { naturalSort, type Sort } from '../../domain/folders/sorting';
 import { sortFieldSchema } from '../../domain/records/folder';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { holdTaps } from '../../store/tapGuard';
 import { changeFolder } from '../../usecases/folders/changeFolder';
 import { Button, Notice, Select, Sheet } from '../ui';
 import { SortDirection } from './SortDirection';
@@ -22,6 +23,11 @@ export function SortSheet({ folderId, onClose }: Props) {
   if (!folder) {
     return null;
   }
+  const close = () => {
+    // Done lies over a card's action.
+    holdTaps();
+    onClose();
+  };
   const change = (sort: Sort) =>
     changeFolder(workspace, folderId, sort).then(
       () => setFailed(false),
@@ -30,8 +36,8 @@ export function SortSheet({ folderId, onClose }: Props) {
   return (
     <Sheet
       title={t('folders.order')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={() => onClose()} />}
+      onClose={close}
+      footer={<Button label={t('common.done')} onPress={close} />}
     >
       <Select
         label={t('folders.sortBy')}

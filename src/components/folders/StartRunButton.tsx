@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useGo } from '../../hooks/useGo';
 import { useSlice } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { makeStyles } from '../../theme';
-import { planRun } from '../../usecases/documents/planRun';
-import { useStartRun } from '../documents/useStartRun';
+import { pileOf, planRun } from '../../usecases/documents/planRun';
 import { Button, useWide } from '../ui';
 
 /** Shown only while something waits for the user. */
@@ -12,10 +12,16 @@ export function StartRunButton() {
   const workspace = useWorkspace();
   const styles = useStyles();
   const wide = useWide();
-  const startRun = useStartRun();
+  const go = useGo();
+  const startRun = () => {
+    const run = planRun(workspace);
+    if (run[0]) {
+      go.navigate('DocumentViewer', { documentId: run[0], run });
+    }
+  };
   useSlice(view => view.revision('document') + view.revision('user'));
   return (
-    planRun(workspace).length > 0 && (
+    pileOf(workspace).length > 0 && (
       <Button
         icon="play"
         label={t('folders.startRun')}

@@ -6,14 +6,14 @@ interface Props {
   overdue: string | null;
 }
 
-/** "3 waiting · 2 overdue". Each half stays whole when the line wraps. */
+/** "3 waiting" and "2 overdue". Each stays whole when the line wraps. */
 export function WaitingLine({ waiting, overdue }: Props) {
   const styles = useStyles();
   return (
     <Row wrap style={styles.line}>
       {waiting ? (
         <Txt size="caption" tone="faint" style={styles.part}>
-          {overdue ? `${waiting} ·` : waiting}
+          {waiting}
         </Txt>
       ) : null}
       {overdue ? (
@@ -26,6 +26,6 @@ export function WaitingLine({ waiting, overdue }: Props) {
 }
 
 const useStyles = makeStyles(({ space, type }) => ({
-  line: { columnGap: space.xs, rowGap: 0, minHeight: type.caption.lineHeight },
+  line: { columnGap: space.sm, rowGap: 0, minHeight: type.caption.lineHeight },
   part: { flexShrink: 1 },
 }));

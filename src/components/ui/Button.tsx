@@ -21,6 +21,8 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
   busy?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+  /** For a lesser action in a crowded row. */
+  small?: boolean;
 }
 
 export function Button({
@@ -30,6 +32,7 @@ export function Button({
   tone = TONES[variant],
   busy,
   grow,
+  small,
   style,
   onPress,
   ...rest
@@ -43,7 +46,13 @@ export function Button({
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       {...rest}
-      style={[styles.base, styles[variant], grow && styles.grow, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        grow && styles.grow,
+        small && styles.small,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={colours[tone]} />
@@ -53,6 +62,7 @@ export function Button({
       <Txt
         bold
         centred
+        size={small ? 'small' : 'body'}
         tone={tone}
         maxFontSizeMultiplier={cramped ? 1.5 : 2}
         style={styles.label}
@@ -84,5 +94,6 @@ const useStyles = makeStyles(({ colours, space, radius, target }) => ({
   text: { minHeight: target, minWidth: target, paddingHorizontal: space.sm },
   danger: { backgroundColor: colours.danger },
   grow: { flexGrow: 1, minWidth: '40%' },
+  small: { minHeight: target, gap: 6, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

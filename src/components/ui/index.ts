@@ -26,7 +26,14 @@ export { Icon, type IconName } from './Icon';
 export { READING_WIDTH, Screen } from './Screen';
 export { Tap, type TapProps } from './Tap';
 export { Txt, type TxtProps } from './Txt';
-export { LockedContext, useStillness, useWide } from './environment';
+export {
+  LockedContext,
+  useLow,
+  useSideways,
+  useStillness,
+  useTablet,
+  useWide,
+} from './environment';
 export { useCramped } from './useCramped';
 export { useTextScale } from './textScale';
 export { FULL_WINDOW } from './modalProps';

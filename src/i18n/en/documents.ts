@@ -31,6 +31,7 @@ export const documents = {
     on: 'Due {{day}}',
   },
   moved: 'Moved to {{folder}}',
+  vanished: 'It was withdrawn or deleted in the meantime, so nothing was saved',
   tooLate: 'It has already been sent, so it cannot be undone',
   menu: {
     of: 'More for {{number}}',
@@ -45,13 +46,14 @@ export const documents = {
   remark: {
     reason: 'Reason',
     reasonNeeded: 'Say why, so that the sender knows what to mend',
-    recent: 'Recent reasons',
-    suggested: 'Common reasons',
+    suggested: 'Recent and common reasons',
     rework: 'Needs more work',
     figures: 'The figures are not justified',
     visas: 'Endorsements are missing',
     comment: 'Comment',
     note: 'Note',
+    saved: 'Note saved',
+    removed: 'Note removed',
     optional: 'Optional',
     tooLong: 'At most {{max}} characters',
   },
@@ -125,6 +127,7 @@ export const documents = {
     goneHint: 'The records office may have withdrawn it.',
     allHidden: 'Every action for this document is hidden',
     openSettings: 'Open Settings',
+    hideNote: 'Hide the note',
     noteFrom: 'Assistant’s note',
   },
   run: {
@@ -133,7 +136,6 @@ export const documents = {
     progress: '{{done}} of {{count}} done',
     left: 'Still waiting',
     resume: 'Go through the rest',
-    nothing: 'Nothing is waiting',
   },
   details: {
     sender: 'Sender',

@@ -13,6 +13,7 @@ export const folders = {
   settings: 'Settings',
   newAssignment: 'New assignment',
   startRun: 'Start with the most urgent',
+  upNext: 'Up next',
   unread_one: 'unread',
   unread_other: 'unread',
   archived_one: 'document',

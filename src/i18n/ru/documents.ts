@@ -36,6 +36,7 @@ export const documents: Translation<typeof en> = {
     on: 'Срок {{day}}',
   },
   moved: 'Перемещено в «{{folder}}»',
+  vanished: 'Запись уже отозвана или удалена, поэтому ничего не сохранено',
   tooLate: 'Действие уже отправлено, отменить его нельзя',
   menu: {
     of: 'Другие действия: {{number}}',
@@ -50,13 +51,14 @@ export const documents: Translation<typeof en> = {
   remark: {
     reason: 'Причина',
     reasonNeeded: 'Укажите причину, чтобы отправитель знал, что исправить',
-    recent: 'Недавние причины',
-    suggested: 'Частые причины',
+    suggested: 'Недавние и частые причины',
     rework: 'Требует доработки',
     figures: 'Расчёты не обоснованы',
     visas: 'Не хватает виз',
     comment: 'Комментарий',
     note: 'Записка',
+    saved: 'Записка сохранена',
+    removed: 'Записка удалена',
     optional: 'Необязательно',
     tooLong: 'Не больше {{max}} символов',
   },
@@ -134,6 +136,7 @@ export const documents: Translation<typeof en> = {
     goneHint: 'Возможно, его отозвала канцелярия.',
     allHidden: 'Все действия для этого документа скрыты',
     openSettings: 'Открыть настройки',
+    hideNote: 'Скрыть записку',
     noteFrom: 'Записка помощника',
   },
   run: {
@@ -142,7 +145,6 @@ export const documents: Translation<typeof en> = {
     progress: 'Готово {{done}} из {{count}}',
     left: 'Ещё ждут',
     resume: 'Разобрать остальные',
-    nothing: 'Ничего не ждёт',
   },
   details: {
     sender: 'Отправитель',

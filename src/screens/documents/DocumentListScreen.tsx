@@ -1,65 +1,58 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { ListAndReading } from '../../components/documents/ListAndReading';
 import { ListPane } from '../../components/documents/ListPane';
-import { Pane, Panes } from '../../components/documents/Panes';
-import { ReadingPanes } from '../../components/documents/ReadingPanes';
 import { useReading } from '../../components/documents/useReading';
 import { useShortcuts } from '../../components/documents/useShortcuts';
-import { EmptyState, IconButton, Screen, useWide } from '../../components/ui';
+import { EmptyState, Screen, useWide } from '../../components/ui';
 import type { Doc, Purpose } from '../../domain/records/document';
-import { awaits } from '../../domain/run';
 import { useFolderList } from '../../hooks/useFolderList';
-import { useMe } from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { runFrom } from '../../usecases/documents/followRun';
 import type { ScreenProps } from '../screenSet';
-
-const LIST_WIDTH = 360;
-/** Room for the list, a readable page and the editor. */
-const THREE_PANES_FROM = 1200;
 
 export function DocumentListScreen({
   navigation,
   route,
 }: ScreenProps<'DocumentList'>) {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
   const wide = useWide();
-  const { width } = useWindowDimensions();
-  const { role } = useMe();
   const [purpose, setPurpose] = useState<Purpose | null>(null);
-  const [folded, setFolded] = useState(false);
   const list = useFolderList(route.params.folderId, purpose);
   const control = useReading();
   const reading = control.reading?.left ? undefined : control.reading;
 
-  const runFrom = (document: Doc) =>
-    awaits(document, role)
-      ? list.documents.filter(each => awaits(each, role)).map(({ id }) => id)
-      : [document.id];
+  const runAt = ({ id }: Doc) =>
+    runFrom(
+      workspace,
+      list.folder?.system === 'archive'
+        ? []
+        : list.documents.map(each => each.id),
+      id,
+    );
   const open = (document: Doc) =>
     wide
-      ? control.start({ ids: runFrom(document), at: document.id })
+      ? control.start(runAt(document))
       : navigation.navigate('DocumentViewer', {
           documentId: document.id,
-          run: runFrom(document),
+          run: [...runAt(document).ids],
         });
   const resolve = (document: Doc) =>
     wide
-      ? control.start({ ids: runFrom(document), at: document.id, editor: {} })
+      ? control.start({ ...runAt(document), editor: {} })
       : navigation.navigate('ResolutionEditor', { documentId: document.id });
 
   const [first] = list.documents;
   const openFirst = first && (() => open(first));
   useShortcuts({ KeyJ: openFirst }, useIsFocused() && !reading);
-
-  // A tablet that is turned upright keeps the document, and Back then uncovers the list.
-  const listHidden =
-    reading &&
-    (!wide || folded || (Boolean(reading.editor) && width < THREE_PANES_FROM));
+  // A tablet that is turned upright keeps the document, and the system's Back then uncovers the list.
+  usePreventRemove(Boolean(reading) && !wide, control.leave);
 
   return (
-    <Panes>
-      <Pane width={wide ? LIST_WIDTH : undefined} hidden={listHidden}>
+    <ListAndReading
+      list={
         <ListPane
           list={list}
           purpose={purpose}
@@ -69,46 +62,22 @@ export function DocumentListScreen({
           onResolve={resolve}
           onBack={navigation.goBack}
         />
-      </Pane>
-      {reading ? (
-        <ReadingPanes
-          reading={reading}
-          control={control}
-          onBack={wide ? undefined : control.leave}
-          leading={
-            wide && (
-              <IconButton
-                icon="dock-left"
-                label={t(`documents.list.${listHidden ? 'show' : 'hide'}`)}
-                onPress={() => {
-                  setFolded(!listHidden);
-                  if (listHidden && width < THREE_PANES_FROM) {
-                    control.closeEditor();
-                  }
-                }}
-              />
-            )
-          }
-        />
-      ) : (
-        wide && (
-          <Pane>
-            <Screen pane>
-              {openFirst && (
-                <EmptyState
-                  icon="file-document-outline"
-                  title={t('documents.list.choose')}
-                  hint={t('documents.list.chooseHint')}
-                  action={{
-                    label: t('documents.list.start'),
-                    onPress: openFirst,
-                  }}
-                />
-              )}
-            </Screen>
-          </Pane>
-        )
-      )}
-    </Panes>
+      }
+      reading={reading}
+      control={control}
+      onBack={control.leave}
+      idle={
+        <Screen pane>
+          {openFirst && (
+            <EmptyState
+              icon="file-document-outline"
+              title={t('documents.list.choose')}
+              hint={t('documents.list.chooseHint')}
+              action={{ label: t('documents.list.start'), onPress: openFirst }}
+            />
+          )}
+        </Screen>
+      }
+    />
   );
 }

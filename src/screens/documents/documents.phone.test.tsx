@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { openDesk } from '../../../test/support/desk';
+import { openDesk, type DocumentOptions } from '../../../test/support/desk';
 import { DocumentActionsHost } from '../../components/documents/DocumentActionsHost';
 import { ToastHost } from '../../components/ui';
 import type { Routes } from '../../config/routes';
@@ -14,8 +14,6 @@ import { SETTLE_MS } from '../../store/tapGuard';
 import type { Workspace } from '../../usecases/Workspace';
 import { DocumentListScreen } from './DocumentListScreen';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
-
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -56,10 +54,24 @@ async function press(name: string) {
   await tap(name);
 }
 
-test('pull to sync, a run with a double tap, and a reason kept through a full disk', async () => {
+beforeAll(() =>
   jest.useFakeTimers({
     doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-  });
+  }),
+);
+afterEach(settled);
+
+/** A desk with these documents in Inbox, in this order, and Inbox on the screen. */
+async function openInbox(...papers: DocumentOptions[]) {
+  const desk = await openDesk();
+  const documents = papers.map(desk.admit);
+  await desk.settle();
+  showInbox(desk.manager.workspace);
+  await screen.findByLabelText(`All ${papers.length}`);
+  return { ...desk, documents };
+}
+
+test('pull to sync, a run with a double tap, and a reason kept through a full disk', async () => {
   const desk = await openDesk();
   const { workspace, disk } = desk.manager;
   const outcomes = () =>
@@ -93,4 +105,51 @@ test('pull to sync, a run with a double tap, and a reason kept through a full di
   await press('Reject');
   expect(screen.getByText('All done')).toBeTruthy();
   expect(outcomes().sort()).toEqual(['approved', 'rejected']);
+});
+
+test('a run outlives its first document, and a sheet says that its own was withdrawn', async () => {
+  const { server, documents, settle } = await openInbox({}, {}, {});
+  const withdraw = (index: number) =>
+    act(async () => {
+      server.withdraw(documents[index]!.id);
+      await settle();
+    });
+  await press('Document 1');
+  await press('Skip');
+  await withdraw(0);
+  expect(screen.getByRole('heading', { name: 'N-2' })).toBeTruthy();
+
+  await press('Reject');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'See page 2');
+  await press('Needs more work');
+  await withdraw(1);
+  await press('Reject');
+  expect(screen.getByText(/It was withdrawn or deleted/)).toBeTruthy();
+  expect(screen.getByLabelText('Reason').props.value).toBe(
+    'See page 2\nNeeds more work',
+  );
+});
+
+test('a screen or a list that comes from under a tap ignores the next one', async () => {
+  const { manager } = await openInbox({});
+  const decisions = () => manager.workspace.records.all('decision');
+  await press('Sort');
+  await press('Done');
+  await tap('Approve N-1');
+  await press('Document 1');
+  await press('Back');
+  await tap('Approve N-1');
+  expect(decisions()).toEqual([]);
+  await press('Approve N-1');
+  expect(decisions()).toHaveLength(1);
+});
+
+test('a selection outlasts a look at another purpose', async () => {
+  await openInbox({}, { purpose: 'sign' });
+  await press('Select');
+  await press('Document 1');
+  await press('Sign 1');
+  expect(screen.getByText('0 selected')).toBeTruthy();
+  await press('All 2');
+  expect(screen.getByLabelText('Approve · 1')).toBeTruthy();
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PullToSync } from '../../components/documents/PullToSync';
 import { FolderGrid } from '../../components/folders/FolderGrid';
 import { HomeHeader } from '../../components/folders/HomeHeader';
 import { StartRunButton } from '../../components/folders/StartRunButton';
+import { UpNext } from '../../components/folders/UpNext';
 import { HOME_WIDTH } from '../../components/folders/useFolderColumns';
 import { RivalNotice } from '../../components/resolutions/RivalNotice';
 import { ToTranscribeTile } from '../../components/resolutions/ToTranscribeTile';
@@ -14,6 +16,7 @@ import {
   ListRow,
   Screen,
   Skeleton,
+  useTablet,
   useToastClearance,
 } from '../../components/ui';
 import { useFolderSummaries } from '../../hooks/useFolders';
@@ -29,6 +32,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
   const { space } = useLook();
   const insets = useSafeAreaInsets();
   const onButtonLayout = useToastClearance();
+  const tablet = useTablet();
   const { role } = useMe();
   const summaries = useFolderSummaries();
   const sum = (count: 'waiting' | 'overdue') =>
@@ -39,6 +43,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
       <Screen
         maxWidth={HOME_WIDTH}
         scrollProps={{
+          refreshControl: <PullToSync />,
           contentContainerStyle: { paddingBottom: BUTTON_ROOM + insets.bottom },
         }}
       >
@@ -59,6 +64,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
         <RivalNotice />
         <ToTranscribeTile />
         {summaries.length ? <FolderGrid summaries={summaries} /> : <Skeleton />}
+        {tablet && <UpNext />}
       </Screen>
       <View
         pointerEvents="box-none"

@@ -6,7 +6,13 @@ import { savePreferences } from '../savePreferences';
 import type { Workspace } from '../Workspace';
 import { clearDocuments } from './clearDocuments';
 import { decideDocument } from './decideDocument';
-import { documentsIn, followRun, previousIn, type Run } from './followRun';
+import {
+  documentsIn,
+  followRun,
+  previousIn,
+  runFrom,
+  type Run,
+} from './followRun';
 import { forwardDocuments } from './forwardDocuments';
 import { planRun } from './planRun';
 
@@ -119,4 +125,11 @@ it('leaves after a lone document, or when Settings says so', async () => {
   const run = start(manager);
   await acknowledge(b);
   expect(run).toMatchObject({ at: b.id, left: true });
+});
+
+it('runs through those of a list that wait, and shows a done one alone', async () => {
+  await acknowledge(b);
+  const listed = [c.id, b.id, 'withdrawn', a.id];
+  expect(runFrom(manager, listed, a.id).ids).toEqual([c.id, a.id]);
+  expect(runFrom(manager, listed, b.id).ids).toEqual([b.id]);
 });

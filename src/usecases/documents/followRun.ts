@@ -17,6 +17,19 @@ export function documentsIn(workspace: Workspace, ids: readonly string[]) {
     .filter(shownTo(records, workspace.me()));
 }
 
+/** The run that opening one of `listed` starts: through those that wait, or none if it does not wait itself. */
+export function runFrom(
+  workspace: Workspace,
+  listed: readonly string[],
+  at: string,
+): Run {
+  const { role } = workspace.me();
+  const ids = documentsIn(workspace, listed)
+    .filter(each => awaits(each, role))
+    .map(({ id }) => id);
+  return { ids: ids.includes(at) ? ids : [at], at };
+}
+
 function nearest(
   workspace: Workspace,
   { ids, at }: Run,

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   FOLDER_PALETTE,
   PALETTE_NAMES,
@@ -29,7 +30,6 @@ export function ColourChoice(props: ComponentProps<typeof CustomColour>) {
       }}
     >
       <Row
-        wrap
         spread
         role="radiogroup"
         aria-label={t('folders.colour.title')}
@@ -45,9 +45,13 @@ export function ColourChoice(props: ComponentProps<typeof CustomColour>) {
               aria-label={t(`folders.colour.names.${name}`)}
               selected={colour === value}
               onPress={() => onChange(colour)}
-              style={[styles.swatch, { backgroundColor: tones.icon }]}
+              style={styles.target}
             >
-              {colour === value && <Icon name="check" colour={tones.onIcon} />}
+              <View style={[styles.swatch, { backgroundColor: tones.icon }]}>
+                {colour === value && (
+                  <Icon name="check" colour={tones.onIcon} />
+                )}
+              </View>
             </Tap>
           );
         })}
@@ -58,10 +62,17 @@ export function ColourChoice(props: ComponentProps<typeof CustomColour>) {
 }
 
 const useStyles = makeStyles(({ radius, target }) => ({
-  swatches: { columnGap: 2, maxWidth: 420 },
+  // Seven full-size targets need a little of the screen's margins on the narrowest phones.
+  swatches: {
+    gap: 0,
+    minWidth: 7 * target,
+    width: '100%',
+    alignSelf: 'center',
+  },
+  target: { padding: 2 },
   swatch: {
-    width: target,
-    height: target,
+    width: target - 4,
+    height: target - 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../../i18n';
 import { makeStyles, tonesOf, useLook } from '../../../theme';
 import { Icon, Tap, type IconName } from '../../ui';
@@ -14,6 +15,9 @@ export interface IconChoiceProps {
 
 export const ICONS_PER_ROW = 6;
 
+/** In a narrower window a full gap would leave the cells too small for a thumb. */
+const FULL_GAP_FROM = 340;
+
 export function IconCells({
   icons,
   value,
@@ -24,9 +28,10 @@ export function IconCells({
   const language = useLanguage();
   const look = useLook();
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < FULL_GAP_FROM;
   const tones = tonesOf(colour, look);
   return (
-    <Columns count={ICONS_PER_ROW} gap={look.space.sm}>
+    <Columns count={ICONS_PER_ROW} gap={narrow ? look.space.xs : look.space.sm}>
       {icons.map(icon => {
         const selected = icon === value;
         return (
@@ -37,7 +42,6 @@ export function IconCells({
               name: iconLabel(icon, language),
             })}
             selected={selected}
-            hitSlop={look.space.xs}
             onPress={() => onChange(icon)}
             style={[styles.cell, selected && { backgroundColor: tones.icon }]}
           >
