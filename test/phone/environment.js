@@ -19,7 +19,15 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       delete global[name];
     }
     delete global.Array.prototype.toSorted;
-    delete global.Intl.PluralRules;
-    delete global.Intl.Segmenter;
+    for (const name of [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ]) {
+      delete global.Intl[name];
+    }
   }
 };

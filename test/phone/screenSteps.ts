@@ -7,6 +7,11 @@ import {
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The whole app syncs and ticks on its own timers, so an update outside `act` is no mistake here.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
