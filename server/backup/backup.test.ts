@@ -137,7 +137,7 @@ test('a damaged backup changes nothing, even with --force', async () => {
   const before = await contentsOf(org);
   for (const [bytes, cause] of [
     [Buffer.from('Dear Sir'), 'not an execdocs backup'],
-    [changed('"format":1', '"format":2'), 'another version'],
+    [changed('"format":1', '"format":2'), 'a newer version'],
     [changed('Letter 1', 'Letter 2'), 'damaged'],
     [changed('Secret plan', 'Secret plot'), 'damaged'],
     [whole.subarray(0, whole.indexOf('Letter 1')), 'damaged'],

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { createHash } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { createWriteStream, statSync } from 'node:fs';
+import { access, constants, rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { pack, type Pack } from 'tar-stream';
 import type { Chunks } from '../blobs/BlobStore';
-import { flush } from '../blobs/diskBlobs';
-import { SCHEMA_VERSION } from '../database/migrations';
+import { SCHEMA_VERSIONS } from '../database/migrations';
 import {
   COPIED_TABLES,
   TABLE_KEYS,
@@ -14,6 +14,7 @@ import {
   type Db,
   type Tables,
 } from '../database/tables';
+import { CHUNK_BYTES, flushFile, flushFolder } from '../disk';
 import { headOf } from '../ledger/head';
 import type { Organisation } from '../organisation';
 import { silent, type Progress } from '../progress';
@@ -87,7 +88,7 @@ async function fill(
   }
   const manifest: Manifest = {
     format: FORMAT,
-    schema: SCHEMA_VERSION,
+    schema: SCHEMA_VERSIONS.at(-1) ?? '',
     createdAt: new Date(org.now()).toISOString(),
     seq,
     users: await count(view, 'accounts'),
@@ -119,14 +120,26 @@ export async function backup(
   { force = false } = {},
   progress: Progress = silent,
 ): Promise<Manifest> {
-  if (!force && existsSync(file)) {
+  await access(dirname(file), constants.W_OK);
+  const existing = statSync(file, { throwIfNoEntry: false });
+  if (existing && !existing.isFile()) {
+    throw new Error(`${file} is not a file. Name the tar file to write`);
+  }
+  if (existing && !force) {
     throw new Error(`${file} already exists. Pass --force to replace it`);
   }
   const partial = `${file}.${process.pid}.partial`;
   const tar = pack();
   try {
     const [written, filled] = await Promise.allSettled([
-      pipeline(tar, createWriteStream(partial, { flags: 'wx', mode: 0o600 })),
+      pipeline(
+        tar,
+        createWriteStream(partial, {
+          flags: 'wx',
+          mode: 0o600,
+          highWaterMark: CHUNK_BYTES,
+        }),
+      ),
       org.database
         .snapshot(view => fill(org, view, tar, progress))
         .then(
@@ -146,8 +159,9 @@ export async function backup(
     if (filled.status === 'rejected') {
       throw filled.reason;
     }
-    await flush(partial, 'r+');
+    await flushFile(partial);
     await rename(partial, file);
+    await flushFolder(dirname(file));
     return filled.value;
   } finally {
     await rm(partial, { force: true });

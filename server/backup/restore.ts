@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { extract, type Extract } from 'tar-stream';
-import { newEpoch, SCHEMA_VERSION } from '../database/migrations';
+import { newEpoch, SCHEMA_VERSIONS } from '../database/migrations';
 import { COPIED_TABLES, type Db } from '../database/tables';
 import type { Organisation } from '../organisation';
 import { silent, type Progress } from '../progress';
@@ -68,8 +68,8 @@ async function readManifest(archive: Archive): Promise<Manifest> {
     throw new Error('The file is not an execdocs backup');
   }
   const { data } = manifestSchema.safeParse(await archive.jsonOf(first));
-  if (data?.format !== FORMAT || data.schema !== SCHEMA_VERSION) {
-    throw new Error('The backup was made by another version of execdocs');
+  if (data?.format !== FORMAT || !SCHEMA_VERSIONS.includes(data.schema)) {
+    throw new Error('The backup was made by a newer version of execdocs');
   }
   return data;
 }

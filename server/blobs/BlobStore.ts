@@ -19,4 +19,8 @@ export interface BlobStore {
   /** Resolves once the bytes are durable. If `chunks` throws, nothing is kept. */
   add(chunks: Chunks): Promise<StoredBlob>;
   read(key: string, span?: Span): Promise<Readable>;
+  /** Lends the bytes as a file on this machine, for another process to read. */
+  withFile(key: string, use: (path: string) => Promise<void>): Promise<void>;
+  /** One that is not there is no error. */
+  remove(key: string): Promise<void>;
 }

@@ -1,16 +1,8 @@
-import { mkdir, open, rename } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { access, mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import { CHUNK_BYTES, flushFile, flushFolder } from '../disk';
 import type { BlobStore } from './BlobStore';
 import { spool } from './spool';
-
-export async function flush(path: string, flags: 'r' | 'r+') {
-  const handle = await open(path, flags);
-  await handle.sync().finally(() => handle.close());
-}
-
-/** Makes a folder's new entries durable. Windows cannot open a folder, and needs no such step. */
-const flushFolder = async (path: string) =>
-  process.platform === 'win32' ? undefined : flush(path, 'r');
 
 export function diskBlobs(folder: string, scratch: string): BlobStore {
   const pathOf = (key: string) => join(folder, key.slice(0, 2), key);
@@ -18,13 +10,22 @@ export function diskBlobs(folder: string, scratch: string): BlobStore {
     add: chunks =>
       spool(scratch, chunks, async (path, { key }) => {
         const shelf = dirname(pathOf(key));
-        await flush(path, 'r+');
+        await flushFile(path);
         if (await mkdir(shelf, { recursive: true, mode: 0o700 })) {
           await flushFolder(folder);
         }
         await rename(path, pathOf(key));
         await flushFolder(shelf);
       }),
-    read: async (key, span) => (await open(pathOf(key))).createReadStream(span),
+    read: async (key, span) =>
+      (await open(pathOf(key))).createReadStream({
+        ...span,
+        highWaterMark: CHUNK_BYTES,
+      }),
+    async withFile(key, use) {
+      await access(pathOf(key));
+      await use(resolve(pathOf(key)));
+    },
+    remove: key => rm(pathOf(key), { force: true }),
   };
 }

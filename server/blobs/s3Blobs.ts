@@ -1,9 +1,10 @@
 import { AwsClient } from 'aws4fetch';
 import { openAsBlob } from 'node:fs';
+import { resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import { causeOf } from '../causeOf';
-import type { BlobStore } from './BlobStore';
+import type { BlobStore, Span } from './BlobStore';
 import { spool } from './spool';
 
 export interface S3Settings {
@@ -35,6 +36,13 @@ export function s3Blobs(
     return reply;
   }
 
+  async function read(key: string, span?: Span) {
+    const { body } = await call(key, {
+      headers: span ? { range: `bytes=${span.start}-${span.end}` } : {},
+    });
+    return Readable.fromWeb(body as ReadableStream);
+  }
+
   return {
     add: chunks =>
       spool(scratch, chunks, async (path, { key }) => {
@@ -45,11 +53,12 @@ export function s3Blobs(
         });
         await reply.arrayBuffer();
       }),
-    async read(key, span) {
-      const { body } = await call(key, {
-        headers: span ? { range: `bytes=${span.start}-${span.end}` } : {},
-      });
-      return Readable.fromWeb(body as ReadableStream);
+    read,
+    async withFile(key, use) {
+      await spool(scratch, await read(key), path => use(resolve(path)));
+    },
+    async remove(key) {
+      await call(key, { method: 'DELETE' });
     },
   };
 }

@@ -75,10 +75,8 @@ export async function serve(
     ocrFolder: ocrData && resolve(ocrData),
     onSkipped: (page, err) => log.warn({ page, err }, "skipped a page's text"),
   });
-  texts = new TextQueue(
-    org,
-    (pdf, signal) => reader.read(pdf, signal),
-    err => log.warn({ err }, "could not read a file's text"),
+  texts = new TextQueue(org, reader.read.bind(reader), err =>
+    log.warn({ err }, "could not read a file's text"),
   );
   void texts.wake();
 

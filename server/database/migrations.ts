@@ -123,16 +123,29 @@ async function start(db: Db) {
     .execute();
 }
 
-const migrations: Record<string, Migration> = { '001-start': { up: start } };
+async function upkeep(db: Db) {
+  await db.schema.alterTable('receipts').addColumn('at', 'bigint').execute();
+  await db.schema.alterTable('texts').addColumn('recognised', 'text').execute();
+  await createTable(db, 'erased', ['key'], { key: 'text', at: 'bigint' });
+}
 
-/** The name of the newest migration: the format version of the database. */
-export const SCHEMA_VERSION = Object.keys(migrations).at(-1) ?? '';
+/** A restore inserts an older backup's rows as they are, so a migration may add only what can be null. */
+const migrations: Record<string, Migration> = {
+  '001-start': { up: start },
+  '002-upkeep': { up: upkeep },
+};
+
+/** The format versions of the database, oldest first. */
+export const SCHEMA_VERSIONS = Object.keys(migrations);
 
 export async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error('The database belongs to a newer version of execdocs');
+  }
   if (error) {
     throw error;
   }

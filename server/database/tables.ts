@@ -16,9 +16,16 @@ export interface Tables {
   };
   /** When each audience last had reason to look at a record: it changed, came or went. */
   feed: { audience: string; entity: Entity; id: string; seq: number };
-  /** The reply to each outbox item that was applied. */
-  receipts: { userId: string; itemId: string; reply: string };
+  /** The reply to each outbox item that was applied. Those of release 0.1.0 have no time. */
+  receipts: {
+    userId: string;
+    itemId: string;
+    reply: string;
+    at: number | null;
+  };
   blobs: { key: string; size: number; type: string };
+  /** The files that `prune` has lately taken out of `blobs`. */
+  erased: { key: string; at: number };
   /** The desks that have uploaded a blob, and so may name it. */
   uploads: { key: string; desk: string };
   /** The records that name a blob. Whoever sees one may read it. */
@@ -27,6 +34,8 @@ export interface Tables {
   texts: {
     key: string;
     body: string | null;
+    /** The JSON of the pages that OCR has read so far. */
+    recognised: string | null;
     attempts: number;
     leaseEnd: number;
   };
@@ -60,6 +69,7 @@ export const TABLE_KEYS = {
   feed: ['audience', 'entity', 'id'],
   receipts: ['itemId', 'userId'],
   blobs: ['key'],
+  erased: ['key'],
   uploads: ['key', 'desk'],
   mentions: ['key', 'entity', 'id'],
   texts: ['key'],

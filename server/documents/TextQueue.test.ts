@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { tinyPdf } from '../testing/tinyPdf';
 import { openOffice, type Office } from '../testing/office';
 import { loadDocument } from './loadDocument';
@@ -39,8 +40,8 @@ test('two servers read each file once, small ones first', async () => {
   const short = [await office.load(), await office.load()];
   expect(await textOf(long)).toBe(202);
   const sizes: number[] = [];
-  const read = async (pdf: Uint8Array) => {
-    sizes.push(pdf.length);
+  const read = async (path: string) => {
+    sizes.push(statSync(path).size);
     return TEXT;
   };
   await Promise.all([queueWith(read).wake(), queueWith(read).wake()]);
@@ -53,15 +54,18 @@ test('two servers read each file once, small ones first', async () => {
   ]);
 });
 
-test('a stop hands the file back for the next start', async () => {
+test('a stop hands the file back, with what OCR has read, for the next start', async () => {
   const document = await office.load();
-  const first: TextQueue = queueWith(async (_pdf, signal) => {
+  const first: TextQueue = queueWith(async (_path, signal, recognised = {}) => {
+    recognised[0] = { text: 'First' };
     void first.stop();
     throw signal.reason;
   });
   await first.wake();
   expect(await textOf(document)).toBe(202);
-  await queueWith(async () => TEXT).wake();
+  const read = jest.fn().mockResolvedValue(TEXT);
+  await queueWith(read).wake();
+  expect(read.mock.calls[0][2]).toEqual({ 0: { text: 'First' } });
   expect(await textOf(document)).toEqual(TEXT);
 });
 
@@ -76,7 +80,7 @@ test('a file that fails three times is given up, and storage that is down is not
     }
   }
   const down = jest
-    .spyOn(office.org.blobs, 'read')
+    .spyOn(office.org.blobs, 'withFile')
     .mockRejectedValue(new Error('Down'));
   await rounds(5);
   down.mockRestore();

@@ -1,14 +1,12 @@
-import type { FileText } from '../../src/domain/wire';
 import type { Tables } from '../database/tables';
 import type { Organisation } from '../organisation';
+import type { Recognised, TextReader } from '../text/TextReader';
 
 /** A server that dies holds its file no longer than this. */
 export const LEASE_MS = 15_000;
 const TICK_MS = LEASE_MS / 3;
 const MAX_ATTEMPTS = 3;
 const NEVER = Number.MAX_SAFE_INTEGER;
-
-type ReadText = (pdf: Uint8Array, signal: AbortSignal) => Promise<FileText>;
 
 type Job = Tables['texts'];
 
@@ -21,7 +19,7 @@ export class TextQueue {
 
   constructor(
     private readonly org: Organisation,
-    private readonly readText: ReadText,
+    private readonly readText: TextReader['read'],
     private readonly onError: (error: unknown) => void,
   ) {}
 
@@ -71,49 +69,38 @@ export class TextQueue {
     }
   }
 
-  private async work({ key, attempts, leaseEnd }: Job) {
+  private async work(job: Job) {
+    const { key, attempts, leaseEnd } = job;
     const { signal } = this.stopping;
-    const renewal = setInterval(() => {
-      const renewed = { leaseEnd: this.org.now() + LEASE_MS };
-      this.update(key, renewed).catch(this.onError);
-    }, TICK_MS);
+    const recognised: Recognised = JSON.parse(job.recognised ?? '{}');
+    const keep = (fields: Partial<Job>) =>
+      this.update(key, { ...fields, recognised: JSON.stringify(recognised) });
+    const renewal = setInterval(
+      () => keep({ leaseEnd: this.org.now() + LEASE_MS }).catch(this.onError),
+      TICK_MS,
+    );
     let fetched = false;
     try {
-      const pdf = await this.fetch(key);
-      fetched = true;
-      const text =
-        attempts < MAX_ATTEMPTS
-          ? await this.readText(pdf, signal)
-          : { pages: [] };
-      await this.update(key, { body: JSON.stringify(text), leaseEnd: NEVER });
+      await this.org.blobs.withFile(key, async path => {
+        fetched = true;
+        const text =
+          attempts < MAX_ATTEMPTS
+            ? await this.readText(path, signal, recognised)
+            : { pages: [] };
+        const body = JSON.stringify(text);
+        await this.update(key, { body, recognised: null, leaseEnd: NEVER });
+      });
     } catch (error) {
       // Neither a stop nor storage that is down is the file's fault.
       if (signal.aborted) {
-        await this.update(key, { attempts, leaseEnd });
+        await keep({ attempts, leaseEnd });
         return;
       }
       this.onError(error);
-      if (!fetched) {
-        await this.update(key, { attempts });
-      }
+      await keep(fetched ? {} : { attempts });
     } finally {
       clearInterval(renewal);
     }
-  }
-
-  /** Fills one buffer: joining chunks would hold a large file several times over. */
-  private async fetch(key: string) {
-    const { size } = await this.org.db
-      .selectFrom('blobs')
-      .select('size')
-      .where('key', '=', key)
-      .executeTakeFirstOrThrow();
-    const pdf = Buffer.alloc(size);
-    let filled = 0;
-    for await (const chunk of await this.org.blobs.read(key)) {
-      filled += (chunk as Buffer).copy(pdf, filled);
-    }
-    return pdf;
   }
 
   private update(key: string, fields: Partial<Job>) {

@@ -4,6 +4,7 @@ import { purposeSchema, type Doc } from '../../src/domain/records/document';
 import { instantSchema } from '../../src/domain/records/fields';
 import { put } from '../../src/domain/rules/rule';
 import { activeManager } from '../accounts/accounts';
+import { recordBlobs } from '../blobs/recordBlobs';
 import { slices } from '../database/slices';
 import { checked, lineUpTo } from '../input';
 import type { Writing } from '../ledger/Writing';
@@ -50,21 +51,18 @@ export async function admit(
     return admitDocument(folders, arrival, receivedAt ?? writing.now);
   });
   await writing.apply(documents.map(document => put('document', document)));
+  await recordBlobs(
+    writing,
+    org.blobs,
+    incoming.map(({ key, size }) => ({ key, size, type: 'application/pdf' })),
+  );
   for (const files of slices(incoming)) {
-    await writing.db
-      .insertInto('blobs')
-      .values(
-        files.map(({ key, size }) => ({ key, size, type: 'application/pdf' })),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
     await writing.db
       .insertInto('texts')
       .values(
         // Any past time is due, and jobs are taken in its order: so small files go first.
         files.map(({ key, size }) => ({
           key,
-          body: null,
           attempts: 0,
           leaseEnd: size,
         })),

@@ -1,6 +1,7 @@
 import { deskOf, type Actor } from '../../src/domain/desk';
 import { LIMITS } from '../../src/domain/limits';
 import type { Chunks } from '../blobs/BlobStore';
+import { recordBlobs } from '../blobs/recordBlobs';
 import { Failure, tooLarge } from '../failure';
 import type { Organisation } from '../organisation';
 
@@ -33,13 +34,9 @@ export async function addMedia(
   chunks: Chunks,
 ): Promise<string> {
   const { key, size } = await org.blobs.add(limited(type, chunks));
-  await org.ledger.write(async ({ db }) => {
-    await db
-      .insertInto('blobs')
-      .values({ key, size, type })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    await db
+  await org.ledger.write(async writing => {
+    await recordBlobs(writing, org.blobs, [{ key, size, type }]);
+    await writing.db
       .insertInto('uploads')
       .values({ key, desk: deskOf(actor) })
       .onConflict(conflict => conflict.doNothing())

@@ -116,6 +116,7 @@ export async function applyPushes(
         userId: push.user.id,
         itemId: push.item.id,
         reply: outcome,
+        at: Date.parse(writing.now),
       });
     }
     outcomes.push(outcome);

@@ -1,6 +1,8 @@
+import { tmpdir } from 'node:os';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import type { BlobStore } from '../blobs/BlobStore';
+import { spool } from '../blobs/spool';
 import { sha256 } from '../sha256';
 
 export function memoryBlobs(): BlobStore {
@@ -21,6 +23,12 @@ export function memoryBlobs(): BlobStore {
         [span ? bytes.subarray(span.start, span.end + 1) : bytes],
         { objectMode: false },
       );
+    },
+    async withFile(key, use) {
+      await spool(tmpdir(), await this.read(key), use);
+    },
+    async remove(key) {
+      stored.delete(key);
     },
   };
 }

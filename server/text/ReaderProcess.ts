@@ -12,7 +12,6 @@ export class ReaderProcess {
     this.child = fork(script, [`${memoryBytes}`], {
       execArgv: [],
       env: {},
-      serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
     this.child.on('error', error => this.ended.abort(error));

@@ -1,7 +1,8 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { PDFDocument, degrees } from '@cantoo/pdf-lib';
 import { build } from 'esbuild';
-import { mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -44,12 +45,18 @@ afterAll(async () => {
   await rm(folder, { recursive: true });
 });
 
+async function saved(bytes: Uint8Array | string) {
+  const path = join(folder, randomUUID());
+  await writeFile(path, bytes);
+  return path;
+}
+
 async function typed(...lines: string[]) {
   const pdf = await PDFDocument.create();
   for (const line of lines) {
     pdf.addPage([400, 100]).drawText(line, { x: 20, y: 50, size: 16 });
   }
-  return pdf.save();
+  return saved(await pdf.save());
 }
 
 const ANGLES = [0, 90, 180];
@@ -58,7 +65,7 @@ const ANGLES = [0, 90, 180];
 async function partlyScanned() {
   const pdfium = await PDFiumLibrary.init();
   const original = await pdfium.loadDocument(
-    await typed('The warehouse lease ends in March'),
+    await readFile(await typed('The warehouse lease ends in March')),
   );
   const { width, height, data } = await original
     .getPage(0)
@@ -66,7 +73,9 @@ async function partlyScanned() {
   const png = Object.assign(new PNG({ width, height }), {
     data: Buffer.from(data),
   });
-  const pdf = await PDFDocument.load(await typed('Covering letter'));
+  const pdf = await PDFDocument.load(
+    await readFile(await typed('Covering letter')),
+  );
   const picture = await pdf.embedPng(new Uint8Array(PNG.sync.write(png)));
   for (const angle of ANGLES) {
     const page = pdf.addPage([400, 100]);
@@ -74,7 +83,7 @@ async function partlyScanned() {
     page.setRotation(degrees(angle));
   }
   pdf.addPage([400, 100]);
-  return pdf.save();
+  return saved(await pdf.save());
 }
 
 async function withReader<T>(
@@ -121,8 +130,25 @@ test('reads text layers, and recognises the pages that have none, whichever way 
   ]);
 });
 
+test('goes on from the pages that were recognised before', async () => {
+  const recognised = {
+    1: { text: 'Earlier' },
+    2: { text: '' },
+    3: { text: 'Too' },
+  };
+  const { pages } = await reader.read(await partlyScanned(), never, recognised);
+  expect(pages.map(({ text }) => text)).toEqual([
+    'Covering letter',
+    'Earlier',
+    '',
+    'Too',
+    '',
+  ]);
+  expect(Object.keys(recognised)).toEqual(['1', '2', '3', '4']);
+});
+
 test('refuses a file that is no PDF, and goes on to the next', async () => {
-  await expect(reader.read(Buffer.from('not a PDF'), never)).rejects.toThrow(
+  await expect(reader.read(await saved('not a PDF'), never)).rejects.toThrow(
     'Invalid PDF',
   );
   expect((await reader.read(await typed('Next'), never)).pages[0]?.text).toBe(
@@ -161,7 +187,7 @@ test('stops when told to', async () => {
 });
 
 const corpus = sharedFile('corpus/pdf');
-const sample = (name: string) => readFile(join(corpus!, name));
+const sample = (name: string) => join(corpus!, name);
 
 (corpus ? describe : describe.skip)(
   'public samples (skipped without ../shared/corpus)',
@@ -171,7 +197,7 @@ const sample = (name: string) => readFile(join(corpus!, name));
       ['cjk-noembed-sjis.pdf', 'あいうえお'],
       ['libreoffice-letter.pdf', 'Lorem ipsum'],
     ])('%s has %s', async (name, words) => {
-      const { pages } = await reader.read(await sample(name), never);
+      const { pages } = await reader.read(sample(name), never);
       expect(pages[0]).toEqual({
         text: expect.stringContaining(words),
         source: 'text',
@@ -179,9 +205,9 @@ const sample = (name: string) => readFile(join(corpus!, name));
     });
 
     test('a file with a password has no pages', async () => {
-      expect(
-        await reader.read(await sample('password-user.pdf'), never),
-      ).toEqual({ pages: [] });
+      expect(await reader.read(sample('password-user.pdf'), never)).toEqual({
+        pages: [],
+      });
     });
   },
 );

@@ -24,6 +24,9 @@ export interface TextReaderOptions {
   script?: URL;
 }
 
+/** What OCR has read of one file so far, by page. */
+export type Recognised = Record<number, PageReading>;
+
 /** Starting the process takes longer than reading most files, so it waits a while for the next. */
 const LINGER_MS = 10_000;
 
@@ -49,12 +52,17 @@ export class TextReader {
 
   /**
    * A page that passes a cap or cannot be read has the source `none`, and a file with a password
-   * has no pages. Rejects if the file cannot be opened, or on `signal`.
+   * has no pages. Rejects if the file cannot be opened, or on `signal`. OCR adds each page to
+   * `recognised` and skips those already there, so that an interrupted file need not start again.
    */
-  async read(pdf: Uint8Array, signal: AbortSignal): Promise<FileText> {
+  async read(
+    path: string,
+    signal: AbortSignal,
+    recognised: Recognised = {},
+  ): Promise<FileText> {
     clearTimeout(this.lingering);
     try {
-      return { pages: await this.readPages(pdf, signal) };
+      return { pages: await this.readPages(path, signal, recognised) };
     } finally {
       this.lingering = setTimeout(() => this.close(), LINGER_MS).unref();
     }
@@ -65,11 +73,18 @@ export class TextReader {
     this.process = undefined;
   }
 
-  private async readPages(pdf: Uint8Array, signal: AbortSignal) {
+  private async readPages(
+    path: string,
+    signal: AbortSignal,
+    recognised: Recognised,
+  ) {
     const { caps, options } = this;
     const deadline = Date.now() + caps.fileMs;
     const open = () =>
-      this.perform({ kind: 'open', pdf, ocrFolder: options.ocrFolder }, signal);
+      this.perform(
+        { kind: 'open', path, ocrFolder: options.ocrFolder },
+        signal,
+      );
     const pages: FileText['pages'] = Array.from(
       { length: Number(await open()) },
       () => ({
@@ -77,6 +92,12 @@ export class TextReader {
         source: 'none',
       }),
     );
+    const readPage = async (kind: 'text' | 'ocr', page: number) => {
+      if (!this.process) {
+        await open();
+      }
+      return (await this.perform({ kind, page }, signal)) as PageReading;
+    };
     let room = caps.fileChars;
     let failures = 0;
 
@@ -94,13 +115,10 @@ export class TextReader {
           return pages;
         }
         try {
-          if (!this.process) {
-            await open();
-          }
-          const read = (await this.perform(
-            { kind, page },
-            signal,
-          )) as PageReading;
+          const read =
+            kind === 'ocr'
+              ? (recognised[page] ??= await readPage(kind, page))
+              : await readPage(kind, page);
           const text = tidy(read.text.slice(0, Math.min(room, caps.pageChars)));
           if (hasWords(text)) {
             pages[page] = { ...read, text, source: kind };

@@ -1,5 +1,5 @@
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
@@ -99,9 +99,9 @@ export class Ocr {
   constructor(private readonly folder: string | undefined) {}
 
   /** The same file must be given until `closeFile`. A page scanned sideways or upside down is turned. */
-  async read(pdf: Uint8Array, page: number): Promise<PageReading> {
+  async read(path: string, page: number): Promise<PageReading> {
     this.pdfium ??= await PDFiumLibrary.init();
-    this.document ??= await this.pdfium.loadDocument(pdf);
+    this.document ??= await this.pdfium.loadDocument(await readFile(path));
     let image = await draw(this.document, page);
     if (isBlank(image)) {
       return { text: '' };

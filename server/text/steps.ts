@@ -2,7 +2,7 @@ import type { Scan } from '../../src/domain/text/scan';
 
 /** One thing that the reading process is asked to do. Pages are counted from 0. */
 export type Step =
-  | { kind: 'open'; pdf: Uint8Array; ocrFolder: string | undefined }
+  | { kind: 'open'; path: string; ocrFolder?: string }
   | { kind: 'text' | 'ocr'; page: number };
 
 export interface PageReading {

@@ -32,14 +32,14 @@ function serve(port: NonNullable<typeof parentPort>) {
       await layer?.close();
       ocr?.closeFile();
       file = step;
-      layer = await (await import('./textLayer')).openTextLayer(step.pdf);
+      layer = await (await import('./textLayer')).openTextLayer(step.path);
       return layer?.pages ?? 0;
     }
     if (step.kind === 'text') {
       return { text: await layer!.read(step.page) };
     }
     ocr ??= new (await import('./ocr')).Ocr(file.ocrFolder);
-    return ocr.read(file.pdf, step.page);
+    return ocr.read(file.path, step.page);
   }
 
   port.on('message', (step: Step) =>

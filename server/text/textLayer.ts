@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { getDocumentProxy } from 'unpdf';
 
@@ -12,15 +13,19 @@ const CMAPS = fileURLToPath(new URL('./cmaps/', import.meta.url));
 
 /** Resolves to `undefined` for a file that needs a password. */
 export async function openTextLayer(
-  pdf: Uint8Array,
+  path: string,
 ): Promise<TextLayer | undefined> {
-  // pdf.js takes the buffer over, and OCR may still need the file.
-  const document = await getDocumentProxy(new Uint8Array(pdf), {
-    cMapUrl: CMAPS,
-    cMapPacked: true,
-    standardFontDataUrl: undefined,
-    verbosity: 0,
-  }).catch((error: Error) => {
+  // pdf.js refuses a Buffer, so it gets a plain view of the same memory.
+  const { buffer, byteOffset, length } = await readFile(path);
+  const document = await getDocumentProxy(
+    new Uint8Array(buffer, byteOffset, length),
+    {
+      cMapUrl: CMAPS,
+      cMapPacked: true,
+      standardFontDataUrl: undefined,
+      verbosity: 0,
+    },
+  ).catch((error: Error) => {
     if (error.name !== 'PasswordException') {
       throw error;
     }
