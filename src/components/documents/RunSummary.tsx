@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { tallyRun } from '../../domain/run';
 import { useMe, useSlice } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { holdTaps } from '../../store/tapGuard';
 import { makeStyles, tonesOf, useLook } from '../../theme';
 import { documentsIn } from '../../usecases/documents/followRun';
 import { Button, Icon, ListRow, Screen, Section, Txt } from '../ui';
@@ -43,19 +42,14 @@ export function RunSummary({ ids, control, ...bar }: Props) {
         <Guarded style={styles.buttons}>
           {first && (
             <Button
+              grow
               variant="outline"
               icon="play"
               label={t('documents.run.resume')}
               onPress={() => control.show(first.id)}
             />
           )}
-          <Button
-            label={t('common.done')}
-            onPress={() => {
-              holdTaps();
-              control.leave();
-            }}
-          />
+          <Button grow label={t('common.done')} onPress={control.leave} />
         </Guarded>
       }
     >
@@ -109,7 +103,7 @@ export function RunSummary({ ids, control, ...bar }: Props) {
 }
 
 const useStyles = makeStyles(({ space, radius }) => ({
-  buttons: { gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   verdict: { alignItems: 'center', gap: space.gap, paddingVertical: space.md },
   disc: { padding: space.md, borderRadius: radius.round },
 }));

@@ -14,3 +14,9 @@ export function sayDone(
       : t('common.documents', { count: documents.length });
   return `${what} · ${which}`;
 }
+
+export const sayMoved = (
+  folder: string,
+  documents: readonly Doc[],
+  t: TFunction,
+) => sayDone(t('documents.moved', { folder }), documents, t);

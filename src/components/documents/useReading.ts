@@ -31,7 +31,10 @@ export function useReading(initial?: () => Reading) {
     holdTaps();
     change({ at });
   };
-  const leave = () => change({ at: reading?.at, left: true });
+  const leave = () => {
+    holdTaps();
+    change({ at: reading?.at, left: true });
+  };
 
   const current = useEffectEvent(() => reading ?? { ids: [] });
   const follow = useEffectEvent(show);

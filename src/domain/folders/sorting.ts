@@ -15,21 +15,30 @@ const keyOf = (document: Doc, field: SortField): string | null =>
     ? collationKey(document[field])
     : document[field];
 
-/** Missing dates go last both ways. Ties go newest first, then by number. */
-export function sortDocuments(
-  documents: readonly Doc[],
-  { sortField, sortDir }: Sort,
-): Doc[] {
-  const sign = sortDir === 'asc' ? 1 : -1;
-  return documents
-    .map(document => ({ document, key: keyOf(document, sortField) }))
-    .sort(
-      (a, b) =>
-        (a.key === null || b.key === null
-          ? Number(a.key === null) - Number(b.key === null)
-          : sign * compare(a.key, b.key)) ||
-        compare(b.document.receivedAt, a.document.receivedAt) ||
-        byNumber(a.document, b.document),
-    )
-    .map(({ document }) => document);
+/** A document with what it is sorted by, which is costly to work out. */
+export interface Keyed {
+  document: Doc;
+  key: string | null;
 }
+
+export const keyed = (document: Doc, { sortField }: Sort): Keyed => ({
+  document,
+  key: keyOf(document, sortField),
+});
+
+/** Missing dates go last both ways. Ties go newest first, then by number. */
+export function byKey({ sortDir }: Sort) {
+  const sign = sortDir === 'asc' ? 1 : -1;
+  return (a: Keyed, b: Keyed): number =>
+    (a.key === null || b.key === null
+      ? Number(a.key === null) - Number(b.key === null)
+      : sign * compare(a.key, b.key)) ||
+    compare(b.document.receivedAt, a.document.receivedAt) ||
+    byNumber(a.document, b.document);
+}
+
+export const sortDocuments = (documents: readonly Doc[], sort: Sort): Doc[] =>
+  documents
+    .map(each => keyed(each, sort))
+    .sort(byKey(sort))
+    .map(({ document }) => document);

@@ -29,8 +29,6 @@ export const folders = {
   hideEmpty: 'Hide empty folders',
   newFolder: 'New folder',
   editFolder: 'Edit folder',
-  moveTo: 'Move to folder',
-  nowhereToMove: 'There is no other folder yet',
   order: 'Order of documents',
   sortBy: 'Sort by',
   field: {
@@ -64,6 +62,8 @@ export const folders = {
     tooLong: 'A name has at most {{limit}} characters',
     taken: 'There is already a folder named “{{name}}”',
     fixedName: 'Archive keeps its name. Its colour and icon can change.',
+    moving_one: '{{count}} document will move here',
+    moving_other: '{{count}} documents will move here',
     resetName: 'Reset the name',
     gone: 'This folder was deleted on another device. Save makes it anew.',
   },

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { sayMoved } from '../../components/documents/sayDone';
+import { useBatch } from '../../components/documents/useBatch';
 import { useUndoable } from '../../components/documents/useUndoable';
 import { ColourChoice } from '../../components/folders/editor/ColourChoice';
 import { DeleteFolderDialog } from '../../components/folders/editor/DeleteFolderDialog';
@@ -14,7 +16,11 @@ import { Button, DiscardGuard, Notice, Row, Screen } from '../../components/ui';
 import { useSaving } from '../../components/ui/useSaving';
 import { shorten } from '../../domain/characters';
 import { NO_COUNTS } from '../../domain/folders/counts';
-import { changesBetween, withDefaultName } from '../../domain/folders/draft';
+import {
+  changesBetween,
+  withDefaultName,
+  type FolderDraft,
+} from '../../domain/folders/draft';
 import { tidyName } from '../../domain/folders/names';
 import { LIMITS } from '../../domain/limits';
 import { useFolderSummaries, useSystemNames } from '../../hooks/useFolders';
@@ -23,16 +29,18 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { changeFolder } from '../../usecases/folders/changeFolder';
 import { createFolders } from '../../usecases/folders/createFolders';
 import { deleteFolder } from '../../usecases/folders/deleteFolder';
+import { moveToNewFolder } from '../../usecases/folders/moveToNewFolder';
 import type { ScreenProps } from '../screenSet';
 
 export function FolderEditorScreen({
   navigation,
   route,
 }: ScreenProps<'FolderEditor'>) {
-  const { folderId } = route.params;
+  const { folderId, moving } = route.params;
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const undoable = useUndoable();
+  const batch = useBatch();
   const names = useSystemNames();
   const { folderLayout = 'tiles' } = useUserSettings();
   const summaries = useFolderSummaries();
@@ -64,6 +72,25 @@ export function FolderEditorScreen({
     }
   }
 
+  function store(done: FolderDraft) {
+    if (moving) {
+      return batch(
+        () => moveToNewFolder(workspace, done, moving),
+        moved => sayMoved(tidyName(done.name), moved, t),
+      );
+    }
+    const changes = changesBetween(form.initial, done);
+    return attempt(() =>
+      folder
+        ? changeFolder(
+            workspace,
+            folder.id,
+            withDefaultName(changes, folder, names),
+          )
+        : createFolders(workspace, [done]),
+    );
+  }
+
   function save() {
     const done = form.finish();
     if (done === 'sender') {
@@ -71,24 +98,14 @@ export function FolderEditorScreen({
     } else if (typeof done === 'string') {
       scroller.current?.scrollTo({ y: 0, animated: false });
     } else {
-      const changes = changesBetween(form.initial, done);
-      void leaveAfter(() =>
-        attempt(() =>
-          folder
-            ? changeFolder(
-                workspace,
-                folder.id,
-                withDefaultName(changes, folder, names),
-              )
-            : createFolders(workspace, [done]),
-        ),
-      );
+      void leaveAfter(() => store(done));
     }
   }
 
   return (
     <Screen
       title={t(folderId ? 'folders.editFolder' : 'folders.newFolder')}
+      subtitle={moving && t('folders.editor.moving', { count: moving.length })}
       onClose={navigation.goBack}
       maxWidth={600}
       scrollProps={{ ref: scroller }}

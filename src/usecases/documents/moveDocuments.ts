@@ -1,7 +1,13 @@
 import type { Doc } from '../../domain/records/document';
-import type { Workspace } from '../Workspace';
+import type { Intent, Workspace } from '../Workspace';
 import type { BatchReport } from './batch';
 import { submitBatch } from './submitBatch';
+
+export const moveIntent = ({ id }: Doc, folderId: string): Intent => ({
+  entity: 'document',
+  op: 'update',
+  payload: { id, folderId },
+});
 
 export const moveDocuments = (
   workspace: Workspace,
@@ -12,9 +18,5 @@ export const moveDocuments = (
     workspace,
     documents,
     document => (document.folderId === folderId ? 'alreadyThere' : undefined),
-    ({ id }) => ({
-      entity: 'document',
-      op: 'update',
-      payload: { id, folderId },
-    }),
+    document => moveIntent(document, folderId),
   );

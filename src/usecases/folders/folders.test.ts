@@ -22,6 +22,7 @@ import { moveDocuments } from '../documents/moveDocuments';
 import { changeFolder } from './changeFolder';
 import { createFolders } from './createFolders';
 import { deleteFolder } from './deleteFolder';
+import { moveToNewFolder } from './moveToNewFolder';
 import { reorderFolder } from './reorderFolder';
 
 const ENGLISH = { inbox: 'Inbox', archive: 'Archive' };
@@ -235,4 +236,21 @@ test('counts follow what each user sees', async () => {
     waiting: 1,
     overdue: 1,
   });
+});
+
+it('makes a folder for documents in one step, with one Undo', async () => {
+  const { id, folderId: inbox } = await desk.load();
+  const { workspace } = assistant;
+  const move = () => moveToNewFolder(workspace, draft('Leases'), [id, 'gone']);
+  await workspace.outbox.undo((await move()).itemIds);
+  expect(foldersOn(assistant)).toHaveLength(2);
+  expect(workspace.records.get('document', id)?.folderId).toBe(inbox);
+
+  await move();
+  await desk.clock.advance(HOLD_MS);
+  await desk.settle();
+  const leases = foldersOn(manager).find(({ name }) => name === 'Leases')!;
+  expect(manager.workspace.records.get('document', id)?.folderId).toBe(
+    leases.id,
+  );
 });
