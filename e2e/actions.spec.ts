@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { SETTLE_MS } from '../src/store/tapGuard';
@@ -244,6 +244,7 @@ test('a run on a tablet: reasons, comments, keys, the page and a summary', async
   await office.loadAll([{ ...first!, pages: ['a', 'b', 'c'] }, ...others]);
   const page = await device('manager', { viewport: TABLET });
   await button(page, 'Start with the most urgent').click();
+  await expect(heading(page, '4 documents')).toBeVisible();
   await button(page, 'Page 1 of 3').click();
   await sheet(page).getByRole('textbox').fill('2');
   await button(page, 'Go').click();
@@ -336,4 +337,71 @@ test('swipes, and the assistant’s forwarding and sorting', async ({
   await manager.getByRole('radio', { name: 'Sign 1' }).click();
   await expect(button(manager, 'Paper 3.')).toBeVisible();
   await expect(button(manager, 'Paper 4.')).toBeHidden();
+
+  await swipe(button(manager, 'Paper 3.'), -160);
+  await button(sheet(manager), 'New folder').click();
+  await field(manager, 'Name').fill('Orders');
+  await button(manager, 'Save').click();
+  await expect(shown(manager, 'Moved to Orders · P-3')).toBeVisible();
+});
+
+test('a small phone: a pull syncs, a swipe stays with its document, and the page keeps its room', async ({
+  office,
+  device,
+}) => {
+  const { id } = await office.load({ title: 'Withdrawn soon' });
+  const page = await device('manager', {
+    viewport: { width: 320, height: 568 },
+    hasTouch: true,
+  });
+  await openFolder(page, 'Inbox', 1);
+  const screen = await page.context().newCDPSession(page);
+  const lift = () =>
+    screen.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+  async function drag(right: number, down: number) {
+    await button(page, 'Withdrawn soon').click({ trial: true });
+    for (let step = 0; step <= 8; step++) {
+      await screen.send('Input.dispatchTouchEvent', {
+        type: step ? 'touchMove' : 'touchStart',
+        touchPoints: [
+          { x: 60 + (right * step) / 8, y: 220 + (down * step) / 8 },
+        ],
+      });
+    }
+  }
+
+  const held: Route[] = [];
+  await page.route('**/sync?*', route => held.push(route));
+  await drag(0, 200);
+  await lift();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await page.unrouteAll();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+
+  await drag(160, 0);
+  await office.command(['document', 'withdraw', id]);
+  const lease = await office.load({ title: 'Lease', purpose: 'review' });
+  await expect(button(page, 'Lease')).toBeVisible();
+  await lift();
+  const documentId = lease.id;
+  await office.push('assistant', 'document', 'update', {
+    id: documentId,
+    note: 'They need an answer before the option lapses, which is on Friday.',
+  });
+  await office.push('assistant', 'resolutionDraft', 'create', {
+    documentId,
+    text: 'Agree the terms, but for no more than three years.',
+    executorIds: [],
+  });
+  await button(page, 'Lease').click();
+  await expect(button(page, 'Issue draft')).toBeVisible();
+  const pageHeight = async () =>
+    (await page.locator('iframe').boundingBox())!.height;
+  await expect.poll(pageHeight).toBeGreaterThan(200);
+  await page.setViewportSize({ width: 932, height: 430 });
+  await expect.poll(pageHeight).toBeGreaterThan(300);
 });
