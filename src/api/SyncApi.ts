@@ -3,7 +3,7 @@ import type { SentItem } from '../domain/outboxItem';
 import type { User } from '../domain/records/people';
 import type {
   ErrorBody,
-  FileText,
+  FileTexts,
   LoginBody,
   LoginReply,
   SyncPage,
@@ -43,7 +43,10 @@ export interface TokenKeeper {
 export interface SyncApi {
   login(body: LoginBody): Promise<LoginReply>;
   logout(): Promise<void>;
+  /** Needs no token, so a locked device can ask. Takes the refresh token's SHA-256, in hex. */
+  isRevoked(refreshHash: string): Promise<boolean>;
   me(): Promise<User>;
+  /** With no cursor, a long pull begins with a page of the open work. */
   sync(since: string | null): Promise<SyncPage>;
   /** Resolves to the stored record; for a delete, to its id. */
   push(item: SentItem): Promise<AnyRecord | { id: string }>;
@@ -53,8 +56,7 @@ export interface SyncApi {
     fileKey: string,
     range: ByteRange,
   ): Promise<{ bytes: Uint8Array; size: number }>;
-  /** Resolves to `null` while the server is still reading the file. */
-  fileText(fileKey: string): Promise<FileText | null>;
+  fileTexts(fileKeys: readonly string[]): Promise<FileTexts>;
   /** Calls back whenever the server says "pull now", until the returned function is called. */
   watch(onChange: () => void): () => void;
 }

@@ -38,8 +38,8 @@ async function clientOf(refresh: Answer, call: Answer = [200, { pages: [] }]) {
 test('calls that meet a 401 together share one refresh', async () => {
   const { api, paths } = await clientOf([200, FRESH]);
   await Promise.all([
-    api.fileText('a'),
-    api.fileText('b'),
+    api.downloadMedia('a'),
+    api.me().catch(() => {}),
     api.downloadMedia('c'),
   ]);
   expect(paths.filter(path => path === '/auth/refresh')).toHaveLength(1);

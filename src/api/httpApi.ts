@@ -4,9 +4,10 @@ import { recordSchemas } from '../domain/entities';
 import { idSchema } from '../domain/records/fields';
 import {
   errorBodySchema,
-  fileTextSchema,
+  fileTextsSchema,
   loginReplySchema,
   mediaReplySchema,
+  standingSchema,
   syncPageSchema,
   tokensSchema,
 } from '../domain/wire';
@@ -133,11 +134,16 @@ export function createHttpApi({
       }
     },
 
+    async isRevoked(refreshHash) {
+      const { data } = await json('/auth/standing', { refreshHash });
+      return checked(standingSchema, data).revoked;
+    },
+
     me: async () => checked(recordSchemas.user, (await call('/me')).data),
 
     async sync(since) {
-      const query = since ? `?since=${encodeURIComponent(since)}` : '';
-      return checked(syncPageSchema, (await call(`/sync${query}`)).data);
+      const query = since ? `since=${encodeURIComponent(since)}` : 'first=open';
+      return checked(syncPageSchema, (await call(`/sync?${query}`)).data);
     },
 
     async push({ id, entity, op, payload }) {
@@ -172,10 +178,8 @@ export function createHttpApi({
         : { bytes: body.subarray(start), size: body.length };
     },
 
-    async fileText(fileKey) {
-      const { status, data } = await call(`/files/${fileKey}/text`);
-      return status === 202 ? null : checked(fileTextSchema, data);
-    },
+    fileTexts: async fileKeys =>
+      checked(fileTextsSchema, (await call('/files/text', { fileKeys })).data),
 
     watch: onChange =>
       watchChanges(

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { shownTo, seesOnlyForwarded } from '../domain/desk';
 import type { SearchRequest } from '../domain/search/criteria';
-import { createPace } from '../projections/search/pace';
+import { createPace } from '../repositories/pace';
 import { createFinder } from '../usecases/search/createFinder';
 import { searchOf } from '../usecases/search/searchOf';
 import { useNow } from './useNow';

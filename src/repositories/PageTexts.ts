@@ -81,6 +81,11 @@ export class PageTexts {
     );
   }
 
+  /** The documents whose text is here. */
+  async list(): Promise<string[]> {
+    return (await this.files.list()).map(({ name }) => name);
+  }
+
   remove(documentId: string): Promise<void> {
     return this.files.remove(documentId);
   }

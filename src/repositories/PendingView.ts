@@ -1,7 +1,6 @@
 import { applyItem } from '../domain/applyItem';
-import { archiveIdOf, deskOf, isForwarded } from '../domain/desk';
+import { deskOf } from '../domain/desk';
 import type { Change, Entity, RecordReader } from '../domain/entities';
-import type { Doc } from '../domain/records/document';
 import type { User } from '../domain/records/people';
 import { Refusal } from '../domain/refusal';
 import { isAlike, keyOf } from './change';
@@ -10,6 +9,7 @@ import { Overlay } from './Overlay';
 import { RecordTable } from './RecordTable';
 import type { RecordView } from './RecordView';
 import type { ServerRecords } from './ServerRecords';
+import { countIn, emptyTally, sumOf, totalOf } from './tally';
 
 type Listener = (changes: readonly Change[]) => void;
 
@@ -38,19 +38,20 @@ export class PendingView implements RecordView {
   private readonly listeners = new Set<Listener>();
   private overlay: Overlay;
   private entries: readonly Entry[] = [];
-  private count = { all: 0, forwarded: 0 };
-  private counted?: { list: readonly Doc[]; open: boolean };
+  /** The finished documents among those shown. */
+  private readonly finished = emptyTally();
+  private count = { all: 0, forwarded: 0, byPurpose: emptyTally() };
 
   constructor(
     private readonly server: ServerRecords,
     private readonly signedIn: User,
   ) {
     this.overlay = new Overlay(server.table);
-    server.table.rows().forEach(row => this.shown.apply(row));
+    server.table.rows().forEach(row => this.put(row));
     server.watcher = {
-      changed: changes => changes.length > 0 && this.refresh(changes),
-      loaded: rows => rows.forEach(row => this.shown.apply(row)),
-      archiveOpened: () => {
+      changed: changes => this.refresh(changes),
+      loaded: rows => rows.forEach(row => this.put(row)),
+      loadingEnded: () => {
         this.refresh([...this.overlay.changes.values()]);
         this.emit([]);
       },
@@ -65,8 +66,10 @@ export class PendingView implements RecordView {
   everExisted = () => true;
   revision = (entity: Entity) => this.shown.revision(entity);
   openArchive = () => this.server.openArchive();
-  isArchiveOpen = () => this.server.isArchiveOpen();
-  archiveVersion = () => this.server.cover.version;
+  loadDocuments = (ids: readonly string[]) =>
+    this.server.load(ids.filter(id => !this.get('document', id)));
+  isArchiveOpen = () => this.server.archive.isOpen;
+  archiveVersion = () => this.server.archive.version;
 
   subscribe = (listener: Listener) => {
     this.listeners.add(listener);
@@ -76,19 +79,14 @@ export class PendingView implements RecordView {
   };
 
   archiveCount = () => {
-    const list = this.children('document', archiveIdOf(deskOf(this.me())));
-    const open = this.isArchiveOpen();
-    if (this.counted?.list !== list || this.counted.open !== open) {
-      this.counted = { list, open };
-      const loaded = open
-        ? list
-        : list.filter(({ id }) => !this.server.isShelved(id));
-      const shelved = open ? { all: 0, forwarded: 0 } : this.server.cover;
-      const count = {
-        all: loaded.length + shelved.all,
-        forwarded: loaded.filter(isForwarded).length + shelved.forwarded,
+    const byPurpose = sumOf(this.finished, this.server.archive.unloaded);
+    if (!isAlike(byPurpose, this.count.byPurpose)) {
+      const { all, forwarded } = byPurpose;
+      this.count = {
+        all: totalOf(all),
+        forwarded: totalOf(forwarded),
+        byPurpose,
       };
-      this.count = isAlike(count, this.count) ? this.count : count;
     }
     return this.count;
   };
@@ -129,13 +127,26 @@ export class PendingView implements RecordView {
       const record = this.overlay.get(entity, id) ?? null;
       if (!isAlike(this.shown.get(entity, id) ?? null, record)) {
         const change = { entity, id, record } as Change;
-        this.shown.apply(change);
+        this.put(change);
         changes.set(keyOf(change), change);
       }
     }
     if (changes.size > 0) {
       this.emit([...changes.values()]);
     }
+  }
+
+  private put(change: Change) {
+    if (change.entity === 'document') {
+      const old = this.get('document', change.id);
+      if (old?.status === 'done') {
+        countIn(this.finished, old, -1);
+      }
+      if (change.record?.status === 'done') {
+        countIn(this.finished, change.record, 1);
+      }
+    }
+    this.shown.apply(change);
   }
 
   private emit(changes: readonly Change[]) {

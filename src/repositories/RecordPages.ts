@@ -8,52 +8,69 @@ const ROWS_PER_PAGE = 128;
 type Page = Map<string, Row>;
 type StoredPage = [Entity, AnyRecord][];
 
-/** Records on a store, many to a key. A change rewrites only its page, on `flush`. */
+/**
+ * Records on a store, many to a key. It knows only the pages that have been read, and a change
+ * rewrites only its page, on `flush`.
+ */
 export class RecordPages {
-  private readonly pages: Page[] = [];
+  private readonly pages: (Page | undefined)[] = [];
   private readonly pageOf = new Map<string, number>();
   private readonly unsaved = new Set<number>();
   /** No page before this one has room. */
   private firstWithRoom = 0;
 
-  constructor(private readonly store: TextStore) {}
+  /** Without a `length`, every page must be read before anything is put. */
+  constructor(
+    private readonly store: TextStore,
+    public length = 0,
+  ) {}
 
-  /** Reads the store a page at a time. Run it to the end before anything else. */
-  *load(): Generator<Row[]> {
-    for (let number = 0; ; number += 1) {
-      const stored = readValue<StoredPage>(this.store, `page-${number}`);
-      if (!stored) {
-        return;
+  /** The rows of a page if this is its first reading, and `undefined` past the last page. */
+  read(number: number): Row[] | undefined {
+    if (this.pages[number]) {
+      return [];
+    }
+    const stored = readValue<StoredPage>(this.store, `page-${number}`);
+    if (!stored) {
+      return undefined;
+    }
+    const page: Page = (this.pages[number] = new Map());
+    this.length = Math.max(this.length, number + 1);
+    this.firstWithRoom = Math.min(this.firstWithRoom, number);
+    for (const [entity, record] of stored) {
+      const row = rowOf(entity, record);
+      const key = keyOf(row);
+      // A kill between two page writes can leave a record in both. The next pull brings it again.
+      if (this.pageOf.has(key)) {
+        this.unsaved.add(number);
+      } else {
+        page.set(key, row);
+        this.pageOf.set(key, number);
       }
-      const page: Page = new Map();
-      this.pages.push(page);
-      for (const [entity, record] of stored) {
-        const row = rowOf(entity, record);
-        const key = keyOf(row);
-        // A kill between two page writes can leave a record in both. The next pull brings it again.
-        if (this.pageOf.has(key)) {
-          this.unsaved.add(number);
-        } else {
-          page.set(key, row);
-          this.pageOf.set(key, number);
-        }
-      }
-      yield [...page.values()];
+    }
+    return [...page.values()];
+  }
+
+  /** Reads what is left to read, a page at a time. */
+  *readAll(): Generator<Row[]> {
+    for (let number = 0, rows; (rows = this.read(number)); number += 1) {
+      yield rows;
     }
   }
 
-  has(key: string) {
-    return this.pageOf.has(key);
+  get(key: string): Row | undefined {
+    return this.pages[this.pageOf.get(key) ?? -1]?.get(key);
   }
 
   rows(): Row[] {
-    return this.pages.flatMap(page => [...page.values()]);
+    return this.pages.flatMap(page => (page ? [...page.values()] : []));
   }
 
   put(row: Row) {
     const key = keyOf(row);
     const number = this.pageOf.get(key) ?? this.findRoom();
     (this.pages[number] ??= new Map()).set(key, row);
+    this.length = Math.max(this.length, number + 1);
     this.pageOf.set(key, number);
     this.unsaved.add(number);
   }
@@ -69,7 +86,7 @@ export class RecordPages {
   }
 
   /** Writes in page order, so that a kill leaves no gap. What fails is written by the next flush. */
-  async flush() {
+  async flush(onWritten?: (number: number, rows: readonly Row[]) => void) {
     for (const number of [...this.unsaved].sort((a, b) => a - b)) {
       const rows = [...(this.pages[number]?.values() ?? [])];
       await writeValue<StoredPage>(
@@ -78,11 +95,15 @@ export class RecordPages {
         rows.map(({ entity, record }) => [entity, record]),
       );
       this.unsaved.delete(number);
+      onWritten?.(number, rows);
     }
   }
 
   private findRoom() {
-    while ((this.pages[this.firstWithRoom]?.size ?? 0) >= ROWS_PER_PAGE) {
+    while (
+      this.firstWithRoom < this.length &&
+      (this.pages[this.firstWithRoom]?.size ?? ROWS_PER_PAGE) >= ROWS_PER_PAGE
+    ) {
       this.firstWithRoom += 1;
     }
     return this.firstWithRoom;

@@ -1,48 +1,22 @@
-import { isForwarded } from '../domain/desk';
-import type { Change, Entity } from '../domain/entities';
+import type { Change } from '../domain/entities';
 import type { DevicePorts, TextStore } from '../services/ports';
-import { documentIdOf, isAlike, isRow, keyOf, type Row } from './change';
+import { Archive } from './Archive';
+import { documentIdOf, isAlike, isRow, keyOf, rowOf, type Row } from './change';
 import { RecordPages } from './RecordPages';
 import { RecordTable } from './RecordTable';
-import { rowsToShelve } from './shelving';
-import { readValue, writeValue } from './storedValue';
-
-/** How long loading the archive may keep the screen waiting at a stretch. */
-const SLICE_MS = 12;
-
-const SHELVED: readonly Entity[] = [
-  'document',
-  'annotation',
-  'resolution',
-  'decision',
-  'assignment',
-];
-
-/** What is known of the archive store without opening it. */
-interface ArchiveCover {
-  version: number;
-  all: number;
-  forwarded: number;
-  /** No document in it was received later. */
-  newest: string;
-  /** False while it is being written, and so after a kill in the middle. */
-  settled: boolean;
-}
-
-const EMPTY: ArchiveCover = {
-  version: 0,
-  all: 0,
-  forwarded: 0,
-  newest: '',
-  settled: true,
-};
+import { rowsToShelve, SHELVED } from './shelving';
 
 export interface RecordWatcher {
   changed(changes: readonly Change[]): void;
-  /** Some more of the archive is in the table. */
+  /** One more document from the archive is in the table, with all that hangs from it. */
   loaded(rows: readonly Row[]): void;
-  archiveOpened(): void;
+  loadingEnded(): void;
 }
+
+/** Looking up more ids than this costs more than reading the whole archive. */
+const MOST_LOOKUPS = 400;
+
+type Ports = Pick<DevicePorts, 'storage' | 'clock'>;
 
 /**
  * The records as the server last sent them, on two stores: a small one read at unlock, and an
@@ -51,34 +25,32 @@ export interface RecordWatcher {
  */
 export class ServerRecords {
   readonly table = new RecordTable();
+  readonly archive: Archive;
   watcher?: RecordWatcher;
-  cover: ArchiveCover;
   private readonly hot: RecordPages;
-  private cold?: RecordPages;
-  private opening?: Promise<RecordPages>;
-  /** Keys that leave the archive store once the small one is saved. */
-  private readonly thawed = new Set<string>();
+  private opening?: Promise<void>;
 
-  constructor(
-    private readonly store: TextStore,
-    private readonly ports: Pick<DevicePorts, 'storage' | 'clock'>,
-  ) {
-    this.cover = readValue<ArchiveCover>(store, 'archive') ?? EMPTY;
+  private constructor(store: TextStore, ports: Ports) {
     this.hot = new RecordPages(store);
-    for (const rows of this.hot.load()) {
+    for (const rows of this.hot.readAll()) {
       rows.forEach(row => this.table.apply(row));
     }
+    this.archive = new Archive(store, ports, all => {
+      const rows = all.filter(row => !this.hot.get(keyOf(row)));
+      rows.forEach(row => this.table.apply(row));
+      this.watcher?.loaded(rows);
+    });
   }
 
-  isArchiveOpen() {
-    return !!this.cold || this.cover.version === 0;
-  }
-
-  isShelved(documentId: string) {
-    return (
-      !!this.table.get('document', documentId) &&
-      !this.hot.has(keyOf({ entity: 'document', id: documentId }))
-    );
+  static async open(store: TextStore, ports: Ports) {
+    const records = new ServerRecords(store, ports);
+    if (records.archive.needsRepair) {
+      await records.archive.open();
+      records.hotRows().forEach(row => records.thaw(row));
+      // On a full disk the next pull saves it.
+      await records.save().catch(() => {});
+    }
+    return records;
   }
 
   /** The records that load at unlock. */
@@ -87,34 +59,44 @@ export class ServerRecords {
   }
 
   async openArchive() {
-    if (!this.isArchiveOpen()) {
-      await this.archive();
+    if (!this.archive.isOpen) {
+      await (this.opening ??= this.archive
+        .open()
+        .then(() => this.watcher?.loadingEnded())
+        .finally(() => (this.opening = undefined)));
     }
   }
 
-  /** Opens the archive if any of the changes may concern a record in it. */
+  /** Loads the archived documents that these records are or hang from. */
+  async load(ids: readonly string[]) {
+    if (ids.length > MOST_LOOKUPS) {
+      await this.openArchive();
+    } else if (await this.archive.load(ids)) {
+      this.watcher?.loadingEnded();
+    }
+  }
+
+  /** Loads whatever in the archive the changes may concern. */
   async prepareFor(changes: readonly Change[]) {
-    if (this.isArchiveOpen()) {
-      return;
-    }
-    const arriving = new Set(changes.map(keyOf));
-    if (
-      !this.cover.settled ||
-      changes.some(change => this.mayBeShelved(change, arriving))
-    ) {
-      await this.archive();
+    if (!this.archive.isOpen) {
+      const arriving = new Set(changes.map(keyOf));
+      await this.load(changes.flatMap(each => this.toLoad(each, arriving)));
     }
   }
 
-  /** Shows the changes, and resolves once they are durable. One call at a time. */
-  async commit(incoming: readonly Change[]) {
-    await this.prepareFor(incoming);
+  /** Shows changes that have been prepared for. Neither this nor `save` may overlap another call. */
+  async apply(incoming: readonly Change[]) {
     const changes = incoming.filter(
       ({ entity, id, record }) =>
         !isAlike(this.table.get(entity, id) ?? null, record),
     );
-    this.thaw(changes);
+    if (changes.length === 0) {
+      return;
+    }
     for (const change of changes) {
+      const { entity, id } = change;
+      const record = change.record ?? this.table.get(entity, id)!;
+      this.thaw(rowOf(entity, record));
       this.table.apply(change);
       if (isRow(change)) {
         this.hot.put(change);
@@ -124,127 +106,44 @@ export class ServerRecords {
     }
     this.watcher?.changed(changes);
 
-    if (this.thawed.size > 0 || !this.cover.settled) {
-      await this.writeArchive(async cold => {
-        await this.hot.flush();
-        this.thawed.forEach(key => cold.remove(key));
-        this.thawed.clear();
-        await cold.flush();
-      });
+    const older = rowsToShelve(this.table, this.hot.rows());
+    if (older.size > 0) {
+      await this.archive.shelve(older);
+      older.forEach(rows => rows.forEach(row => this.hot.remove(keyOf(row))));
     }
-    const shelved =
-      changes.length > 0 ? rowsToShelve(this.table, this.hot.rows()) : [];
-    if (shelved.length > 0) {
-      await this.writeArchive(async cold => {
-        for (const row of shelved) {
-          cold.put(row);
-          this.thawed.add(keyOf(row));
-        }
-        await cold.flush();
-        this.thawed.clear();
-        shelved.forEach(row => this.hot.remove(keyOf(row)));
-        await this.hot.flush();
-      });
-    }
-    await this.hot.flush();
   }
 
-  private mayBeShelved(change: Change, arriving: Set<string>) {
-    if (!SHELVED.includes(change.entity) || this.hot.has(keyOf(change))) {
-      return false;
+  /** Resolves once all that has been applied is durable. */
+  save() {
+    return this.archive.save(() => this.hot.flush());
+  }
+
+  private toLoad(change: Change, arriving: Set<string>): string[] {
+    const { entity, id } = change;
+    if (!SHELVED.includes(entity) || this.table.get(entity, id)) {
+      return [];
     }
     if (!isRow(change)) {
-      return true;
+      return [id];
     }
     if (change.entity === 'document') {
-      return change.record.receivedAt <= this.cover.newest;
+      return change.record.receivedAt <= this.archive.newest ? [id] : [];
     }
-    const id = documentIdOf(change);
-    const parent = id && keyOf({ entity: 'document', id });
-    return !!parent && !this.hot.has(parent) && !arriving.has(parent);
+    const parent = documentIdOf(change);
+    return !parent ||
+      this.table.get('document', parent) ||
+      arriving.has(keyOf({ entity: 'document', id: parent }))
+      ? []
+      : [parent];
   }
 
   /** A change to a shelved document, or to what hangs from it, brings them all back. */
-  private thaw(changes: readonly Change[]) {
-    const { cold } = this;
-    if (!cold) {
-      return;
-    }
-    const documents = new Set<string | undefined>();
-    for (const change of changes) {
-      const id = isRow(change) ? documentIdOf(change) : undefined;
-      if (id && cold.has(keyOf({ entity: 'document', id }))) {
-        documents.add(id);
-      }
-      if (cold.has(keyOf(change))) {
-        this.thawed.add(keyOf(change));
+  private thaw(row: Row) {
+    const documentId = documentIdOf(row);
+    for (const each of documentId ? this.archive.takeOut(documentId) : []) {
+      if (!this.hot.get(keyOf(each))) {
+        this.hot.put(each);
       }
     }
-    for (const row of documents.size > 0 ? cold.rows() : []) {
-      const key = keyOf(row);
-      const record = this.table.get(row.entity, row.id);
-      if (record && documents.has(documentIdOf(row))) {
-        this.hot.put({ ...row, record } as Row);
-        this.thawed.add(key);
-      }
-    }
-  }
-
-  private async writeArchive(write: (cold: RecordPages) => Promise<void>) {
-    const cold = await this.archive();
-    const version = this.cover.version + 1;
-    await this.saveCover({ ...this.cover, version, settled: false });
-    await write(cold);
-    const cover = { ...EMPTY, version };
-    for (const { entity, record } of cold.rows()) {
-      if (entity === 'document') {
-        cover.all += 1;
-        cover.forwarded += Number(isForwarded(record));
-        if (record.receivedAt > cover.newest) {
-          cover.newest = record.receivedAt;
-        }
-      }
-    }
-    await this.saveCover(cover);
-  }
-
-  private async saveCover(cover: ArchiveCover) {
-    await writeValue(this.store, 'archive', cover);
-    this.cover = cover;
-  }
-
-  private archive() {
-    return (this.opening ??= this.loadArchive().catch(error => {
-      this.opening = undefined;
-      throw error;
-    }));
-  }
-
-  private async loadArchive() {
-    const { storage, clock } = this.ports;
-    const cold = new RecordPages(await storage.openStore('archive'));
-    let sliceStart = clock.now();
-    for (const page of cold.load()) {
-      const rows: Row[] = [];
-      for (const row of page) {
-        if (this.hot.has(keyOf(row))) {
-          this.thawed.add(keyOf(row));
-        } else {
-          this.table.apply(row);
-          rows.push(row);
-        }
-      }
-      this.watcher?.loaded(rows);
-      if (clock.now() - sliceStart > SLICE_MS) {
-        await new Promise<void>(resolve => clock.after(0, resolve));
-        sliceStart = clock.now();
-      }
-    }
-    const wasOpen = this.isArchiveOpen();
-    this.cold = cold;
-    if (!wasOpen) {
-      this.watcher?.archiveOpened();
-    }
-    return cold;
   }
 }

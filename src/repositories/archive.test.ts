@@ -1,4 +1,4 @@
-import { openDesk, type Desk } from '../../test/support/desk';
+import { openDesk, type Desk, type DeskDevice } from '../../test/support/desk';
 import { approval, create, mark, update } from '../../test/support/intents';
 import type { Doc } from '../domain/records/document';
 import { RECENT_DOCUMENTS } from './shelving';
@@ -35,6 +35,41 @@ async function restarted() {
   await given.phone.restart();
   await given.desk.settle();
   return given;
+}
+
+async function expectWhole(device: DeskDevice, count: number) {
+  const { records } = await device.restart();
+  expect(records.archiveCount().all).toBe(count);
+  await records.openArchive();
+  expect(records.all('decision')).toHaveLength(count);
+  expect(records.all('document')).toHaveLength(count);
+  expect(records.archiveCount().all).toBe(count);
+}
+
+/** Kills a device at one write after another of a pull, and checks it once it has pulled again. */
+async function killAtEachWrite(
+  prepare: () => Promise<DeskDevice>,
+  check: (device: DeskDevice) => Promise<void>,
+) {
+  for (let killed = true, at = 0; killed; at += 1) {
+    const device = await prepare();
+    let writes = 0;
+    killed = await new Promise<boolean>(resolve => {
+      device.disk.beforeWrite = () => {
+        if (writes++ === at) {
+          device.disk.cutOff();
+          resolve(true);
+        }
+      };
+      void device.goOnline().then(() => resolve(false));
+    });
+    device.disk.beforeWrite = () => {};
+    await device.restart();
+    await device.workspace.sync.run();
+    device.goOffline();
+    await check(device);
+    device.kill();
+  }
 }
 
 test('unlock reads only the recent archive, counts it all, and daily work leaves it shut', async () => {
@@ -101,27 +136,91 @@ test('a change or a delete reaches a document in the shut archive', async () => 
   expect(records.get('document', oldest.id)?.note).toBe('Late note');
 });
 
+const pagesRead = (reads: string[]) =>
+  reads.filter(key => key.startsWith('archive page-'));
+
+test('one old document loads whole from its own page, and news of others reads none', async () => {
+  const { desk, phone, oldest } = await restarted();
+  const { records } = phone.workspace;
+  phone.disk.reads = [];
+  const stray = mark((await desk.load()).id);
+  phone.goOffline();
+  desk.server.push(phone.user, { ...stray, id: 'made' });
+  desk.server.push(phone.user, { ...stray, op: 'delete', id: 'erased' });
+  await phone.goOnline();
+  await records.loadDocuments(['unknown']);
+  expect(phone.disk.opened).not.toContain('archive');
+
+  const heard = jest.fn();
+  records.subscribe(heard);
+  await records.loadDocuments([oldest.id]);
+  expect(heard.mock.calls).toEqual([[[]]]);
+  expect(pagesRead(phone.disk.reads)).toHaveLength(1);
+  expect(records.children('annotation', oldest.id)).toHaveLength(1);
+  expect(records.all('decision')).toHaveLength(RECENT_DOCUMENTS + 1);
+  expect(records.archiveCount().all).toBe(ARCHIVED);
+});
+
+test('more documents move in without the archive being read', async () => {
+  const { desk, phone } = await restarted();
+  phone.goOffline();
+  await fillArchive(desk, RECENT_DOCUMENTS + 1);
+  phone.disk.reads = [];
+  await phone.goOnline();
+  expect(pagesRead(phone.disk.reads)).toHaveLength(1);
+  await expectWhole(phone, ARCHIVED + RECENT_DOCUMENTS + 1);
+});
+
+test('an archive as release 0.1.0 wrote it, with no guide, opens whole and gains one', async () => {
+  const { phone, oldest } = await restarted();
+  phone.goOffline();
+  const store = phone.disk.stores.get('records')!;
+  const { version, newest } = JSON.parse(store.get('archive')!).value;
+  const all = ARCHIVED - RECENT_DOCUMENTS;
+  const value = { version, all, forwarded: 0, newest, settled: true };
+  store.set('archive', JSON.stringify({ format: 1, value }));
+  store.delete('guide-0');
+  expect((await phone.restart()).records.archiveCount().all).toBe(ARCHIVED);
+
+  const { records } = await phone.restart();
+  await records.loadDocuments([oldest.id]);
+  expect(records.all('document')).toHaveLength(RECENT_DOCUMENTS + 1);
+  await expectWhole(phone, ARCHIVED);
+});
+
+test('a kill at any write of a change to a shut archive loses no record', async () => {
+  const { desk, phone, oldest } = await restarted();
+  phone.goOffline();
+  const before = structuredClone(phone.disk.stores);
+  const [, second] = desk.server.records.all('document');
+  desk.server.push(phone.user, { ...mark(second!.id), id: 'late' });
+  desk.server.withdraw(oldest.id);
+  await fillArchive(desk, RECENT_DOCUMENTS + 1);
+  await killAtEachWrite(
+    async () => {
+      const device = await desk.addDevice(phone.user, false);
+      structuredClone(before).forEach((store, name) =>
+        device.disk.stores.set(name, store),
+      );
+      await device.restart();
+      return device;
+    },
+    async device => {
+      const { records } = await device.restart();
+      await records.loadDocuments([second!.id]);
+      expect(records.children('annotation', second!.id)).toHaveLength(1);
+      expect(records.archiveCount().all).toBe(ARCHIVED + RECENT_DOCUMENTS);
+      await records.openArchive();
+      expect(records.all('document')).toHaveLength(ARCHIVED + RECENT_DOCUMENTS);
+      expect(records.children('annotation', oldest.id)).toEqual([]);
+    },
+  );
+});
+
 test('a kill at any write of the first pull loses no record and miscounts none', async () => {
   const { desk } = await deskWithArchive();
-  for (let killed = true, at = 0; killed; at += 1) {
-    const device = await desk.addDevice(desk.manager.user, false);
-    let writes = 0;
-    killed = false;
-    device.disk.beforeWrite = () => {
-      if (writes++ === at) {
-        killed = true;
-        device.disk.cutOff();
-      }
-    };
-    device.connected.set(true);
-    await desk.clock.advance(0);
-    await device.restart();
-    await device.workspace.sync.run();
-    device.goOffline();
-    const { records } = await device.restart();
-    expect(records.archiveCount().all).toBe(ARCHIVED);
-    await records.openArchive();
-    expect(records.all('decision')).toHaveLength(ARCHIVED);
-    expect(records.all('document')).toHaveLength(ARCHIVED);
-  }
+  await killAtEachWrite(
+    () => desk.addDevice(desk.manager.user, false),
+    device => expectWhole(device, ARCHIVED),
+  );
 });

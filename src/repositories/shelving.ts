@@ -1,8 +1,18 @@
 import { hasAssistant } from '../domain/desk';
-import type { RecordReader } from '../domain/entities';
+import type { Entity, RecordReader } from '../domain/entities';
+import { naturalSort, sortDocuments } from '../domain/folders/sorting';
 import type { Doc } from '../domain/records/document';
 import { needsTranscript } from '../domain/resolutions/transcript';
 import { documentIdOf, type Row } from './change';
+
+/** A document, and what leaves the loaded records with it. */
+export const SHELVED: readonly Entity[] = [
+  'document',
+  'annotation',
+  'resolution',
+  'decision',
+  'assignment',
+];
 
 /** How many archived documents stay loaded at least. Twice as many set off a move to the archive store. */
 export const RECENT_DOCUMENTS = 200;
@@ -24,22 +34,23 @@ export function isUnfinished(records: RecordReader, row: Row): boolean {
   }
 }
 
-/** The rows that need not stay loaded: finished documents, but for the newest, and all that hangs from them. */
-export function rowsToShelve(records: RecordReader, rows: Row[]): Row[] {
+/** The rows that need not stay loaded, by document: finished ones, but for the top of Archive's list. */
+export function rowsToShelve(
+  records: RecordReader,
+  rows: Row[],
+): Map<string, Row[]> {
   const busy = new Set(
     rows.filter(row => isUnfinished(records, row)).map(documentIdOf),
   );
   const finished = rows.flatMap((row): Doc[] =>
     row.entity === 'document' && !busy.has(row.id) ? [row.record] : [],
   );
-  if (finished.length <= 2 * RECENT_DOCUMENTS) {
-    return [];
-  }
-  const older = new Set<string | undefined>(
-    finished
-      .sort((a, b) => (a.receivedAt < b.receivedAt ? 1 : -1))
+  const older = new Map<string, Row[]>();
+  if (finished.length > 2 * RECENT_DOCUMENTS) {
+    sortDocuments(finished, naturalSort('receivedAt'))
       .slice(RECENT_DOCUMENTS)
-      .map(({ id }) => id),
-  );
-  return rows.filter(row => older.has(documentIdOf(row)));
+      .forEach(({ id }) => older.set(id, []));
+    rows.forEach(row => older.get(documentIdOf(row) ?? '')?.push(row));
+  }
+  return older;
 }

@@ -1,4 +1,5 @@
 import { SignedOutError, UnreachableError } from '../api/SyncApi';
+import { deskOf } from '../domain/desk';
 import { isAlike } from '../repositories/change';
 import type { Entry } from '../repositories/outboxFile';
 import { DiskFullError } from '../services/ports';
@@ -6,7 +7,7 @@ import { coalesce } from './coalesce';
 import { Downloads } from './Downloads';
 import { hasFailed, isQuiet, isStalled } from './entries';
 import { steadySignal } from './steadySignal';
-import { pull } from './pull';
+import { pull, type PullHooks } from './pull';
 import { Sender } from './Sender';
 import type { SyncParts } from './SyncParts';
 import { BURST_MS, POLL_MS, POLL_UNREACHABLE_MS } from './timing';
@@ -32,6 +33,7 @@ export class SyncLoop {
   private readonly sender: Sender;
   private lastPull: PullOutcome = 'done';
   private lastSent = -Infinity;
+  private paused = false;
   private stopped = false;
   private cancelPoll?: () => void;
   private cancelSend?: () => void;
@@ -75,7 +77,9 @@ export class SyncLoop {
 
   readonly run = coalesce(async () => {
     try {
-      await this.round();
+      do {
+        await this.round();
+      } while (this.paused && this.isLive());
     } catch (error) {
       if (error instanceof SignedOutError) {
         this.signOut(error);
@@ -131,6 +135,23 @@ export class SyncLoop {
     this.lastSent = answered ? this.parts.ports.clock.now() : this.lastSent;
   }
 
+  /** A first pull brings the waiting work at its start, and must not hold up what the user does with it. */
+  private readonly hooks: PullHooks = {
+    onPage: () => {
+      void this.downloads.prefetch();
+    },
+    shouldPause: async () => {
+      const { api, bookmark, view } = this.parts;
+      return (
+        !this.isLive() ||
+        (!bookmark.place.loaded &&
+          this.sender.hasDue() &&
+          // News that an assistant has been linked to another desk would come only at the end.
+          deskOf(await api.me()) === deskOf(view.me()))
+      );
+    },
+  };
+
   private isInBurst() {
     const since = this.parts.ports.clock.now() - this.lastSent;
     return this.lastPull === 'done' && since >= 0 && since < BURST_MS;
@@ -138,8 +159,11 @@ export class SyncLoop {
 
   private async pull() {
     const before = this.lastPull;
+    this.paused = false;
     try {
-      await this.downloads.withRoom(() => pull(this.parts, this.publish));
+      this.paused = !(await this.downloads.withRoom(() =>
+        pull(this.parts, this.hooks),
+      ));
       this.lastPull = 'done';
     } catch (error) {
       if (error instanceof SignedOutError) {

@@ -1,4 +1,5 @@
 import { HttpError, BadReplyError, type SyncApi } from '../api/SyncApi';
+import { MAX_TEXT_KEYS, type FileTexts } from '../domain/wire';
 import type { Indexer } from '../projections/search/Indexer';
 import type { Filter } from '../projections/search/store/entry';
 import type { PageTexts } from '../repositories/PageTexts';
@@ -6,7 +7,7 @@ import type { RecordView } from '../repositories/RecordView';
 import type { Clock } from '../services/ports';
 
 export interface TextFetcherParts {
-  api: Pick<SyncApi, 'fileText'>;
+  api: Pick<SyncApi, 'fileTexts'>;
   records: RecordView;
   texts: PageTexts;
   indexer: Indexer;
@@ -18,9 +19,9 @@ const WITHOUT_TEXT: Filter = {
   accepts: facets => facets.kind === 'document' && !facets.hasText,
 };
 
-const AT_ONCE = 4;
-/** Texts are indexed a round at a time, so that fetching cannot run far ahead. */
-const ROUND = 40;
+/** Of a request's files, so many may be ones that were asked for before. */
+const MOST_AGAIN = MAX_TEXT_KEYS / 4;
+const SAVED_AT_ONCE = 16;
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
 
@@ -75,14 +76,14 @@ export class TextFetcher {
       : undefined;
   }
 
-  /** Resolves to whether any text arrived. */
+  /** One request, whose texts are indexed before the next. Resolves to whether to go straight on. */
   private async fetchRound() {
     const { indexer, clock } = this.parts;
     const { index, failed } = indexer.state.current();
     if (!index || failed) {
       return false;
     }
-    const lacking = index.list(WITHOUT_TEXT, this.waiting.size + ROUND);
+    const lacking = index.list(WITHOUT_TEXT, this.waiting.size + MAX_TEXT_KEYS);
     const listed = new Set(lacking);
     this.waiting.forEach((_, id) => listed.has(id) || this.waiting.delete(id));
     // Each kind has its own share: a new document's text must not wait behind a whole archive.
@@ -91,43 +92,59 @@ export class TextFetcher {
       .sort(([, a], [, b]) => a.wait - b.wait)
       .map(([id]) => id);
     const unasked = lacking.filter(id => !this.waiting.has(id));
-    const due = [...again.slice(0, ROUND), ...unasked.slice(0, ROUND)];
-    let arrived = false;
-    for (let at = 0; at < due.length && !this.isStopped; at += AT_ONCE) {
-      const some = await Promise.all(
-        due.slice(at, at + AT_ONCE).map(id => this.fetchOne(id)),
-      );
-      arrived ||= some.includes(true);
-    }
-    return arrived;
+    const due = [...again.slice(0, MOST_AGAIN), ...unasked];
+    return due.length > 0 && this.fetch(due.slice(0, MAX_TEXT_KEYS));
   }
 
-  private async fetchOne(id: string) {
-    const { api, records, texts, indexer, clock } = this.parts;
-    if (!indexer.backlog.isWhole(id)) {
-      await records.openArchive();
+  private async fetch(ids: readonly string[]) {
+    const { api, records, texts, indexer } = this.parts;
+    await records.loadDocuments(ids);
+    const keys = ids.map(id => records.get('document', id)?.fileKey);
+    const asked = [...new Set(keys.flatMap(key => key ?? []))];
+    const reply =
+      asked.length > 0
+        ? await api.fileTexts(asked).catch(error => allPending(error, asked))
+        : { texts: [], pending: [] };
+    const pending = new Set([undefined, ...reply.pending]);
+    const pagesOf = new Map(
+      reply.texts.map(each => [each.fileKey, each.pages]),
+    );
+
+    const arrived = ids.flatMap((id, at) => {
+      const pages = pagesOf.get(keys[at] ?? '');
+      // One that arrived waits too, in case its text cannot be kept.
+      if (pages || pending.has(keys[at])) {
+        this.putOff(id);
+      }
+      return pages ? { id, pages } : [];
+    });
+    while (arrived.length > 0 && !this.isStopped) {
+      await Promise.all(
+        arrived.splice(0, SAVED_AT_ONCE).map(async ({ id, pages }) => {
+          await texts.save(id, pages);
+          indexer.backlog.addText(
+            id,
+            pages.map(({ text }) => text),
+          );
+        }),
+      );
     }
-    const document = records.get('document', id);
-    const text =
-      document && (await api.fileText(document.fileKey).catch(asNotYet));
+    return reply.texts.length > 0;
+  }
+
+  private putOff(id: string) {
     const wait = Math.min(
       LONGEST_WAIT_MS,
       (this.waiting.get(id)?.wait ?? 0) * 1.5 || FIRST_WAIT_MS,
     );
-    this.waiting.set(id, { wait, until: clock.now() + wait });
-    if (!text) {
-      return false;
-    }
-    await texts.save(id, text.pages);
-    indexer.backlog.addText(id);
-    return true;
+    this.waiting.set(id, { wait, until: this.parts.clock.now() + wait });
   }
 }
 
-/** A refusal concerns one file, and must not hold back the others. */
-function asNotYet(error: unknown): null {
+/** After a refusal the files wait their turn, so that they cannot hold back the others. */
+function allPending(error: unknown, pending: string[]): FileTexts {
   if (error instanceof HttpError || error instanceof BadReplyError) {
-    return null;
+    return { texts: [], pending };
   }
   throw error;
 }

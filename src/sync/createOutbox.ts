@@ -96,6 +96,11 @@ export function createOutbox(
   return {
     submit,
     closes,
+    forwards: (documentId: string) =>
+      queue.entries.some(
+        ({ payload }) =>
+          payload.id === documentId && payload.forwardedByAssistant === true,
+      ),
     waiting: queue.waiting,
     overtaken: queue.overtaken,
 

@@ -11,18 +11,40 @@ import { recover } from './recover';
 import type { SyncParts } from './SyncParts';
 import { RETRY_MS } from './timing';
 
-async function fetchPage(parts: SyncParts, since: string | null) {
+/** A long pull saves this seldom: each save rewrites the whole of the small store. */
+const PAGES_PER_SAVE = 8;
+
+export interface PullHooks {
+  /** After each page but the last. */
+  onPage(): void;
+  /** Asked between pages. */
+  shouldPause(): Promise<boolean>;
+}
+
+/** Asks at once, and gives the page when it is awaited. */
+function askFor(parts: SyncParts, since: string | null) {
   const asked = parts.ports.clock.now();
-  const page = await parts.api.sync(since);
-  await correctClock(parts, page.serverTime, asked);
-  return page;
+  const reply = parts.api.sync(since);
+  // The pull may fail for another reason before it gets to this page.
+  reply.catch(() => {});
+  return async () => {
+    const page = await reply;
+    await correctClock(parts, page.serverTime, asked);
+    return page;
+  };
 }
 
 /** Files go first: after a kill the same deletes come again, but the records naming the files would be gone. */
-async function store(parts: SyncParts, changes: readonly Change[]) {
+async function apply(parts: SyncParts, changes: readonly Change[]) {
   await parts.server.prepareFor(changes);
+  reviveWhatWaited(parts, changes);
   await removeFilesOf(parts, changes);
-  await parts.server.commit(changes);
+  await parts.server.apply(changes);
+}
+
+async function store(parts: SyncParts, changes: readonly Change[]) {
+  await apply(parts, changes);
+  await parts.server.save();
 }
 
 /** The old cursor stays until the end, so a kill on the way starts the recovery again. */
@@ -30,7 +52,7 @@ async function startOver(parts: SyncParts, first: SyncPage) {
   let page = first;
   let changes = changesIn(page);
   while (page.hasMore) {
-    page = await fetchPage(parts, page.lastSyncAt);
+    page = await askFor(parts, page.lastSyncAt)();
     changes = (page.restored ? [] : changes).concat(changesIn(page));
   }
   const { differences, strays } = await recover(parts, changes);
@@ -39,7 +61,10 @@ async function startOver(parts: SyncParts, first: SyncPage) {
 }
 
 /** A refused item gets another chance when a record that it needs arrives. */
-function reviveWhatWaited({ queue, server }: SyncParts, changes: Change[]) {
+function reviveWhatWaited(
+  { queue, server }: SyncParts,
+  changes: readonly Change[],
+) {
   if (queue.entries.some(isRefused)) {
     const arriving = new Set(
       changes
@@ -92,28 +117,53 @@ async function dropStrays(parts: SyncParts) {
   }
 }
 
-/** Brings the device's copy up to date, a page at a time. The cursor is saved after its records. */
-export async function pull(parts: SyncParts, onPage: () => void) {
-  const { bookmark, queue } = parts;
-  let page: SyncPage;
-  do {
-    page = await fetchPage(parts, bookmark.place.cursor);
-    if (page.restored) {
-      await startOver(parts, page);
-      break;
+/** Takes in pages until the last, a pause or a restore. The cursor is saved after its records. */
+async function followPages(parts: SyncParts, hooks: PullHooks) {
+  const { bookmark, server } = parts;
+  let { cursor, loaded, strays } = bookmark.place;
+  const save = async () => {
+    await server.save();
+    await bookmark.move({ cursor, loaded, strays });
+  };
+  let next: ReturnType<typeof askFor> | undefined = askFor(parts, cursor);
+  try {
+    for (let count = 0; ; count += 1) {
+      const page: SyncPage = await next();
+      if (page.restored) {
+        return page;
+      }
+      // The next page travels while this one is taken in.
+      next =
+        page.hasMore && !(await hooks.shouldPause())
+          ? askFor(parts, page.lastSyncAt)
+          : undefined;
+      const changes = changesIn(page);
+      await apply(parts, changes);
+      cursor = page.lastSyncAt;
+      loaded ||= !page.hasMore;
+      strays = strays.filter(id => !changes.some(change => change.id === id));
+      if (!next) {
+        return page;
+      }
+      hooks.onPage();
+      if (count % PAGES_PER_SAVE === 0) {
+        await save();
+      }
     }
-    const changes = changesIn(page);
-    reviveWhatWaited(parts, changes);
-    await store(parts, changes);
-    await bookmark.move({
-      cursor: page.lastSyncAt,
-      loaded: bookmark.place.loaded || !page.hasMore,
-      strays: bookmark.place.strays.filter(
-        id => !changes.some(change => change.id === id),
-      ),
-    });
-    onPage();
-  } while (page.hasMore);
+  } finally {
+    await save();
+  }
+}
+
+/** Brings the device's copy up to date. Resolves to false if it paused on the way. */
+export async function pull(parts: SyncParts, hooks: PullHooks) {
+  const { queue } = parts;
+  const page = await followPages(parts, hooks);
+  if (page.restored) {
+    await startOver(parts, page);
+  } else if (page.hasMore) {
+    return false;
+  }
 
   // Nothing is pushed during a pull, so it has brought the result of every accepted item.
   const isAccepted = (entry: Entry) => entry.stage === 'accepted';
@@ -123,4 +173,5 @@ export async function pull(parts: SyncParts, onPage: () => void) {
   }
   await parkOtherDesks(parts);
   await dropStrays(parts);
+  return true;
 }

@@ -29,6 +29,8 @@ export interface Outbox {
   undo(itemIds: readonly string[]): Promise<boolean>;
   /** Whether this device closed the document, by an item that waits or was sent since unlock. */
   closes(documentId: string): boolean;
+  /** Whether this device is forwarding the document. */
+  forwards(documentId: string): boolean;
   /** The unsent actions, in order. Marking a document opened is left out. */
   waiting: Signal<readonly Entry[]>;
   /** Gives a failed item a new round of attempts. */

@@ -35,16 +35,13 @@ export async function openWorkspace(
     storage.openStore('local'),
   ]);
   const files = await FileStore.open(ports, outboxStore);
-  const server = new ServerRecords(recordStore, ports);
+  const server = await ServerRecords.open(recordStore, ports);
   const view = new PendingView(server, user);
   const bookmark = new Bookmark(recordStore, ports.clock);
   const queue = new Queue(outboxStore, view);
   const parts: SyncParts = { api, ports, server, view, queue, bookmark, files };
   const loop = new SyncLoop(parts, onSignedOut);
   const outbox = createOutbox(parts, loop.wake);
-  if (!server.cover.settled) {
-    await server.openArchive();
-  }
   loop.start();
 
   const stops: (() => unknown)[] = [];

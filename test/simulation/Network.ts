@@ -80,11 +80,14 @@ export class Network {
     return {
       login: unused,
       logout: unused,
-      me: unused,
-      fileText: unused,
+      isRevoked: unused,
+      me: () => call(async ({ user }) => user),
+      fileTexts: unused,
       sync: since =>
         call(async caller =>
-          syncPageSchema.parse(JSON.parse(await service.pull(caller, since))),
+          syncPageSchema.parse(
+            JSON.parse(await service.pull(caller, since, 'open')),
+          ),
         ),
       push: ({ id, entity, op, payload }) =>
         call(caller => {

@@ -18,6 +18,8 @@ export class MemoryDisk {
   readonly texts = new Map<string, Uint8Array>();
   /** The stores that the running app has opened. */
   opened: string[] = [];
+  /** Set to a list to collect each read, as the store's name and the key. */
+  reads?: string[];
   /** The most that stores and files may hold together. */
   capacity = Infinity;
   /** Runs before each write, and may kill the app with `cutOff`. */
@@ -87,7 +89,10 @@ export class MemoryDisk {
         this.stores.set(name, store);
         this.opened.push(name);
         return {
-          get: key => store.get(key),
+          get: key => {
+            this.reads?.push(`${name} ${key}`);
+            return store.get(key);
+          },
           set: (key, value) =>
             write(value.length - (store.get(key)?.length ?? 0), () =>
               store.set(key, value),

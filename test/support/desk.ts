@@ -11,7 +11,7 @@ export type DeskDevice = TestDevice<StandInApi>;
 
 export interface DocumentOptions extends Partial<NewDocument> {
   bytes?: Uint8Array;
-  /** What `fileText` gives for each page. */
+  /** What `fileTexts` gives for each page. */
   pageTexts?: string[];
 }
 

@@ -1,73 +1,78 @@
 import type { Change } from '../../domain/entities';
 import { documentIdOf, isRow } from '../../repositories/change';
+import { hashOf } from '../../repositories/hashOf';
 import type { RecordView } from '../../repositories/RecordView';
 import { entryIdOfAssignment } from './entries';
 import { assignmentsOn } from './passages';
 import type { Filter } from './store/entry';
-import { hashOf } from './store/keys';
 import type { SearchIndex } from './store/SearchIndex';
 
 const EVERYTHING: Filter = { accepts: () => true };
 const DOCUMENTS: Filter = { accepts: ({ kind }) => kind === 'document' };
-const ASSIGNMENTS: Filter = { accepts: ({ kind }) => kind === 'assignment' };
+const LOADED_ASSIGNMENTS: Filter = {
+  accepts: facets =>
+    facets.kind === 'assignment' && !(facets.finished && facets.onDocument),
+};
+
+/** So many at once are a page of a long pull, and wait behind what the user has just done. */
+const MANY_CHANGES = 500;
 
 /**
  * The entries that may differ from their records. It is not stored: after a restart the loaded
  * records are compared with the index again, and the archive only if it changed unseen.
  */
 export class Backlog {
-  /** Documents whose page text is saved and not yet indexed. */
-  readonly newTexts = new Set<string>();
+  /** Page text that is saved and not yet indexed, by document. */
+  readonly newTexts = new Map<string, readonly string[]>();
+  /** While an index is built anew: the documents whose text was fetched for the one before. */
+  keptTexts = new Set<string>();
   /** What changed just now goes ahead of what is merely being checked. */
   private readonly changed = new Set<string>();
   private readonly unchecked = new Set<string>();
   private readonly deletedRecords = new Set<string>();
-  /** The documents known to be loaded with all that hangs from them, while the archive is not. */
-  private readonly whole = new Set<string>();
   private readonly names = new Map<string, string>();
   private stage: 'starting' | 'counting' | 'archive' | 'following' = 'starting';
 
   constructor(private readonly records: RecordView) {
-    records.all('document').forEach(({ id }) => this.whole.add(id));
     records.all('contact').forEach(({ id, name }) => this.names.set(id, name));
     this.checkLoaded();
+    this.unchecked.forEach(id => this.isWaiting(id) && this.add(id));
   }
 
   size(): number {
     return this.changed.size + this.unchecked.size;
   }
 
-  /** Whether a document can be read now, with all that hangs from it. */
-  isWhole(id: string): boolean {
-    return this.records.isArchiveOpen() || this.whole.has(id);
+  hasNews(): boolean {
+    return this.changed.size > 0;
   }
 
   add(id: string): void {
     this.changed.add(id);
   }
 
-  addText(documentId: string): void {
-    this.newTexts.add(documentId);
+  addText(documentId: string, pages: readonly string[]): void {
+    this.newTexts.set(documentId, pages);
     this.add(documentId);
   }
 
   note(changes: readonly Change[]): void {
+    const due = changes.length > MANY_CHANGES ? this.unchecked : this.changed;
     for (const change of changes) {
       const { entity, id } = change;
       const documentId = isRow(change)
         ? documentIdOf(change)
         : entity === 'document' && id;
       if (documentId) {
-        this.whole.add(documentId);
-        this.add(documentId);
+        (this.isWaiting(documentId) ? this.changed : due).add(documentId);
       } else if (!change.record) {
         this.deletedRecords.add(id);
       }
       if (entity === 'assignment') {
-        this.add(entryIdOfAssignment(id));
+        due.add(entryIdOfAssignment(id));
       } else if (entity === 'document') {
         assignmentsOn(this.records, id).forEach(each =>
-          this.add(entryIdOfAssignment(each.id)),
+          due.add(entryIdOfAssignment(each.id)),
         );
       } else if (change.entity === 'contact') {
         this.noteContact(id, change.record?.name);
@@ -87,13 +92,13 @@ export class Backlog {
     for (const recordId of this.deletedRecords) {
       index
         .linkedTo(recordId)
-        .filter(id => this.isWhole(id))
+        .filter(id => records.get('document', id))
         .forEach(id => this.add(id));
     }
     this.deletedRecords.clear();
 
     if (this.stage === 'starting') {
-      index.list(ASSIGNMENTS).forEach(id => this.unchecked.add(id));
+      index.list(LOADED_ASSIGNMENTS).forEach(id => this.unchecked.add(id));
       this.stage =
         index.checkpoint() === this.checkpoint() ? 'counting' : 'archive';
     }
@@ -113,17 +118,19 @@ export class Backlog {
       await records.openArchive();
       this.stage = 'following';
       this.checkLoaded();
-      index.list(EVERYTHING).forEach(id => this.unchecked.add(id));
+      [...index.list(EVERYTHING), ...this.keptTexts].forEach(id =>
+        this.unchecked.add(id),
+      );
     }
     return this.size() > 0;
   }
 
   /** Gives out ids, each once. One that changes again meanwhile stays for the next call. */
-  *take(): Generator<string> {
+  *take(onlyNews: boolean): Generator<string> {
     const given = new Set<string>();
     for (const ids of [this.changed, this.unchecked]) {
       for (const id of ids) {
-        if (ids === this.unchecked && this.changed.size > 0) {
+        if (ids === this.unchecked && (onlyNews || this.hasNews())) {
           return;
         }
         if (!given.has(id)) {
@@ -134,6 +141,11 @@ export class Backlog {
         }
       }
     }
+  }
+
+  private isWaiting(documentId: string) {
+    const document = this.records.get('document', documentId);
+    return !!document && document.status !== 'done';
   }
 
   private checkLoaded() {
@@ -158,10 +170,7 @@ export class Backlog {
     ) {
       this.stage = 'archive';
     } else if (name !== before) {
-      this.whole.forEach(documentId => this.unchecked.add(documentId));
-      this.records
-        .all('assignment')
-        .forEach(each => this.unchecked.add(entryIdOfAssignment(each.id)));
+      this.checkLoaded();
     }
   }
 }

@@ -4,7 +4,7 @@ import { createSignal } from '../../services/createSignal';
 import type { Clock, TextStore } from '../../services/ports';
 import { Backlog } from './Backlog';
 import { digestBatch } from './digestBatch';
-import { createPace, type Pace } from './pace';
+import { createPace, type Pace } from '../../repositories/pace';
 import { SearchIndex } from './store/SearchIndex';
 
 export interface IndexState {
@@ -20,6 +20,8 @@ export interface IndexerParts {
   texts: PageTexts;
   clock: Clock;
   openStore(): Promise<TextStore>;
+  /** Meanwhile only the waiting work is indexed, which leaves time for the pull and the user. */
+  isFirstPullRunning(): boolean;
 }
 
 /**
@@ -63,7 +65,7 @@ export class Indexer {
   }
 
   private async work() {
-    const { clock, openStore } = this.parts;
+    const { clock } = this.parts;
     const pace = createPace(clock, () => !this.isStopped);
     const isQuiet = this.isQuiet;
     this.isQuiet = false;
@@ -71,7 +73,7 @@ export class Indexer {
     try {
       // The change that woke us is drawn first.
       await pace.rest();
-      const index = (this.index ??= new SearchIndex(await openStore()));
+      const index = (this.index ??= await this.open());
       if (!this.state.current().index) {
         this.state.set({ index, behind: true, failed: false });
       }
@@ -95,10 +97,25 @@ export class Indexer {
     this.running = undefined;
   }
 
+  private async open() {
+    const index = new SearchIndex(await this.parts.openStore());
+    if (index.checkpoint() === undefined) {
+      this.backlog.keptTexts = new Set(await this.parts.texts.list());
+    }
+    return index;
+  }
+
   private async catchUp(index: SearchIndex, pace: Pace) {
     const { backlog, state } = this;
     while (await backlog.refill(index)) {
-      if (await digestBatch(this.parts, backlog, index, pace)) {
+      const onlyNews = this.parts.isFirstPullRunning();
+      if (onlyNews && !backlog.hasNews()) {
+        if (!state.current().behind) {
+          state.set({ index, behind: true, failed: false });
+        }
+        return;
+      }
+      if (await digestBatch(this.parts, backlog, onlyNews, index, pace)) {
         state.set({
           index,
           behind: state.current().behind || backlog.size() > 0,

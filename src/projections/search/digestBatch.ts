@@ -3,11 +3,11 @@ import type { PageTexts } from '../../repositories/PageTexts';
 import type { RecordView } from '../../repositories/RecordView';
 import type { Backlog } from './Backlog';
 import { entryOf } from './entries';
-import type { Pace } from './pace';
+import type { Pace } from '../../repositories/pace';
 import type { Entry, Facets } from './store/entry';
 import type { SearchIndex } from './store/SearchIndex';
 
-const MOST_ENTRIES = 200;
+const MOST_ENTRIES = 1000;
 const MOST_CHARS = 400_000;
 
 const hasText = (facets: Facets | undefined) =>
@@ -16,14 +16,14 @@ const hasText = (facets: Facets | undefined) =>
 /** Text that can no longer be read is marked as missing, and so gets fetched again. */
 async function withText(
   entry: Entry,
-  texts: PageTexts,
+  read: () => Promise<Iterable<string> | undefined>,
   pace: Pace,
 ): Promise<Entry> {
   const { facets, fields } = entry;
   if (facets.kind !== 'document' || !facets.hasText) {
     return entry;
   }
-  const stored = await texts.read(entry.id);
+  const stored = await read();
   const pages: string[] = [];
   for (const page of stored ?? []) {
     pages.push(page);
@@ -42,6 +42,7 @@ async function withText(
 export async function digestBatch(
   { records, texts }: { records: RecordView; texts: PageTexts },
   backlog: Backlog,
+  onlyNews: boolean,
   index: SearchIndex,
   pace: Pace,
 ): Promise<boolean> {
@@ -53,20 +54,30 @@ export async function digestBatch(
 
   async function compare(id: string) {
     const known = index.lookup(id);
-    const isTextNew = backlog.newTexts.has(id);
-    const entry = entryOf(records, id, isTextNew || hasText(known?.facets));
+    const newText = backlog.newTexts.get(id);
+    const isTextNew = newText !== undefined;
+    const isTextKept = !known && backlog.keptTexts.has(id);
+    const entry = entryOf(
+      records,
+      id,
+      isTextNew || isTextKept || hasText(known?.facets),
+    );
     if (isTextNew) {
       newTexts.push(id);
     }
     if (!entry) {
-      if (isTextNew || known?.facets.kind === 'document') {
+      if (isTextNew || isTextKept || known?.facets.kind === 'document') {
         await texts.remove(id);
       }
       if (known) {
         retag.set(id, null);
       }
     } else if (isTextNew || known?.print !== entry.print) {
-      const whole = await withText(entry, texts, pace);
+      const whole = await withText(
+        entry,
+        async () => newText ?? texts.read(id),
+        pace,
+      );
       chars += whole.fields.flat().reduce((sum, text) => sum + text.length, 0);
       put.push(whole);
     } else if (!isAlike(known.facets, entry.facets)) {
@@ -75,7 +86,7 @@ export async function digestBatch(
   }
 
   try {
-    for (const id of backlog.take()) {
+    for (const id of backlog.take(onlyNews)) {
       taken.push(id);
       await compare(id);
       if (put.length + retag.size >= MOST_ENTRIES || chars >= MOST_CHARS) {

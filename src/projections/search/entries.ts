@@ -2,10 +2,10 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOf } from '../../domain/due';
 import type { Assignment } from '../../domain/records/assignment';
 import type { Doc } from '../../domain/records/document';
+import { hashOf } from '../../repositories/hashOf';
 import type { RecordView } from '../../repositories/RecordView';
 import { assignmentPassages, documentPassages, type Passage } from './passages';
 import type { Entry } from './store/entry';
-import { hashOf } from './store/keys';
 
 /** A document's entry has the document's id. No record's id has a colon. */
 const ASSIGNMENT = 'assignment:';
@@ -64,6 +64,9 @@ function documentEntry(
   );
 }
 
+const isOnDocument = (records: RecordView, { documentId }: Assignment) =>
+  !!documentId && !!records.get('document', documentId);
+
 function assignmentEntry(records: RecordView, assignment: Assignment): Entry {
   const { id, status, dueAt, createdAt, updatedAt } = assignment;
   return toEntry(
@@ -75,6 +78,7 @@ function assignmentEntry(records: RecordView, assignment: Assignment): Entry {
       facets: {
         kind: 'assignment',
         finished: status === 'done' || status === 'cancelled',
+        onDocument: isOnDocument(records, assignment),
       },
     },
     assignment.title,
@@ -84,8 +88,8 @@ function assignmentEntry(records: RecordView, assignment: Assignment): Entry {
 }
 
 /**
- * What the index should hold under an id, but for the text of its pages. An assignment on one of
- * the desk's documents is found through that document, and any other as itself.
+ * What the index should hold under an id, but for the text of its pages. An assignment from a
+ * resolution on one of the desk's documents is found through that document, and any other as itself.
  */
 export function entryOf(
   records: RecordView,
@@ -98,9 +102,8 @@ export function entryOf(
     return document && documentEntry(records, document, hasText);
   }
   const assignment = records.get('assignment', assignmentId);
-  const isOnDocument =
-    assignment?.documentId && records.get('document', assignment.documentId);
-  return assignment && !isOnDocument
+  return assignment &&
+    !(assignment.resolutionId && isOnDocument(records, assignment))
     ? assignmentEntry(records, assignment)
     : undefined;
 }

@@ -8,7 +8,7 @@ import {
   type Hit,
 } from '../../domain/text/spans';
 import { createWordReader, piecesOf } from '../../domain/text/tokens';
-import type { Pace } from './pace';
+import type { Pace } from '../../repositories/pace';
 import type { Passage, PassageSource } from './passages';
 
 export interface Snippet extends MarkedText {

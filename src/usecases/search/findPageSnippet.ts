@@ -1,6 +1,6 @@
 import type { Query, Term } from '../../domain/text/query';
 import { findInPages, type Snippet } from '../../projections/search/explain';
-import { createPace } from '../../projections/search/pace';
+import { createPace } from '../../repositories/pace';
 import type { Workspace } from '../Workspace';
 import { searchOf } from './searchOf';
 

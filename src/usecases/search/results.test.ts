@@ -113,20 +113,22 @@ test('finds every kind of own words, offline, and says where they are from', asy
     ['clause', reviewed, ['annotation', 2, 'Check [clause] four']],
     ['unjust', rejected, ['comment', undefined, '[Unjustified]']],
     ['cheaper', rejected, ['note', undefined, '[Cheaper] elsewhere']],
-    [
-      'supplier',
-      rejected,
-      ['assignment', undefined, 'Find another [supplier]'],
-    ],
   ] as const) {
     expect([
       await found(manager, text),
       await snippetOf(document, text),
     ]).toEqual([[document.number], snippet]);
   }
+  expect([
+    await found(manager, 'supplier'),
+    await snippetOf(rejected, 'supplier'),
+  ]).toEqual([
+    ['Find another supplier', rejected.number],
+    ['assignment', undefined, 'Find another [supplier]'],
+  ]);
   expect(await searchIn(manager, 'quentin')).toMatchObject({
     documents: 2,
-    assignments: 1,
+    assignments: 2,
   });
   expect(await found(manager, 'projector')).toEqual(['Book the hall']);
 
@@ -141,7 +143,7 @@ test('finds every kind of own words, offline, and says where they are from', asy
   expect([
     (await found(manager, 'yates')).length,
     await found(manager, 'zorn'),
-  ]).toEqual([3, []]);
+  ]).toEqual([4, []]);
 });
 
 test('a hit in the text names the page that has the most of the words, as typed', async () => {

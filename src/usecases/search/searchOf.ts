@@ -20,6 +20,10 @@ function openSearch(workspace: Workspace): WorkspaceSearch {
     texts,
     clock,
     openStore: () => storage.openStore('search'),
+    isFirstPullRunning() {
+      const { loaded, online, pullProblem } = sync.summary.current();
+      return !loaded && online && !pullProblem;
+    },
   });
   const isOnline = () => sync.summary.current().online;
   const fetcher = new TextFetcher({
@@ -32,7 +36,7 @@ function openSearch(workspace: Workspace): WorkspaceSearch {
   });
   const stops = [
     indexer.state.subscribe(({ failed }) => failed || fetcher.run()),
-    sync.summary.subscribe(({ online }) => online && fetcher.run()),
+    sync.summary.subscribe(fetcher.run),
     () => indexer.stop(),
     () => fetcher.stop(),
   ];

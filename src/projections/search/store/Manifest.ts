@@ -1,5 +1,5 @@
 import type { TextStore } from '../../../services/ports';
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import { buildSegment } from './buildSegment';
 import type { Entry, Facets } from './entry';
 import { mergeParts, partsToMerge } from './mergeParts';
@@ -9,7 +9,7 @@ import { toChars } from './postings';
 import { Segment, type SegmentPlan } from './Segment';
 
 export interface Update {
-  /** New entries, and those whose words changed. A few hundred at most. */
+  /** New entries, and those whose words changed. A thousand at most. */
   put?: readonly Entry[];
   /** New facets by id, or `null` to remove the entry. */
   retag?: ReadonlyMap<string, Facets | null>;
@@ -17,7 +17,7 @@ export interface Update {
 }
 
 /** Raise it when the layout, the folding or the stemming changes: the index is then built anew. */
-const FORMAT = 1;
+const FORMAT = 2;
 const KEY = 'manifest';
 
 interface Stored {
@@ -27,10 +27,8 @@ interface Stored {
   parts: { plan: SegmentPlan; tags: string; gone: number }[];
 }
 
-const pagesOf = (parts: readonly Part[]) =>
-  parts.flatMap(({ segment: { plan } }) =>
-    plan.stubPages.concat(plan.table.pages),
-  );
+const pagesOf = (plans: readonly { plan: SegmentPlan }[]) =>
+  plans.flatMap(({ plan }) => plan.stubPages.concat(plan.table.pages));
 
 function locateIn(parts: readonly Part[], id: string) {
   for (const [at, part] of parts.entries()) {
@@ -55,7 +53,7 @@ export class Manifest {
     private readonly store: TextStore,
     private readonly pages: Pages,
   ) {
-    const stored = JSON.parse(store.get(KEY) ?? '{}') as Stored;
+    const stored = JSON.parse(store.get(KEY) ?? '{"parts":[]}') as Stored;
     if (stored.format === FORMAT) {
       this.checkpoint = stored.checkpoint;
       stored.facets.forEach(facets => this.tagOf(facets));
@@ -64,7 +62,8 @@ export class Manifest {
           new Part(new Segment(plan, pages), tags, gone),
       );
     }
-    pages.reserve(pagesOf(this.parts));
+    // Those of an older format are blanked by the first update.
+    pages.reserve(pagesOf(stored.parts));
   }
 
   locate(id: string) {
@@ -129,7 +128,7 @@ export class Manifest {
       this.parts = parts;
       this.checkpoint = checkpoint;
     } finally {
-      await this.pages.keepOnly(pagesOf(this.parts));
+      await this.pages.keepOnly(pagesOf(this.parts.map(part => part.segment)));
     }
   }
 

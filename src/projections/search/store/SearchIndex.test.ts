@@ -6,7 +6,7 @@ import {
 import { plainScan } from '../../../../test/support/plainScan';
 import { parseQuery } from '../../../domain/text/query';
 import type { TextStore } from '../../../services/ports';
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import type { Entry, Facets, Filter } from './entry';
 import { SearchIndex } from './SearchIndex';
 

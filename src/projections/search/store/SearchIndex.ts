@@ -2,7 +2,7 @@ import { parseQuery, type Query } from '../../../domain/text/query';
 import { respell } from '../../../domain/text/respell';
 import { createWordReader } from '../../../domain/text/tokens';
 import type { TextStore } from '../../../services/ports';
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import type { Facets, Filter, Stub } from './entry';
 import { Manifest, type Update } from './Manifest';
 import { Matches, RANKS } from './Matches';

@@ -6,7 +6,7 @@ import {
   piecesOf,
   type Word,
 } from '../../../domain/text/tokens';
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import { comesBefore, type Entry, type Stub } from './entry';
 import { LEAF, linkKey, RESPELT, STEM, storable, WORD } from './keys';
 import { LONGEST_NUMBER } from './numberTree';

@@ -2,7 +2,12 @@ import type { DocumentStatus, Purpose } from '../../../domain/records/document';
 
 /** What filters ask about. It changes without the entry's words being read again. */
 export type Facets =
-  | { kind: 'assignment'; finished: boolean }
+  | {
+      kind: 'assignment';
+      finished: boolean;
+      /** If so, once finished it may lie in the archive with its document. */
+      onDocument?: boolean;
+    }
   | {
       kind: 'document';
       purpose: Purpose;

@@ -1,3 +1,5 @@
+import { hashOf } from '../../../repositories/hashOf';
+
 /**
  * The keys of a segment's one sorted table. The first character says what kind of row it is.
  * Both closing marks sort before any letter or digit, so a row precedes all that extend its text.
@@ -26,15 +28,6 @@ export const storable = (text: string): string =>
         String.fromCharCode(half.charCodeAt(0) + 0x800),
       )
     : text;
-
-/** FNV-1a. */
-export function hashOf(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) {
-    hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  }
-  return hash >>> 2;
-}
 
 const LINK_BUCKETS = 4096;
 

@@ -1,4 +1,4 @@
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import { comesBefore, FIELD_COUNT, type Stub } from './entry';
 import { BRANCH, NUMBER } from './keys';
 import type { Pages } from './Pages';

@@ -1,4 +1,4 @@
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import { BRANCH, LEAF, NUMBER } from './keys';
 import { encodePostings, maskLength } from './postings';
 import type { TableRow } from './table';

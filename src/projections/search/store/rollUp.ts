@@ -1,4 +1,4 @@
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import { FIELD_COUNT } from './entry';
 import { BRANCH } from './keys';
 import { encodePostings, readList } from './postings';

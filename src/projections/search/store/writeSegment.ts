@@ -1,4 +1,4 @@
-import type { Pace } from '../pace';
+import type { Pace } from '../../../repositories/pace';
 import type { Stub } from './entry';
 import { WORD } from './keys';
 import { writeNumberTree } from './numberTree';

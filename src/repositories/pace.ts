@@ -1,4 +1,4 @@
-import type { Clock } from '../../services/ports';
+import type { Clock } from '../services/ports';
 
 /** How long background work may keep the screen waiting at a stretch. */
 const SLICE_MS = 8;
