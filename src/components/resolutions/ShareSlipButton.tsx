@@ -4,6 +4,7 @@ import type { Doc } from '../../domain/records/document';
 import type { Resolution } from '../../domain/records/resolution';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useLanguage } from '../../i18n';
+import { lettering } from '../../services/lettering';
 import { shareFile } from '../../services/shareFile';
 import { slipOf } from '../../usecases/resolutions/slipOf';
 import { Button, useToast } from '../ui';
@@ -23,7 +24,10 @@ export function ShareSlipButton({ resolution, document }: Props) {
   async function share() {
     setBusy(true);
     try {
-      const slip = await slipOf(workspace, resolution, document, language);
+      const slip = await slipOf(workspace, resolution, document, {
+        language,
+        lettering,
+      });
       if (slip) {
         const name = `${t('resolutions.title')} ${document.number}.pdf`;
         await shareFile(slip, name, 'application/pdf');

@@ -5,14 +5,13 @@ import {
   popGraphicsState,
   pushGraphicsState,
   rectangle,
-  rgb,
   type PDFDocument,
   type PDFPage,
 } from '@cantoo/pdf-lib';
 import { outlineOf } from '../ink/outline';
 import { SHEET, writtenBand } from '../ink/sheet';
 import { boundsOf, type Stroke } from '../ink/stroke';
-import type { PdfFonts } from '../pdf/embedFonts';
+import { colourOf, type SlipType } from './SlipType';
 import { wrap } from './wrap';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
@@ -23,13 +22,8 @@ const BOTTOM = MARGIN + 12;
 const LEADING = 1.4;
 const MARKER_WIDTH = 22;
 
-const colourOf = (hex: string) => {
-  const value = parseInt(hex.slice(1), 16);
-  const part = (shift: number) => ((value >> shift) & 255) / 255;
-  return rgb(part(16), part(8), part(0));
-};
-const TEXT = colourOf('#111827');
-const FAINT = colourOf('#5f6875');
+const TEXT = '#111827';
+const FAINT = '#5f6875';
 const RULE = colourOf('#d1d5db');
 
 interface TextStyle {
@@ -42,12 +36,14 @@ interface TextStyle {
 
 /** Sets text and ink down A4 pages, and adds a page when one is full. */
 export class SlipPages {
+  /** Every text so far, exactly as it was given. */
+  readonly written: string[] = [];
   private page: PDFPage;
   private y = TOP;
 
   constructor(
     private readonly pdf: PDFDocument,
-    private readonly fonts: PdfFonts,
+    private readonly type: SlipType,
   ) {
     this.page = pdf.addPage(PageSizes.A4);
   }
@@ -74,20 +70,28 @@ export class SlipPages {
   }
 
   text(text: string, { size = 12, bold, faint, marker }: TextStyle = {}) {
-    const font = bold ? this.fonts.bold : this.fonts.regular;
-    const style = { font, size, color: faint ? FAINT : TEXT };
+    const face = { size, bold: !!bold, colour: faint ? FAINT : TEXT };
     const inset = marker === undefined ? 0 : MARKER_WIDTH;
-    const fits = (line: string) =>
-      font.widthOfTextAtSize(line, size) <= WIDTH - inset;
-    wrap(text.normalize('NFC'), fits).forEach((line, index) => {
+    this.written.push(marker ? `${marker} ${text}` : text);
+    if (marker) {
       this.need(size * LEADING);
-      const y = this.y - size;
-      if (marker && index === 0) {
-        this.page.drawText(marker, { ...style, x: MARGIN, y });
+      const { draw } = this.type.paragraph(marker, face);
+      draw(this.page, marker, MARGIN, this.y - size);
+    }
+    for (const words of text.split(/\r\n|[\r\n\u2028\u2029]/)) {
+      const {
+        text: set,
+        rightToLeft,
+        widthOf,
+        draw,
+      } = this.type.paragraph(words, face);
+      for (const line of wrap(set, part => widthOf(part) <= WIDTH - inset)) {
+        this.need(size * LEADING);
+        const x = MARGIN + (rightToLeft ? WIDTH - widthOf(line) : inset);
+        draw(this.page, line, x, this.y - size);
+        this.gap(size * LEADING);
       }
-      this.page.drawText(line, { ...style, x: MARGIN + inset, y });
-      this.gap(size * LEADING);
-    });
+    }
   }
 
   /** Draws the strokes as vectors. Long writing is cut between its lines where there is a gap. */
@@ -132,13 +136,13 @@ export class SlipPages {
 
   footers(textOf: (page: number, pages: number) => string) {
     const pages = this.pdf.getPages();
-    const style = { font: this.fonts.regular, size: 9, color: FAINT };
-    pages.forEach((page, index) =>
-      page.drawText(textOf(index + 1, pages.length), {
-        ...style,
-        x: MARGIN,
-        y: MARGIN - 16,
-      }),
-    );
+    const face = { size: 9, bold: false, colour: FAINT };
+    pages.forEach((page, index) => {
+      const { text, draw } = this.type.paragraph(
+        textOf(index + 1, pages.length),
+        face,
+      );
+      draw(page, text, MARGIN, MARGIN - 16);
+    });
   }
 }

@@ -14,6 +14,8 @@ export const SLIP_WORDING = {
     audio: (length: string) =>
       `A voice message${length} goes with this resolution.`,
     transcript: 'Typed by the assistant',
+    unprintable: (sign: string, file: string) =>
+      `Characters that this slip’s font lacks are shown as ${sign}. The exact text is attached to this PDF as ${file}, and a slip shared from the app prints it in full.`,
     page: (page: number, pages: number) => `Page ${page} of ${pages}`,
   },
   ru: {
@@ -27,6 +29,8 @@ export const SLIP_WORDING = {
     audio: (length: string) =>
       `К резолюции приложено голосовое сообщение${length}.`,
     transcript: 'Расшифровка помощника',
+    unprintable: (sign: string, file: string) =>
+      `Символы, которых нет в шрифте, заменены знаком ${sign}. Точный текст вложен в этот PDF как ${file}; в PDF из приложения он печатается полностью.`,
     page: (page: number, pages: number) => `Страница ${page} из ${pages}`,
   },
 };

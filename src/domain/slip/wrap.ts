@@ -1,22 +1,20 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Breaks text into lines that fit: at spaces where it can, and inside a word that is too long. */
+/** Breaks a paragraph into lines that fit: at spaces where it can, and inside a word that is too long. */
 export function wrap(text: string, fits: (line: string) => boolean): string[] {
-  return text.split(/\r\n|[\r\n\u2028\u2029]/).flatMap(paragraph => {
-    const lines: string[] = [];
-    let line = '';
-    const add = (piece: string, glue: string) => {
-      if (line && !fits(line + glue + piece)) {
-        lines.push(line);
-        line = piece;
-      } else {
-        line += (line && glue) + piece;
-      }
-    };
-    for (const word of paragraph.split(/[ \t]+/)) {
-      const pieces = fits(word) ? [word] : Array.from(splitGraphemes(word));
-      pieces.forEach((piece, index) => add(piece, index ? '' : ' '));
+  const lines: string[] = [];
+  let line = '';
+  const add = (piece: string, glue: string) => {
+    if (line && !fits(line + glue + piece)) {
+      lines.push(line);
+      line = piece;
+    } else {
+      line += (line && glue) + piece;
     }
-    return [...lines, line];
-  });
+  };
+  for (const word of text.split(/ +/)) {
+    const pieces = fits(word) ? [word] : Array.from(splitGraphemes(word));
+    pieces.forEach((piece, index) => add(piece, index ? '' : ' '));
+  }
+  return [...lines, line];
 }

@@ -1,4 +1,4 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, utf8Encode } from '@cantoo/pdf-lib';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { shorten } from '../characters';
@@ -8,7 +8,9 @@ import { embedFonts } from '../pdf/embedFonts';
 import type { Doc } from '../records/document';
 import type { Resolution } from '../records/resolution';
 import { minutesAndSeconds } from '../voice/clip';
+import type { Lettering } from './lettering';
 import { SlipPages } from './SlipPages';
+import { SlipType, UNPRINTABLE } from './SlipType';
 import { SLIP_WORDING, type SlipLanguage } from './wording';
 
 export interface SlipContent {
@@ -17,7 +19,11 @@ export interface SlipContent {
   strokes: readonly Stroke[];
   nameOf(contactId: string): string | undefined;
   language: SlipLanguage;
+  /** Draws what the slip's own font lacks. The server has none. */
+  lettering?: Lettering;
 }
+
+const EXACT_TEXT = 'resolution.txt';
 
 /** A resolution as a PDF of as many pages as it needs. */
 export async function writeSlip({
@@ -26,6 +32,7 @@ export async function writeSlip({
   strokes,
   nameOf,
   language,
+  lettering,
 }: SlipContent): Promise<Uint8Array> {
   const words = SLIP_WORDING[language];
   const name = (id: string) => nameOf(id) ?? words.unknown;
@@ -37,7 +44,8 @@ export async function writeSlip({
   pdf.setAuthor(name(resolution.authorId));
   pdf.setLanguage(language);
   pdf.setCreationDate(parseISO(resolution.createdAt));
-  const pages = new SlipPages(pdf, await embedFonts(pdf));
+  const type = new SlipType(pdf, await embedFonts(pdf), lettering);
+  const pages = new SlipPages(pdf, type);
   const aside = { size: 10.5, faint: true };
 
   pages.text(words.title, { size: 22, bold: true });
@@ -92,9 +100,22 @@ export async function writeSlip({
   pages.rule();
   pages.text(name(resolution.authorId), { bold: true });
   pages.text(spell(resolution.createdAt), aside);
+  if (type.inexact) {
+    await pdf.attach(utf8Encode(pages.written.join('\n')), EXACT_TEXT, {
+      mimeType: 'text/plain',
+    });
+    if (!lettering) {
+      pages.gap(10);
+      pages.text(words.unprintable(UNPRINTABLE, EXACT_TEXT), {
+        size: 10.5,
+        bold: true,
+      });
+    }
+  }
   pages.footers(
     (page, count) =>
       `${shorten(document.number.replace(/\s+/g, ' '), 50)} · ${words.page(page, count)}`,
   );
+  await type.embedPictures();
   return pdf.save();
 }

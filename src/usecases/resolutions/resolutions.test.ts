@@ -248,8 +248,12 @@ test('ink is issued when its picture fails, and no slip is made without the ink'
 
   manager.goOffline();
   const elsewhere = { ...resolution!, inkKey: 'f'.repeat(64) };
-  expect(await slipOf(workspace, elsewhere, document, 'en')).toBeUndefined();
-  expect(await slipOf(workspace, resolution!, document, 'en')).toBeDefined();
+  expect(
+    await slipOf(workspace, elsewhere, document, { language: 'en' }),
+  ).toBeUndefined();
+  expect(
+    await slipOf(workspace, resolution!, document, { language: 'en' }),
+  ).toBeDefined();
 });
 
 test('any one of text, ink and audio is enough, within 4,000 characters over all points', () => {

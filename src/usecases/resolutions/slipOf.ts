@@ -1,7 +1,7 @@
 import { sheetFromBytes } from '../../domain/ink/sheet';
 import type { Doc } from '../../domain/records/document';
 import type { Resolution } from '../../domain/records/resolution';
-import type { SlipLanguage } from '../../domain/slip/wording';
+import type { SlipContent } from '../../domain/slip/writeSlip';
 import type { Workspace } from '../Workspace';
 
 /** The resolution as a PDF, or `undefined` while its handwriting is out of reach. */
@@ -9,7 +9,7 @@ export async function slipOf(
   { files, records }: Workspace,
   resolution: Resolution,
   document: Doc,
-  language: SlipLanguage,
+  print: Pick<SlipContent, 'language' | 'lettering'>,
 ): Promise<Uint8Array | undefined> {
   const ink = resolution.inkKey
     ? await files.readMedia(resolution.inkKey)
@@ -22,7 +22,7 @@ export async function slipOf(
   return writeSlip({
     resolution,
     document,
-    language,
+    ...print,
     strokes: ink ? sheetFromBytes(ink) : [],
     nameOf: id => records.get('contact', id)?.name,
   });
