@@ -18,9 +18,11 @@ interface Props {
   document: Doc;
   query: Query;
   onOpen(): void;
+  /** The documents to list beside this one. */
+  run(): string[] | undefined;
 }
 
-export function DocumentResult({ document, query, onOpen }: Props) {
+export function DocumentResult({ document, query, onOpen, run }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
   const go = useGo();
@@ -76,7 +78,7 @@ export function DocumentResult({ document, query, onOpen }: Props) {
     const find = isInPages
       ? query.terms.map(({ word }) => word.folded)
       : undefined;
-    go.navigate('DocumentViewer', { documentId: id, page, find });
+    go.navigate('DocumentViewer', { documentId: id, page, find, run: run() });
   }
 
   return (

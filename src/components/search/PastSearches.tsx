@@ -84,6 +84,8 @@ export function PastSearches({
 
   return (
     <ScrollView
+      // With nothing in it to press, a keyboard could not scroll it.
+      tabIndex={saved.length + recent.length === 0 ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
       contentContainerStyle={[styles.lists, { paddingBottom }]}

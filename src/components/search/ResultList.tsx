@@ -10,8 +10,9 @@ import {
 import { useSearch } from '../../hooks/useSearch';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { assignmentIdIn } from '../../projections/search/entries';
 import { makeStyles } from '../../theme';
-import { Notice, Skeleton, Txt } from '../ui';
+import { Notice, Skeleton, Txt, useWide } from '../ui';
 import { DISMISS_ON_DRAG } from './dismissOnDrag';
 import { NothingFound } from './NothingFound';
 import { ResultRow } from './ResultRow';
@@ -48,6 +49,12 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search]);
+
+  const wide = useWide();
+  const run = useCallback(
+    () => (wide ? results?.ids.filter(id => !assignmentIdIn(id)) : undefined),
+    [results, wide],
+  );
 
   const isFilling = !failed && (behind || (!loaded && online));
   const retrying = (onPress: () => void) => ({
@@ -93,6 +100,7 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
           entryId={item}
           query={results!.query}
           onOpen={onOpen}
+          run={run}
           onNeedArchive={openArchive}
         />
       )}

@@ -13,11 +13,12 @@ interface Props {
   entryId: string;
   query: Query;
   onOpen(): void;
+  run(): string[] | undefined;
   /** The index knows older archived documents without their being loaded; their cards need them. */
   onNeedArchive(): void;
 }
 
-function ResultRowBody({ entryId, onNeedArchive, ...result }: Props) {
+function ResultRowBody({ entryId, onNeedArchive, run, ...result }: Props) {
   const styles = useStyles();
   const me = useMe();
   const assignmentId = assignmentIdIn(entryId);
@@ -41,7 +42,7 @@ function ResultRowBody({ entryId, onNeedArchive, ...result }: Props) {
     <View style={styles.row}>
       {isShelved && <Skeleton cards={1} />}
       {document && isShown && (
-        <DocumentResult document={document} {...result} />
+        <DocumentResult document={document} run={run} {...result} />
       )}
       {assignment && <AssignmentResult assignment={assignment} {...result} />}
     </View>

@@ -12,9 +12,6 @@ import { searchOf } from '../../usecases/search/searchOf';
 import type { ScreenProps } from '../screenSet';
 import { SearchScreen } from './SearchScreen';
 
-// Its Android side needs a native module at import, and the calendar is not opened here.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const Stack = createNativeStackNavigator<Routes>();
 
 function Opened({ route: { params } }: ScreenProps<'DocumentViewer'>) {
