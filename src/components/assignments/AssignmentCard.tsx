@@ -5,6 +5,7 @@ import { useNames } from '../../hooks/useContacts';
 import { useGo } from '../../hooks/useGo';
 import { useMe } from '../../hooks/useRecords';
 import { makeStyles, useLook } from '../../theme';
+import { Aside } from '../documents/Aside';
 import { Card, Icon, Row, Tap, Txt } from '../ui';
 import { AssignmentHeading } from './AssignmentHeading';
 import { STATUS_TONE } from './status';
@@ -25,6 +26,7 @@ function AssignmentCardBody({ assignment }: { assignment: Assignment }) {
     audioKey,
     attachments,
     comment,
+    transcript,
   } = assignment;
   const others = executorIds.filter(executorId => executorId !== me.id);
   const people = [
@@ -39,6 +41,11 @@ function AssignmentCardBody({ assignment }: { assignment: Assignment }) {
     >
       <Card edge={colours[STATUS_TONE[status]]}>
         <AssignmentHeading assignment={assignment} />
+        {transcript ? (
+          <Txt size="small" numberOfLines={2}>
+            {transcript}
+          </Txt>
+        ) : null}
         <Row>
           <Txt size="small" tone="faint" style={styles.people}>
             {people.filter(Boolean).join(' · ')}
@@ -52,9 +59,9 @@ function AssignmentCardBody({ assignment }: { assignment: Assignment }) {
           ) : null}
         </Row>
         {comment ? (
-          <Txt size="small" tone="secondary" numberOfLines={2}>
+          <Aside icon="comment-text-outline" lines={2}>
             {comment}
-          </Txt>
+          </Aside>
         ) : null}
       </Card>
     </Tap>

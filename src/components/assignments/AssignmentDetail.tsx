@@ -13,6 +13,7 @@ import { useMe } from '../../hooks/useRecords';
 import { useSaving } from '../ui/useSaving';
 import { useUndoable } from '../documents/useUndoable';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { useDates } from '../../i18n';
 import { updateAssignment } from '../../usecases/assignments/updateAssignment';
 import { DuePicker } from '../pickers/DuePicker';
 import { InkAndVoice } from '../resolutions/InkAndVoice';
@@ -37,6 +38,7 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }) {
   const go = useGo();
   const me = useMe();
   const names = useNames();
+  const dates = useDates();
   const undoable = useUndoable();
   const { attempt } = useSaving();
   const leaving = useRef(false);
@@ -78,6 +80,14 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }) {
       );
     }
   }
+
+  const setDue = (dueAt: string | null) =>
+    undoable(
+      () => updateAssignment(workspace, id, { dueAt }),
+      dueAt
+        ? t('assignments.due', { date: dates.weekday(dueAt) })
+        : t('assignments.noDue'),
+    );
 
   return (
     <Screen
@@ -133,12 +143,7 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }) {
       )}
       {isFromDesk(me, assignment) && isOpenAssignment(assignment) && (
         <Section title={t('pickers.dueDate')}>
-          <DuePicker
-            value={assignment.dueAt}
-            onChange={dueAt =>
-              attempt(() => updateAssignment(workspace, id, { dueAt }))
-            }
-          />
+          <DuePicker value={assignment.dueAt} onChange={setDue} />
         </Section>
       )}
       <Field

@@ -16,6 +16,7 @@ export const assignments = {
     cancelled: 'Cancelled',
   },
   due: 'Due {{date}}',
+  noDue: 'Due date removed',
   overdueSince: 'Overdue · {{date}}',
   fromName: 'From {{name}}',
   toNames: 'To {{names}}',

@@ -3,7 +3,7 @@ import type { Workspace } from '../Workspace';
 
 type Changed = Partial<Pick<Assignment, 'status' | 'comment' | 'dueAt'>>;
 
-/** A change of status is held, so that it can be undone. */
+/** A change of status or date is held, so that it can be undone. */
 export const updateAssignment = (
   { outbox }: Workspace,
   id: string,
@@ -11,5 +11,5 @@ export const updateAssignment = (
 ) =>
   outbox.submit(
     [{ entity: 'assignment', op: 'update', payload: { ...changed, id } }],
-    { hold: !!changed.status },
+    { hold: 'status' in changed || 'dueAt' in changed },
   );
