@@ -95,6 +95,13 @@ test('a template goes in at the cursor, and a blank stops Save', async ({
   const page = await device('manager');
   const text = field(page, 'Text');
   await button(page, 'New assignment').click();
+  // Two in a row are set apart, and a second press takes the last one out.
+  await button(page, 'Срочно').click();
+  await button(page, 'Meeting').click();
+  await expect(text).toHaveValue('срочно Arrange a meeting with ‹…› today');
+  await button(page, 'Meeting').click();
+  await expect(text).toHaveValue('срочно');
+
   await text.fill('Да 👍🏽 потом ответить');
   await select(page, 7, 13);
   await button(page, 'Templates').click();
@@ -202,5 +209,5 @@ test('a pinned template closes a document in one tap, and any other in four', as
   await button(page, 'Assignments').click();
   await button(page, /Answer IN-A/).click();
   await button(page, 'Save as template').click();
-  await expect(field(page, 'Text')).toHaveValue(/^Answer \{number\} by /);
+  await expect(field(page, 'Text')).toHaveValue('Answer {number} by {due}');
 });

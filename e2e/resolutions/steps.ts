@@ -19,6 +19,9 @@ export const withSpeech = {
   },
 };
 
+export const TITLE = 'On the warehouse lease';
+export const LETTER = { title: TITLE, purpose: 'review' } as const;
+
 export const MICROPHONE = { permissions: ['microphone'] };
 
 export async function openIn(page: Page, folder: string, title: string) {

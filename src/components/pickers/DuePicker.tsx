@@ -1,11 +1,12 @@
-import { addDays } from 'date-fns/addDays';
-import { nextFriday } from 'date-fns/nextFriday';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '../../domain/due';
-import { dueDayOf } from '../../domain/templates/deadline';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { dayOf, startOf } from '../../domain/due';
+import { dueChoices } from '../../domain/resolutions/dueChoices';
+import { useNow } from '../../hooks/useNow';
 import { useDates } from '../../i18n';
-import { Pill, PillRow } from '../ui';
+import { makeStyles, useLook } from '../../theme';
+import { Pill, Row, useTextScale } from '../ui';
 import { DateField } from './DateField';
 
 interface Props {
@@ -14,36 +15,46 @@ interface Props {
   onChange(value: string | null): void;
 }
 
-const LATER_DAYS = 10;
+const MOST_CHIPS = 3;
+/** With its gap, at the usual size of text. */
+const CHIP_WIDTH = 90;
 
-/** Pressing the chosen date again clears it. */
+/** One line: as many chips as fit, and the calendar. Pressing the chosen date again clears it. */
 export function DuePicker({ value, onChange }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { target } = useLook();
   const dates = useDates();
-  const now = useWorkspace().now();
-  const tomorrow = addDays(now, 1);
-  const friday = dayOf(nextFriday(tomorrow));
-  const later = dueDayOf({ unit: 'calendarDays', days: LATER_DAYS }, now)!;
-  // A day from the calendar or a template takes Friday's place, so that the chips keep to one line.
-  const named =
-    value && value !== dayOf(tomorrow) && value !== later ? value : friday;
-  const chips = new Map([
-    [dayOf(tomorrow), t('common.tomorrow')],
-    [named, dates.weekday(named)],
-    [
-      later,
-      value === later
-        ? dates.weekday(later)
-        : t('pickers.inDays', { count: LATER_DAYS }),
-    ],
-  ]);
+  const now = useNow();
+  const [width, setWidth] = useState(Infinity);
+  const fitting = Math.floor((width - target) / CHIP_WIDTH / useTextScale());
+  const room = Math.max(1, Math.min(MOST_CHIPS, fitting));
+
+  function labelOf(day: string, place: number) {
+    const count = differenceInCalendarDays(startOf(day), now);
+    if (count === 1) {
+      return t('common.tomorrow');
+    }
+    return place === MOST_CHIPS - 1 && day !== value
+      ? t('pickers.inDays', { count })
+      : dates.weekday(day);
+  }
+
   return (
-    <PillRow role="group" aria-label={t('pickers.dueDate')}>
-      {[...chips].map(([day, label]) => (
+    <Row
+      role="group"
+      aria-label={t('pickers.dueDate')}
+      // A hidden screen reports no width.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidth(layout.width || width)
+      }
+    >
+      {dueChoices(now, value, room).map((day, place) => (
         <Pill
           key={day}
-          label={label}
+          label={labelOf(day, place)}
           selected={day === value}
+          style={styles.chip}
           onPress={() => onChange(day === value ? null : day)}
         />
       ))}
@@ -53,6 +64,10 @@ export function DuePicker({ value, onChange }: Props) {
         min={dayOf(now)}
         onChange={onChange}
       />
-    </PillRow>
+    </Row>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  chip: { flexShrink: 1, paddingHorizontal: space.gap - 2 },
+}));

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useNames, useRankedContacts } from '../../hooks/useContacts';
-import { Pill, PillRow, Txt } from '../ui';
+import { makeStyles } from '../../theme';
+import { Pill, PillRow, Row, Txt } from '../ui';
 import { ExecutorSheet } from './ExecutorSheet';
 
 interface Props {
@@ -17,6 +19,7 @@ const OFFERED = 3;
 
 export function ExecutorPicker({ value, onChange, error, scroll }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const contacts = useRankedContacts();
   const names = useNames();
   const [choosing, setChoosing] = useState(false);
@@ -34,28 +37,46 @@ export function ExecutorPicker({ value, onChange, error, scroll }: Props) {
     onChange(
       value.includes(id) ? value.filter(other => other !== id) : [...value, id],
     );
+  // In one line, someone chosen from further down would be out of sight at its end.
+  const order = scroll ? new Set([...others, ...shown]) : shown;
+  const chips = [...order].map(id => (
+    <Pill
+      key={id}
+      label={names([id])}
+      icon={id === value[0] ? 'star' : undefined}
+      accessibilityHint={id === value[0] ? t('pickers.responsible') : undefined}
+      selected={value.includes(id)}
+      style={!scroll && styles.chip}
+      onPress={() => toggle(id)}
+    />
+  ));
+  const add = (
+    <Pill
+      iconOnly
+      icon="account-plus-outline"
+      label={t('pickers.addExecutor')}
+      onPress={() => setChoosing(true)}
+    />
+  );
+  const group = {
+    role: 'group',
+    'aria-label': t('pickers.executors'),
+  } as const;
   return (
     <>
-      <PillRow role="group" aria-label={t('pickers.executors')} scroll={scroll}>
-        {[...shown].map(id => (
-          <Pill
-            key={id}
-            label={names([id])}
-            icon={id === value[0] ? 'star' : undefined}
-            accessibilityHint={
-              id === value[0] ? t('pickers.responsible') : undefined
-            }
-            selected={value.includes(id)}
-            onPress={() => toggle(id)}
-          />
-        ))}
-        <Pill
-          iconOnly
-          icon="plus"
-          label={t('pickers.addExecutor')}
-          onPress={() => setChoosing(true)}
-        />
-      </PillRow>
+      {scroll ? (
+        <Row {...group}>
+          <View style={styles.line}>
+            <PillRow scroll>{chips}</PillRow>
+          </View>
+          {add}
+        </Row>
+      ) : (
+        <PillRow {...group}>
+          {chips}
+          {add}
+        </PillRow>
+      )}
       {error ? (
         <Txt role="alert" size="small" tone="danger">
           {error}
@@ -73,3 +94,8 @@ export function ExecutorPicker({ value, onChange, error, scroll }: Props) {
     </>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  line: { flexShrink: 1 },
+  chip: { flexShrink: 1 },
+}));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { makeStyles } from '../../theme';
@@ -20,8 +20,20 @@ interface Props {
   onEdit(draftId?: string): void;
 }
 
-/** The assistant's draft in the viewer: to read in full, to edit, and to return or withdraw. With none, the user's own unfinished one. */
-export function DraftNotice({ document, onEdit }: Props) {
+/** In a smaller window the draft's buttons are only in its sheet. */
+const ROOM = { width: 360, height: 500 };
+
+/** What is under way on a document: the user's own unfinished work, and the assistant's draft. */
+export const DraftNotice = (props: Props) => (
+  <>
+    <UnfinishedNotice documentId={props.document.id} onEdit={props.onEdit} />
+    <Draft {...props} />
+  </>
+);
+
+/** To read in full, to edit, and to return or withdraw. */
+function Draft({ document, onEdit }: Props) {
+  const { width, height } = useWindowDimensions();
   const { t } = useTranslation();
   const styles = useStyles();
   const workspace = useWorkspace();
@@ -31,9 +43,7 @@ export function DraftNotice({ document, onEdit }: Props) {
   const { draft, issue } = useDraft(document);
   const [reading, setReading] = useState(false);
   if (!draft) {
-    return (
-      <UnfinishedNotice documentId={document.id} onEdit={() => onEdit()} />
-    );
+    return null;
   }
 
   const returned = draft.status === 'returned';
@@ -71,14 +81,17 @@ export function DraftNotice({ document, onEdit }: Props) {
         icon={returned ? 'keyboard-return' : 'account-edit-outline'}
         tone={returned ? 'warning' : 'faint'}
         heading={heading}
+        kind={t(`resolutions.draft.${returned ? 'returnedShort' : 'short'}`)}
         {...gist(draft)}
         {...(returned && draft.remark ? { what: draft.remark, who: '' } : {})}
         onPress={() => setReading(true)}
       />
-      <View style={styles.beside}>
-        <IconButton size={22} {...edit} />
-        <IconButton size={22} {...refuse} />
-      </View>
+      {width >= ROOM.width && height >= ROOM.height && (
+        <View style={styles.beside}>
+          <IconButton size={22} {...edit} />
+          <IconButton size={22} {...refuse} />
+        </View>
+      )}
       <Sheet
         visible={reading}
         title={heading}

@@ -56,6 +56,7 @@ export function PointCard({
         templating={templating}
         index={index}
         caption={null}
+        placeholder={t('resolutions.editor.placeholder')}
         error={error}
         style={styles.text}
         {...(index > 0 && {

@@ -18,6 +18,7 @@ import {
   Screen,
   Txt,
 } from '../ui';
+import { EditorNotices } from './EditorNotices';
 import { InkField } from './InkField';
 import { PointList } from './PointList';
 import { SavedMark } from './SavedMark';
@@ -67,8 +68,13 @@ function Editor({
     kind: 'resolution',
     document,
     points,
-    onChange: next =>
-      change({ points: next, templateId: templateId ?? form.templateId }),
+    usedIds: form.usedIds,
+    onChange: (next, usedIds) =>
+      change({
+        points: next,
+        usedIds,
+        templateId: templateId ?? form.templateId,
+      }),
     startWith,
   });
 
@@ -121,17 +127,12 @@ function Editor({
       }
       scrollProps={{ ...page.scrollProps, contentContainerStyle: styles.page }}
       footer={
-        // Whatever can come or go during writing is shown here, where it cannot move the paper.
         <>
-          {status === 'failed' && (
-            <Notice tone="danger" message={t('resolutions.editor.notSaved')} />
-          )}
-          {fault && fault.kind !== 'tooLong' && (
-            <Notice tone="danger" message={fault.message} />
-          )}
-          {document.status === 'done' && !saving && role === 'manager' && (
-            <Notice message={t('resolutions.editor.alreadyDone')} />
-          )}
+          <EditorNotices
+            document={document}
+            control={control}
+            onStartOver={() => setStartingOver(true)}
+          />
           {/* The hand that writes rests about here. */}
           <Row wrap style={page.writing && styles.inert}>
             <Button
@@ -190,6 +191,7 @@ function Editor({
         onCancel={() => setStartingOver(false)}
         onConfirm={() => {
           setStartingOver(false);
+          templating.reset();
           void control.startOver();
         }}
       />

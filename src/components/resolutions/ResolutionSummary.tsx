@@ -24,6 +24,12 @@ export function ResolutionSummary({ documentId }: { documentId: string }) {
           ? t('resolutions.detail.second')
           : `${t('resolutions.title')} · ${dates.dayAndTime(resolution.createdAt)}`
       }
+      kind={t(
+        resolution.differsFromId
+          ? 'resolutions.detail.secondShort'
+          : 'resolutions.title',
+      )}
+      chevron
       {...gist(resolution)}
       onPress={() =>
         go.navigate('ResolutionDetail', { resolutionId: resolution.id })

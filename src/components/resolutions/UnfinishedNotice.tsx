@@ -1,41 +1,47 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isBlank, wordsOf } from '../../domain/resolutions/form';
+import { wordsOf } from '../../domain/resolutions/form';
+import { useChildren } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { openForm } from '../../usecases/resolutions/openForm';
+import {
+  autosavesOf,
+  unfinishedOn,
+} from '../../usecases/resolutions/autosaves';
 import { Digest } from './Digest';
 import { useGist } from './useGist';
 
 interface Props {
   documentId: string;
-  onEdit(): void;
+  onEdit(draftId?: string): void;
 }
 
-/** Reminds of a resolution that was begun on this device and not saved. */
+/** Reminds of each resolution, or change to a draft, that was begun on this device and not saved. */
 export function UnfinishedNotice({ documentId, onEdit }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const gist = useGist();
-  const form = useSignal(
-    useMemo(
-      () => openForm(workspace, documentId).form,
-      [workspace, documentId],
-    ),
-  );
-  const { what, who } = gist({
-    ...wordsOf(form),
-    inkKey: form.strokes.length > 0,
-    audioKey: form.clip,
+  useSignal(autosavesOf(workspace));
+  // Save spends an autosave, and Undo gives it back.
+  useChildren('resolution', documentId);
+
+  return unfinishedOn(workspace, documentId).map(saved => {
+    const { what, who } = gist({
+      ...wordsOf(saved),
+      inkKey: saved.hasInk,
+      audioKey: saved.clip,
+    });
+    return what ? (
+      <Digest
+        key={saved.id}
+        chevron
+        icon="progress-pencil"
+        tone="warning"
+        heading={t('resolutions.editor.unfinished')}
+        kind={t('resolutions.editor.unfinishedShort')}
+        what={what}
+        who={who}
+        onPress={() => onEdit(saved.draftId)}
+      />
+    ) : null;
   });
-  return isBlank(form) || !what ? null : (
-    <Digest
-      icon="progress-pencil"
-      tone="warning"
-      heading={t('resolutions.editor.unfinished')}
-      what={what}
-      who={who}
-      onPress={onEdit}
-    />
-  );
 }

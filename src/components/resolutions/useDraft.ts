@@ -19,7 +19,7 @@ export function useDraft(document: Doc) {
           label: t('resolutions.draft.issue'),
           icon: 'file-check-outline' as const,
           run: () =>
-            issuing(untitled => issueDraft(workspace, draft, untitled)),
+            issuing(draft, untitled => issueDraft(workspace, draft, untitled)),
         }
       : undefined;
   return { draft, issue };

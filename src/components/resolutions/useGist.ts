@@ -10,11 +10,24 @@ interface Gistable extends Point {
   transcript?: string | null;
 }
 
-/** Puts a resolution or a draft in a line: `what` it says, and `who` is to do it by when. */
-export function useGist() {
+/** Says who is to do something, and by when. */
+export function useWhoAndWhen() {
   const { t } = useTranslation();
   const names = useNames();
   const dates = useDates();
+  return ({ executorIds, dueAt }: Omit<Point, 'text'>) =>
+    [
+      names(executorIds),
+      dueAt && t('resolutions.due', { date: dates.day(dueAt) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+}
+
+/** Puts a resolution or a draft in a line: `what` it says, and `who` is to do it by when. */
+export function useGist() {
+  const { t } = useTranslation();
+  const whoAndWhen = useWhoAndWhen();
   return (record: Gistable) => ({
     what: [
       shorten(
@@ -26,11 +39,6 @@ export function useGist() {
     ]
       .filter(Boolean)
       .join(' · '),
-    who: [
-      names(record.executorIds),
-      record.dueAt && t('resolutions.due', { date: dates.day(record.dueAt) }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    who: whoAndWhen(record),
   });
 }

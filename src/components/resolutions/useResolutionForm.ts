@@ -2,13 +2,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../domain/limits';
 import type { Doc } from '../../domain/records/document';
-import { faultOf, type FormFault } from '../../domain/resolutions/form';
+import {
+  faultOf,
+  wordsOf,
+  type FormFault,
+} from '../../domain/resolutions/form';
 import type { Clip } from '../../domain/voice/clip';
 import { useMe, useRecord } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { draftFor } from '../../usecases/resolutions/drafts';
-import { openForm } from '../../usecases/resolutions/openForm';
+import { resumeForm } from '../../usecases/resolutions/openForm';
 import { issueForm, submitForm } from '../../usecases/resolutions/saveForm';
 import { useInkPicture } from '../ink/useInkPicture';
 import { useToast } from '../ui';
@@ -36,14 +39,7 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
   const { pictureOf, studio } = useInkPicture();
   const [refused, setRefused] = useState(false);
 
-  const [open] = useState(() => {
-    // An assistant has one draft a document, and goes on with it.
-    const own =
-      role === 'assistant'
-        ? draftFor(workspace.records, document.id, role)
-        : undefined;
-    return openForm(workspace, document.id, draftId ?? own?.id);
-  });
+  const [open] = useState(() => resumeForm(workspace, document.id, draftId));
   const form = useSignal(open.form);
   // Once issued, the form is on its way off the screen.
   const issued = !!useRecord('resolution', form.id);
@@ -81,7 +77,7 @@ export function useResolutionForm({ document, draftId, dictate }: Options) {
       if (outcome) {
         setRefused(true);
       } else if (role === 'manager') {
-        const stored = await issuing(untitled =>
+        const stored = await issuing(wordsOf(open.form.current()), untitled =>
           issueForm(workspace, open, pictureOf, untitled),
         );
         outcome = stored ? 'saved' : undefined;

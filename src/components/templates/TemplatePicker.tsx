@@ -8,6 +8,7 @@ import {
   type Setting,
 } from '../../domain/templates/applyTemplate';
 import { SearchSheet } from '../pickers/SearchSheet';
+import { useWhoAndWhen } from '../resolutions/useGist';
 import { EmptyState, ListRow } from '../ui';
 import { NoTemplates } from './NoTemplates';
 
@@ -32,6 +33,11 @@ export function TemplatePicker({
   onClose,
 }: Props) {
   const { t } = useTranslation();
+  const whoAndWhen = useWhoAndWhen();
+  function describe(template: Template) {
+    const whole = summarise(applyTemplate(template, setting).points);
+    return `${shorten(whole.text, 140)}\n${whoAndWhen(whole)}`.trim();
+  }
   return (
     <SearchSheet
       title={t('templates.title')}
@@ -53,10 +59,7 @@ export function TemplatePicker({
       renderItem={template => (
         <ListRow
           title={template.name}
-          subtitle={shorten(
-            summarise(applyTemplate(template, setting).points).text,
-            140,
-          )}
+          subtitle={describe(template)}
           icon={template.pinned ? 'pin' : 'text-box-outline'}
           onPress={() => onPick(template)}
         />

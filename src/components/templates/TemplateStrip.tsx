@@ -9,7 +9,7 @@ const CHIPS = 5;
 /** The likeliest templates as chips, after a button that opens them all. */
 export function TemplateStrip({ templating }: { templating: Templating }) {
   const { t } = useTranslation();
-  const { kind, templates, setting, used, insert } = templating;
+  const { kind, templates, setting, used, insert, toggle } = templating;
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -24,8 +24,8 @@ export function TemplateStrip({ templating }: { templating: Templating }) {
           <Pill
             key={template.id}
             label={template.name}
-            selected={used.includes(template)}
-            onPress={() => insert(template)}
+            selected={used.some(({ id }) => id === template.id)}
+            onPress={() => toggle(template)}
           />
         ))}
       </PillRow>

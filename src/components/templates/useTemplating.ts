@@ -19,9 +19,17 @@ interface Options {
   kind: TemplateKind;
   document?: Doc;
   points: readonly Point[];
-  onChange(points: Point[]): void;
+  /** The templates that have gone into these points so far, by id. */
+  usedIds?: readonly string[];
+  onChange(points: Point[], usedIds: readonly string[]): void;
   /** The id of a template to put in as the form opens. */
   startWith?: string;
+}
+
+interface Insertion {
+  template: Template;
+  before: readonly Point[];
+  after: readonly Point[];
 }
 
 export type Templating = ReturnType<typeof useTemplating>;
@@ -31,6 +39,7 @@ export function useTemplating({
   kind,
   document,
   points,
+  usedIds = [],
   onChange,
   startWith,
 }: Options) {
@@ -41,7 +50,16 @@ export function useTemplating({
   const inputs = useRef(new Map<number, TextInput | null>()).current;
   const [cursor, setCursor] = useState<Place & { forced?: boolean }>();
   const [gap, setGap] = useState<{ kind: Gap; index: number }>();
-  const [used, setUsed] = useState<Template[]>([]);
+  const used = usedIds.flatMap(
+    id => templates.find(each => each.id === id) ?? [],
+  );
+  const [last, setLast] = useState<Insertion>();
+  // Until anything else changes, the latest template can be taken out again.
+  const fresh =
+    last?.after.length === points.length &&
+    last.after.every((point, nth) => point === points[nth])
+      ? last
+      : undefined;
 
   function place(): Place {
     const index =
@@ -57,21 +75,42 @@ export function useTemplating({
   }
 
   function insert(template: Template, at = place()) {
-    const filled = applyTemplate(template, setting, points, at);
+    // Where the user has not put the cursor, they have had no chance to type a space.
+    const runsOn =
+      (fresh ?? !cursor) &&
+      at.start === at.end &&
+      /\S$/.test(points[at.index]!.text.slice(0, at.start));
+    const body = runsOn ? ` ${template.body}` : template.body;
+    const filled = applyTemplate({ ...template, body }, setting, points, at);
     setGap(
       filled.gap === 'blank'
         ? undefined
         : filled.gap && { kind: filled.gap, index: filled.cursor.index },
     );
     if (filled.gap !== 'tooLong') {
-      onChange(filled.points);
+      onChange(filled.points, [...usedIds, template.id]);
       setCursor({ ...filled.cursor, forced: true });
-      setUsed([...used, template]);
+      setLast({ template, before: points, after: filled.points });
       noteTemplateUse(
         workspace,
         template.id,
         document ? [document.sender] : [],
       );
+    }
+  }
+
+  function reset() {
+    setLast(undefined);
+    setCursor(undefined);
+    setGap(undefined);
+  }
+
+  function toggle(template: Template) {
+    if (fresh?.template.id === template.id) {
+      onChange([...fresh.before], usedIds.slice(0, -1));
+      reset();
+    } else {
+      insert(template);
     }
   }
 
@@ -96,7 +135,7 @@ export function useTemplating({
     const followed = followFields(before.current, points, setting, used);
     before.current = points;
     if (followed) {
-      onChange(followed);
+      onChange(followed, usedIds);
     }
   });
 
@@ -124,14 +163,18 @@ export function useTemplating({
     cursor,
     gap: gap && { ...gap, message: gapMessage() },
     insert,
+    /** Puts a template in, or takes it out if it was the last change. */
+    toggle,
+    reset,
     moveCursor: setCursor,
     type(index: number, text: string) {
-      setCursor(last => last && { ...last, forced: false });
-      setGap(last => (last?.kind === 'tooLong' ? undefined : last));
+      setCursor(now => now && { ...now, forced: false });
+      setGap(now => (now?.kind === 'tooLong' ? undefined : now));
       onChange(
         points.map((point, nth) =>
           nth === index ? { ...point, text } : point,
         ),
+        usedIds,
       );
     },
     /** Call before saving. If a blank is unfilled, it says so, puts the cursor there and returns true. */

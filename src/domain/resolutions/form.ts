@@ -1,8 +1,12 @@
 import { fitsIn } from '../characters';
 import type { Stroke } from '../ink/stroke';
-import { pointsOf, summarise } from '../instruction';
+import { pointsOf, sameInstruction, summarise } from '../instruction';
 import { LIMITS } from '../limits';
-import type { Instruction, Point } from '../records/resolution';
+import {
+  instructionSchema,
+  type Instruction,
+  type Point,
+} from '../records/resolution';
 import { EMPTY_POINT } from '../templates/applyTemplate';
 import type { PlayableClip } from '../voice/clip';
 
@@ -15,8 +19,12 @@ export interface ResolutionForm {
   documentId: string;
   /** The assistant's draft that it started from. */
   draftId?: string;
+  /** What that draft said at the time. */
+  drafted?: Instruction;
   /** The template that the editor was last opened with. */
   templateId?: string;
+  /** The templates in its text, whose executor and date follow the fields. */
+  usedIds?: readonly string[];
   points: readonly Point[];
   strokes: readonly Stroke[];
   /** The draft's handwriting, for as long as it is left as it was. */
@@ -40,6 +48,7 @@ export const startForm = (
   id,
   documentId,
   draftId: draft?.id,
+  drafted: draft && instructionSchema.parse(draft),
   points: draft ? pointsOf(draft) : [EMPTY_POINT],
   strokes: [],
   draftInk: draft?.inkKey
@@ -48,6 +57,10 @@ export const startForm = (
   clip: draft ? clipOf(draft) : null,
   retake: null,
 });
+
+/** Whether the draft has been rewritten since the form was started from it. */
+export const isBehind = ({ drafted }: ResolutionForm, draft: Instruction) =>
+  !!drafted && !sameInstruction(drafted, draft);
 
 const hasInkOrVoice = (form: ResolutionForm) =>
   form.strokes.length > 0 || !!(form.draftInk ?? form.clip ?? form.retake);
@@ -59,7 +72,7 @@ export const isBlank = (form: ResolutionForm): boolean =>
   !hasInkOrVoice(form) && !form.points.some(isFilled);
 
 /** The form's words as they are stored. A point left wholly empty is dropped. */
-export function wordsOf({ points }: ResolutionForm) {
+export function wordsOf({ points }: Pick<ResolutionForm, 'points'>) {
   const filled = points
     .filter(isFilled)
     .map(point => ({ ...point, text: point.text.trim() }));

@@ -11,8 +11,8 @@ import {
   type TemplateKind,
   type TemplatePoint,
 } from '../records/template';
-import { EMPTY_POINT, templatePointsOf, type Subject } from './applyTemplate';
-import { bodyFrom } from './placeholders';
+import { EMPTY_POINT, templatePointsOf, type Setting } from './applyTemplate';
+import { bodyFrom, type Placeholder } from './placeholders';
 import type { TemplateFields } from './starterTemplates';
 
 /** A template while it is being edited. */
@@ -70,39 +70,53 @@ export function problemsOf({ name, points }: TemplateForm) {
   };
 }
 
-/** A template that would have given these points: the document's details become placeholders, and dates working days. */
+/** What each placeholder would have given in this point. */
+function valuesIn(
+  { text, executorIds, dueAt }: Point,
+  { document, nameOf, spell }: Setting,
+): Partial<Record<Placeholder, string>> {
+  const asWritten = (date?: string | null) =>
+    (['en', 'ru'] as const)
+      .map(language => (date ? spell(date, language) : ''))
+      .find(words => text.includes(words)) ?? '';
+  const { number = '', title = '', sender = '', receivedAt } = document ?? {};
+  return {
+    number,
+    title,
+    sender,
+    due: asWritten(dueAt),
+    date: asWritten(receivedAt),
+    executor: executorIds.flatMap(id => nameOf(id) ?? []).join(', '),
+  };
+}
+
+/** A template that would have given these points at `setting.now`: whatever was filled in becomes a placeholder, and a due date working days. */
 export function formFromPoints(
   kind: TemplateKind,
   points: readonly Point[],
-  issuedAt: Date,
-  document?: Subject,
+  setting: Setting,
 ): TemplateForm {
-  const details = document
-    ? {
-        number: document.number,
-        title: document.title,
-        sender: document.sender,
-      }
-    : {};
-  const converted = points.map(
-    ({ text, executorIds, dueAt }): TemplatePoint => {
-      const days = dueAt
-        ? differenceInBusinessDays(startOf(dueAt), issuedAt)
-        : undefined;
-      return {
-        body: bodyFrom(text, details),
-        executorIds,
-        deadline:
-          days === undefined
-            ? null
-            : {
-                unit: 'workingDays',
-                days: Math.min(Math.max(days, 0), DEADLINE_DAYS),
-              },
-      };
-    },
-  );
-  const opening = converted[0]?.body.trim().split(/[\n.,{]/, 1)[0] ?? '';
+  const converted = points.map((point): TemplatePoint => {
+    const { text, executorIds, dueAt } = point;
+    const days = dueAt
+      ? differenceInBusinessDays(startOf(dueAt), setting.now)
+      : undefined;
+    return {
+      body: bodyFrom(text, valuesIn(point, setting)),
+      executorIds,
+      deadline:
+        days === undefined
+          ? null
+          : {
+              unit: 'workingDays',
+              days: Math.min(Math.max(days, 0), DEADLINE_DAYS),
+            },
+    };
+  });
+  const opening =
+    converted[0]?.body
+      .split(/\{+\w+\}+|[\n.,]/)
+      .find(part => /\p{L}/u.test(part)) ?? '';
   return {
     kind,
     name: shorten(opening.trim(), 30),

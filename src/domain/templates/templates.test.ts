@@ -166,8 +166,7 @@ describe('saving as a template', () => {
     const form = formFromPoints(
       'resolution',
       [{ text, executorIds: ['legal'], dueAt: '2027-01-12' }],
-      january(7),
-      document,
+      setting,
     );
     expect(fieldsOf(form)).toMatchObject({
       name: 'Answer',
@@ -176,6 +175,23 @@ describe('saving as a template', () => {
       deadline: working(3),
     });
   });
+
+  test.each(['en', 'ru'])(
+    'keeps no date or executor of the old text (%s)',
+    wrote => {
+      const spell = (date: string, language?: string) => `${date} ${language}`;
+      const text = `Legal, answer theirs of 2027-01-05 ${wrote} by 2027-01-12 ${wrote}.`;
+      const form = formFromPoints(
+        'resolution',
+        [{ text, executorIds: ['legal'], dueAt: '2027-01-12' }],
+        { ...setting, spell },
+      );
+      expect(fieldsOf(form)).toMatchObject({
+        name: 'answer theirs of',
+        body: '{executor}, answer theirs of {date} by {due}.',
+      });
+    },
+  );
 
   test('gives back the same text for the same document', () => {
     const values: Record<string, string> = { number: 'IN-7', sender: 'Agency' };

@@ -2,6 +2,7 @@ export const resolutions = {
   title: 'Resolution',
   untitled: 'Resolution {{date}}',
   issued: 'Resolution issued · {{number}}',
+  toNobody: 'no executor',
   responsible: 'responsible',
   due: 'Due {{date}}',
   ink: {
@@ -80,6 +81,8 @@ export const resolutions = {
     showDocument: 'Show the document',
     backToEditor: 'Back to the resolution',
     unfinished: 'Unfinished resolution',
+    unfinishedShort: 'Unfinished',
+    placeholder: 'What is to be done',
     startOver: 'Start over',
     startOverTitle: 'Discard this resolution?',
     startOverMessage: 'Its text, handwriting and recording will be deleted.',
@@ -97,6 +100,12 @@ export const resolutions = {
     returnedLine: 'Draft returned: {{gist}}',
     waiting: 'Your draft is with the manager',
     returned: 'Returned by the manager',
+    short: 'Draft',
+    returnedShort: 'Returned',
+    changed: 'The draft has been changed since you began.',
+    takeNew: 'Take the new one',
+    tooLate:
+      'The manager has already closed this document, and will not see a draft.',
     prepare: 'Prepare a draft',
     issue: 'Issue draft',
     edit: 'Edit draft',
@@ -136,6 +145,7 @@ export const resolutions = {
     differs:
       'This draft was issued on two devices with different wording. Both resolutions are stored and sent.',
     second: 'A second, different resolution from the same draft',
+    secondShort: 'Second version',
     compare: 'Compare',
     showOther: 'Show the other',
   },

@@ -39,6 +39,7 @@ export function NewAssignmentScreen({
   const document = useRecord('document', route.params?.documentId);
   const [typedTitle, setTitle] = useState<string>();
   const [point, setPoint] = useState(EMPTY_POINT);
+  const [usedIds, setUsedIds] = useState<readonly string[]>([]);
   const [attachments, setAttachments] = useState<AttachedFile[]>([]);
   const [tried, setTried] = useState(false);
   const leaving = useRef(false);
@@ -47,7 +48,11 @@ export function NewAssignmentScreen({
     kind: 'assignment',
     document,
     points: [point],
-    onChange: ([first = point]) => setPoint(first),
+    usedIds,
+    onChange([first = point], used) {
+      setPoint(first);
+      setUsedIds(used);
+    },
   });
 
   const title = typedTitle ?? templating.used[0]?.name ?? '';

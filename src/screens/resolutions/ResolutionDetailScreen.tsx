@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstructionView } from '../../components/resolutions/InstructionView';
+import { ResolutionProgress } from '../../components/resolutions/ResolutionProgress';
 import { ShareSlipButton } from '../../components/resolutions/ShareSlipButton';
 import { TranscriptForm } from '../../components/resolutions/TranscriptForm';
 import {
@@ -87,7 +88,7 @@ function Detail({ resolution, document }: DetailProps) {
       footer={
         !typing && (
           <Row wrap>
-            {resolution.text.trim() !== '' && (
+            {(resolution.text.trim() !== '' || !!transcript) && (
               <Button
                 grow
                 variant="outline"
@@ -142,6 +143,7 @@ function Detail({ resolution, document }: DetailProps) {
           />
         )
       )}
+      {!typing && <ResolutionProgress resolutionId={id} />}
     </Screen>
   );
 }

@@ -39,7 +39,10 @@ export function TemplateEditorScreen({
   const toast = useToast();
   const { saving, attempt } = useSaving();
   const template = useRecord('template', params.templateId);
-  const [opened] = useState(() => startTemplateForm(workspace, params));
+  const settingFor = useTemplateSetting();
+  const [opened] = useState(() =>
+    startTemplateForm(workspace, params, settingFor),
+  );
   const [form, setForm] = useState(opened);
   const [tried, setTried] = useState(false);
   const leaving = useRef(false);
@@ -48,7 +51,7 @@ export function TemplateEditorScreen({
     setForm({ ...form, ...fields });
 
   const now = workspace.now();
-  const setting = useTemplateSetting()({
+  const setting = settingFor({
     number: t('templates.sample.number'),
     title: t('templates.sample.title'),
     sender: t('templates.sample.sender'),

@@ -1,6 +1,8 @@
 import { decodeStrokes, encodeStrokes } from '../../domain/ink/codec';
 import type { ResolutionForm } from '../../domain/resolutions/form';
 import { readValue, writeValue } from '../../repositories/storedValue';
+import { createSignal } from '../../services/createSignal';
+import { createTurns } from '../../services/inTurn';
 import type { Workspace } from '../Workspace';
 
 /** All of a device's autosaves lie under one key, since the store cannot list its keys. */
@@ -10,6 +12,7 @@ const ABANDONED_MS = 30 * 24 * 60 * 60 * 1000;
 type Autosave = Omit<ResolutionForm, 'strokes'> & { ink: string; at: number };
 type Autosaves = Record<string, Autosave>;
 
+const NO_INK = encodeStrokes([]);
 const encoded = new WeakMap<ResolutionForm['strokes'], string>();
 
 function inkOf(strokes: ResolutionForm['strokes']): string {
@@ -18,8 +21,25 @@ function inkOf(strokes: ResolutionForm['strokes']): string {
   return ink;
 }
 
-const readAll = ({ local }: Workspace) =>
-  readValue<Autosaves>(local, KEY) ?? {};
+const openShelf = ({ local }: Workspace) => ({
+  all: createSignal(readValue<Autosaves>(local, KEY) ?? {}),
+  inTurn: createTurns(),
+});
+const shelves = new WeakMap<Workspace, ReturnType<typeof openShelf>>();
+
+function shelfOf(workspace: Workspace) {
+  const shelf = shelves.get(workspace) ?? openShelf(workspace);
+  shelves.set(workspace, shelf);
+  return shelf;
+}
+
+/** The autosaves as they were last stored. */
+export const autosavesOf = (workspace: Workspace) => shelfOf(workspace).all;
+
+export const autosaveName = (documentId: string, draftId = '') =>
+  `${documentId}/${draftId}`;
+
+const readAll = (workspace: Workspace) => autosavesOf(workspace).current();
 
 /** An autosave outlives its Save, so that Undo brings it back. It is spent while its resolution exists. */
 export const isSpent = ({ records }: Workspace, { id }: { id: string }) =>
@@ -34,6 +54,19 @@ export function readAutosave(
     ? { ...saved, strokes: decodeStrokes(saved.ink) }
     : undefined;
 }
+
+/** What was begun on a document and not saved, the latest first. It outlasts the draft that it started from. */
+export const unfinishedOn = (workspace: Workspace, documentId: string) =>
+  Object.entries(readAll(workspace))
+    .filter(
+      ([, one]) => one.documentId === documentId && !isSpent(workspace, one),
+    )
+    .map(([name, one]) => ({
+      ...one,
+      draftId: name.slice(autosaveName(documentId).length) || undefined,
+      hasInk: !!one.draftInk || one.ink !== NO_INK,
+    }))
+    .sort((a, b) => b.at - a.at);
 
 function isOver(workspace: Workspace, saved: Autosave): boolean {
   if (isSpent(workspace, saved)) {
@@ -51,8 +84,7 @@ const recordingsOf = (all: Autosaves) =>
     [clip, retake].flatMap(one => one?.audioKey ?? []),
   );
 
-/** Stores or removes one autosave, clears those that are over, and lets go of recordings that none names. */
-export async function writeAutosave(
+async function write(
   workspace: Workspace,
   name: string,
   form: ResolutionForm | undefined,
@@ -72,6 +104,7 @@ export async function writeAutosave(
     };
   }
   await writeValue(workspace.local, KEY, after);
+  autosavesOf(workspace).set(after);
 
   const kept = recordingsOf(after);
   for (const audioKey of recordingsOf(before)) {
@@ -80,3 +113,7 @@ export async function writeAutosave(
     }
   }
 }
+
+/** Stores or removes one autosave, clears those that are over, and lets go of recordings that none names. */
+export const writeAutosave: typeof write = (workspace, name, form) =>
+  shelfOf(workspace).inTurn(() => write(workspace, name, form));

@@ -7,7 +7,14 @@ import {
 import { createSignal } from '../../services/createSignal';
 import { coalesce } from '../../sync/coalesce';
 import type { Workspace } from '../Workspace';
-import { isSpent, readAutosave, writeAutosave } from './autosaves';
+import {
+  autosaveName,
+  isSpent,
+  readAutosave,
+  unfinishedOn,
+  writeAutosave,
+} from './autosaves';
+import { draftFor } from './drafts';
 
 export type AutosaveStatus = 'none' | 'saved' | 'failed';
 
@@ -68,7 +75,7 @@ export function openForm(
 ): OpenForm {
   const forms = opened.get(workspace) ?? new Map<string, OpenForm>();
   opened.set(workspace, forms);
-  const name = `${documentId}/${draftId ?? ''}`;
+  const name = autosaveName(documentId, draftId);
   const known = forms.get(name);
   // An untouched copy of a draft may have fallen behind the assistant's edits.
   if (
@@ -87,4 +94,22 @@ export function openForm(
   );
   forms.set(name, open);
   return open;
+}
+
+/** As `openForm`, but an assistant who names no draft goes on with their unfinished work, or else with their draft. */
+export function resumeForm(
+  workspace: Workspace,
+  documentId: string,
+  draftId?: string,
+): OpenForm {
+  if (draftId || workspace.me().role !== 'assistant') {
+    return openForm(workspace, documentId, draftId);
+  }
+  const [unfinished] = unfinishedOn(workspace, documentId);
+  const draft = draftFor(workspace.records, documentId, 'assistant');
+  return openForm(
+    workspace,
+    documentId,
+    unfinished ? unfinished.draftId : draft?.id,
+  );
 }

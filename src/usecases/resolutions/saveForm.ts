@@ -7,6 +7,7 @@ import {
   type StoredInk,
 } from '../../domain/resolutions/form';
 import type { Workspace } from '../Workspace';
+import { draftFor } from './drafts';
 import { issueResolution } from './issueResolution';
 import type { OpenForm } from './openForm';
 
@@ -71,7 +72,10 @@ export async function submitForm(
   const form = open.form.current();
   const { id, documentId, draftId } = form;
   const instruction = await instructionOf(workspace, form, pictureOf);
-  const draft = draftId && workspace.records.get('resolutionDraft', draftId);
+  // A document has one draft, though this form may be older than it.
+  const draft =
+    (draftId && workspace.records.get('resolutionDraft', draftId)) ||
+    draftFor(workspace.records, documentId, 'assistant');
   await workspace.outbox.submit([
     {
       entity: 'resolutionDraft',

@@ -1,5 +1,6 @@
 import type { Routes } from '../../config/routes';
 import { pointsOf } from '../../domain/instruction';
+import type { Setting, Subject } from '../../domain/templates/applyTemplate';
 import {
   formFromPoints,
   formOf,
@@ -11,24 +12,24 @@ import type { Workspace } from '../Workspace';
 export function startTemplateForm(
   { records }: Workspace,
   { templateId, kind = 'resolution', from }: Routes['TemplateEditor'],
+  settingFor: (document?: Subject) => Setting,
 ): TemplateForm {
   const template = templateId && records.get('template', templateId);
   const source = from && records.get(from.entity, from.id);
   if (from && source) {
     const title = 'title' in source ? source.title : '';
-    const points = pointsOf({
-      ...source,
-      text: source.text || source.transcript || title,
-    });
+    const points = pointsOf(source).map((point, nth) =>
+      nth === 0 && !source.text
+        ? { ...point, text: source.transcript || title }
+        : point,
+    );
     const document = source.documentId
       ? records.get('document', source.documentId)
       : undefined;
-    return formFromPoints(
-      from.entity,
-      points,
-      new Date(source.createdAt ?? source.updatedAt),
-      document,
-    );
+    return formFromPoints(from.entity, points, {
+      ...settingFor(document),
+      now: new Date(source.createdAt ?? source.updatedAt),
+    });
   }
   return formOf(template || { kind, name: '', body: '' });
 }
