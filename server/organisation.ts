@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { argon2Passwords, type Passwords } from './accounts/passwords';
@@ -43,6 +44,12 @@ export function assemble(
   };
 }
 
+const sqliteFileIn = (data: string) => join(data, 'execdocs.sqlite');
+
+/** Whether opening this place would make a new database in it. */
+export const holdsNothing = ({ data, databaseUrl }: Location) =>
+  !databaseUrl && !existsSync(sqliteFileIn(data));
+
 async function openDatabase({ data, databaseUrl }: Location) {
   if (databaseUrl) {
     if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
@@ -50,7 +57,7 @@ async function openDatabase({ data, databaseUrl }: Location) {
     }
     return (await import('./database/postgres')).openPostgres(databaseUrl);
   }
-  const file = join(data, 'execdocs.sqlite');
+  const file = sqliteFileIn(data);
   // SQLite gives its journal the permissions of this file.
   await writeFile(file, '', { flag: 'a', mode: 0o600 });
   return (await import('./database/sqlite')).openSqlite(file);

@@ -7,7 +7,13 @@ const OURS = /^(blobs|scratch|demo|execdocs\.sqlite.*|lost\+found)$/;
  * by mistake, is left as it is: everything that the server makes in it is private by itself.
  */
 export async function makePrivateFolder(path: string): Promise<void> {
-  await mkdir(path, { recursive: true });
+  await mkdir(path, { recursive: true }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'EEXIST'
+        ? new Error(`${path} is not a folder`)
+        : error;
+    },
+  );
   if ((await readdir(path)).every(name => OURS.test(name))) {
     await chmod(path, 0o700);
   }

@@ -7,14 +7,18 @@ import type { Organisation } from '../organisation';
 
 export const newContactSchema = z.object({
   name: lineUpTo(200),
-  position: lineUpTo(200).nullish(),
+  position: z
+    .string()
+    .nullish()
+    .transform(text => text?.trim() || null)
+    .pipe(lineUpTo(200).nullable()),
 });
 
 export async function addContact(
   org: Organisation,
   input: z.input<typeof newContactSchema>,
 ): Promise<Contact> {
-  const { name, position = null } = checked(newContactSchema, input);
+  const { name, position } = checked(newContactSchema, input);
   const contact = { id: org.newId(), name, position, hasAccount: false };
   await org.ledger.write(writing => writing.apply([put('contact', contact)]));
   return contact;
@@ -29,7 +33,9 @@ export const removeContact = (org: Organisation, id: string) =>
   org.ledger.write(async writing => {
     const contact = await writing.read(records => records.get('contact', id));
     if (!contact) {
-      throw new Error(`No contact has the id ${id}`);
+      throw new Error(
+        `No contact has the id ${id}. See "execdocs contact list"`,
+      );
     }
     if (contact.hasAccount) {
       throw new Error(

@@ -30,7 +30,7 @@ export async function listDevices(org: Organisation) {
 export const revokeDevice = (org: Organisation, id: string) =>
   org.ledger.write(async writing => {
     if ((await endSessions(writing, { deviceId: id }, 'revoked')) === 0) {
-      throw new Error(`No device has the id ${id}`);
+      throw new Error(`No device has the id ${id}. See "execdocs device list"`);
     }
     return { id, status: 'revoked' };
   });

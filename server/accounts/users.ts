@@ -19,8 +19,16 @@ import { newContactSchema } from './contacts';
 import { endSessions } from './sessions';
 
 const passwordSchema = z.object({
-  password: z.string().min(8, 'Must have at least 8 characters').max(1024),
+  password: z
+    .string()
+    .min(8, 'Must have at least 8 characters')
+    .max(1024)
+    // Nobody could type it at sign-in.
+    .regex(/^[^\p{Cc}\ufffd]*$/u, 'Must be one line of UTF-8 text'),
 });
+
+/** Any alphabet will do, but not the brackets and commas that come along when one is pasted. */
+const EMAIL = /^[^\s@<>()[\],;:"]+@[^\s@<>()[\],;:"]*[\p{L}\d]$/u;
 
 const newUserSchema = z.object({
   ...newContactSchema.shape,
@@ -29,7 +37,11 @@ const newUserSchema = z.object({
     .string()
     .max(320)
     .transform(normaliseEmail)
-    .pipe(z.string().regex(/^[^\s@]+@[^\s@]+$/, 'Must be an e-mail address')),
+    .pipe(
+      z
+        .string()
+        .regex(EMAIL, 'Must be an address alone, such as maria@example.com'),
+    ),
   role: roleSchema,
   /** The e-mail of an assistant's manager. */
   manager: z.string().optional(),
@@ -75,7 +87,7 @@ export async function addUser(
       put('contact', {
         id,
         name,
-        position: position ?? null,
+        position,
         hasAccount: true,
       }),
       ...(role === 'manager' ? systemFolders(id, now) : []).map(folder =>
@@ -130,15 +142,10 @@ async function moveToDesk(
   }
   const moved = derive(assistant, { managerId }, writing.now);
   await writing.apply([put('user', moved)]);
-  const affected = await writing.db
-    .selectFrom('feed')
-    .select(['entity', 'id'])
-    .where('audience', 'in', [assistant, moved].map(deskOf).map(deskAudience))
-    .orderBy('seq')
-    .execute();
-  for (const record of affected) {
-    writing.tell([userAudience(assistant.id)], record);
-  }
+  writing.retell(
+    [assistant, moved].map(deskOf).map(deskAudience),
+    userAudience(assistant.id),
+  );
   return moved;
 }
 

@@ -1,12 +1,13 @@
-import { createHash, type Hash } from 'node:crypto';
 import { open } from 'node:fs/promises';
-import { pipeline } from 'node:stream';
-import { text } from 'node:stream/consumers';
-import { extract, type Extract } from 'tar-stream';
+import { buffer, text } from 'node:stream/consumers';
+import { FILES_AT_ONCE, type Chunks } from '../blobs/BlobStore';
 import { newEpoch, SCHEMA_VERSIONS } from '../database/migrations';
 import { COPIED_TABLES, type Db } from '../database/tables';
+import { CHUNK_BYTES } from '../disk';
+import { inParallel } from '../inParallel';
 import type { Organisation } from '../organisation';
 import { silent, type Progress } from '../progress';
+import { Archive, damaged } from './Archive';
 import {
   CHECKSUM,
   FORMAT,
@@ -15,52 +16,8 @@ import {
   type Manifest,
 } from './format';
 
-type Entry = Extract extends AsyncIterable<infer E> ? E : never;
-
-const damaged = () =>
-  new Error('The backup is damaged or cut short. Nothing was restored');
-
-/** Reads a backup's entries in order. Names are only compared, and never used as paths. */
-class Archive {
-  readonly checksum: Hash = createHash('sha256');
-  private readonly tar = extract();
-  private readonly entries = this.tar[Symbol.asyncIterator]();
-
-  constructor(source: NodeJS.ReadableStream) {
-    // A failure reaches whoever is reading an entry.
-    pipeline(source, this.tar, () => {});
-  }
-
-  async next(): Promise<Entry> {
-    const step = await this.entries.next().catch(() => undefined);
-    if (!step || step.done) {
-      throw damaged();
-    }
-    return step.value;
-  }
-
-  async *bytesOf(entry: Entry) {
-    try {
-      yield* entry as AsyncIterable<Buffer>;
-    } catch {
-      throw damaged();
-    }
-  }
-
-  async jsonOf(entry: Entry): Promise<unknown> {
-    const json = await text(this.bytesOf(entry));
-    this.checksum.update(entry.header.name).update(json);
-    try {
-      return JSON.parse(json);
-    } catch {
-      throw damaged();
-    }
-  }
-
-  close() {
-    this.tar.destroy();
-  }
-}
+const SMALL_FILE_BYTES = 1024 * 1024;
+const FILES_HELD = 64;
 
 async function readManifest(archive: Archive): Promise<Manifest> {
   const first = await archive.next().catch(() => undefined);
@@ -79,6 +36,37 @@ async function refuseIfInUse(db: Db) {
     throw new Error(
       'There is already an organisation here. Restore into an empty folder or database, or pass --force to replace it',
     );
+  }
+}
+
+async function copyFiles(
+  { blobs }: Organisation,
+  archive: Archive,
+  count: number,
+  step: () => void,
+) {
+  async function store(name: string, chunks: Chunks) {
+    if (name !== `blobs/${(await blobs.add(chunks)).key}`) {
+      throw damaged();
+    }
+    step();
+  }
+  // Storing a small file is mostly waiting for the disk, so those are held and stored side by side.
+  let small: [name: string, bytes: Buffer][] = [];
+  for (let left = count; left > 0; left--) {
+    const entry = await archive.next();
+    const { name, size = 0 } = entry.header;
+    if (size > SMALL_FILE_BYTES) {
+      await store(name, archive.bytesOf(entry));
+    } else {
+      small.push([name, await buffer(archive.bytesOf(entry))]);
+    }
+    if (small.length === FILES_HELD || left === 1) {
+      await inParallel(small, FILES_AT_ONCE, ([held, bytes]) =>
+        store(held, [bytes]),
+      );
+      small = [];
+    }
   }
 }
 
@@ -117,18 +105,17 @@ export async function restore(
 ): Promise<Manifest> {
   const guard = force ? async () => {} : refuseIfInUse;
   await guard(org.db);
-  const archive = new Archive((await open(file)).createReadStream());
+  const archive = new Archive(
+    (await open(file)).createReadStream({ highWaterMark: CHUNK_BYTES }),
+  );
   try {
     const manifest = await readManifest(archive);
-    const step = progress('Copying', manifest.files);
-    for (let left = manifest.files; left > 0; left--) {
-      const entry = await archive.next();
-      const { key } = await org.blobs.add(archive.bytesOf(entry));
-      if (entry.header.name !== `blobs/${key}`) {
-        throw damaged();
-      }
-      step();
-    }
+    await copyFiles(
+      org,
+      archive,
+      manifest.files,
+      progress('Copying', manifest.files),
+    );
     await org.ledger.write(async ({ db }) => {
       await guard(db);
       await replaceRows(db, archive);

@@ -14,6 +14,9 @@ export interface StoredBlob {
   size: number;
 }
 
+/** How many `add` calls keep a disk or a bucket busy. */
+export const FILES_AT_ONCE = 8;
+
 /** PDFs and media, named by their content and so never changed. */
 export interface BlobStore {
   /** Resolves once the bytes are durable. If `chunks` throws, nothing is kept. */

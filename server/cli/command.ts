@@ -1,5 +1,7 @@
 import { Option, type Command } from 'commander';
+import { resolve } from 'node:path';
 import {
+  holdsNothing,
   openOrganisation,
   type Location,
   type Organisation,
@@ -30,6 +32,9 @@ export function print({ json }: CommonOptions, report: Report): void {
   console.log(json ? JSON.stringify(report.json) : report.text);
 }
 
+/** The commands that may start an organisation. For the rest, an empty place is a wrong `--data`. */
+const FOUNDING = ['serve', 'demo', 'add', 'restore'];
+
 /** Gives a command its action: open the organisation, do the work, print the report, close. */
 export function perform<Options>(
   command: Command,
@@ -41,6 +46,16 @@ export function perform<Options>(
 ): void {
   command.action(async () => {
     const options = command.optsWithGlobals() as Options & CommonOptions;
+    if (!options.data) {
+      throw new Error('--data, or EXECDOCS_DATA, is empty');
+    }
+    if (!FOUNDING.includes(command.name()) && holdsNothing(options)) {
+      const text = `There is no organisation in ${resolve(options.data)}. Check --data, or start one with "execdocs user add"`;
+      if (command.name() === 'list' && !('manager' in options)) {
+        return print(options, { json: [], text });
+      }
+      throw new Error(text);
+    }
     const org = await openOrganisation(options);
     try {
       const report = await work(org, options, command.args[0] ?? '');

@@ -160,6 +160,12 @@ test('a failure is one line that names its cause', async () => {
       'already exists',
     'user add --email a@example.com --name A --role assistant --password-stdin':
       'needs a --manager',
+    'user add --email <a@example.com> --name A --role manager --password-stdin':
+      'an address alone',
+    'contact add --name Ivan Petrov': 'Put quotes round',
+    [`user disable ${MANAGER} --email a@example.com`]: 'Name the user once',
+    'backup @ --force': 'is not a file',
+    'backup @absent/backup.tar': 'absent: no such file or directory',
     'user lisst': 'Did you mean list',
     [`serve --port ${new URL(url).port}`]: 'address already in use',
     'serve --tls-cert @lease.pdf --tls-key @lease.pdf': 'PEM certificate',
@@ -172,6 +178,37 @@ test('a failure is one line that names its cause', async () => {
       }),
     ),
   );
+});
+
+test('a mistyped data folder is named, and is not made', async () => {
+  const data = join(scratch.data, 'typo');
+  const named = expect.stringContaining(`no organisation in ${data}`);
+  expect(await command.run({ data }, ['user', 'list'])).toMatchObject({
+    code: 0,
+    out: named,
+  });
+  expect(await command.run({ data }, ['device', 'revoke', 'x'])).toMatchObject({
+    code: 1,
+    err: named,
+  });
+  expect(await readdir(scratch.data)).toEqual(['lease.pdf']);
+});
+
+test('a password file as Windows saves it is read, or refused if it is UTF-16', async () => {
+  const add = (input: string | Buffer) =>
+    command.run(
+      location,
+      `user add --email ${MANAGER} --name M --position= --role manager --password-stdin`.split(
+        ' ',
+      ),
+      input,
+    );
+  expect(
+    (await add(Buffer.from(`\ufeff${PASSWORD}`, 'utf16le'))).err,
+  ).toContain('one line of UTF-8');
+  expect((await add(`\ufeff${PASSWORD}\r\n\r\n`)).code).toBe(0);
+  const manager = await Client.signIn((await serve()).url, MANAGER);
+  expect(await manager.statusOf('/me')).toBe(200);
 });
 
 test('a folder that holds other things keeps its permissions', async () => {

@@ -14,11 +14,8 @@ export function addContactCommands(program: Command): void {
       .description('add an executor who has no account')
       .requiredOption('--name <name>', 'the full name')
       .option('--position <position>', 'the job title'),
-    async (org, { name, position }) => {
-      const contact = await addContact(org, {
-        name,
-        position: position || null,
-      });
+    async (org, options) => {
+      const contact = await addContact(org, options);
       return { json: contact, text: `Added ${contact.name} (${contact.id})` };
     },
   );

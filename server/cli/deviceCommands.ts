@@ -1,8 +1,7 @@
 import type { Command } from 'commander';
-import { format } from 'date-fns/format';
 import { listDevices, revokeDevice } from '../accounts/devices';
 import { perform } from './command';
-import { table } from './output';
+import { localTime, table } from './output';
 
 export function addDeviceCommands(program: Command): void {
   const devices = program
@@ -16,7 +15,7 @@ export function addDeviceCommands(program: Command): void {
         ID: device => device.id,
         NAME: device => device.name,
         'E-MAIL': device => device.email,
-        'LAST SEEN': device => format(device.lastSeenAt, 'yyyy-MM-dd HH:mm'),
+        'LAST SEEN': device => localTime(device.lastSeenAt),
         STATUS: device => device.status,
       },
       'No device has signed in yet.',

@@ -5,11 +5,10 @@ import { exportSourceOf } from '../documents/exportSource';
 import { readPdf } from '../documents/inspectPdf';
 import { loadDocument } from '../documents/loadDocument';
 import { parseDue, type DateOrder } from '../documents/parseDue';
-
 import { perform } from './command';
-import { dateOrderOption, dueColumn, MANAGER } from './documentParts';
+import { dateOrderOption, MANAGER } from './documentParts';
 import { addImportCommand } from './importCommand';
-import { table } from './output';
+import { localTime, table } from './output';
 
 interface LoadOptions {
   manager: string;
@@ -71,7 +70,7 @@ export function addDocumentCommands(program: Command): void {
           TITLE: document => document.title,
           PURPOSE: document => document.purpose,
           STATUS: document => document.outcome ?? document.status,
-          DUE: dueColumn,
+          DUE: document => localTime(document.dueAt),
         },
         'No documents. Add one with "execdocs document load".',
       ),

@@ -1,5 +1,4 @@
 import { Option } from 'commander';
-import { lightFormat } from 'date-fns/lightFormat';
 import { DATE_ORDERS } from '../documents/parseDue';
 
 export const MANAGER = ['--manager <email>', "the manager's e-mail"] as const;
@@ -9,6 +8,3 @@ export const dateOrderOption = () =>
     '--date-order <order>',
     'whether 03/04/2027 has the day or the month first',
   ).choices(DATE_ORDERS);
-
-export const dueColumn = ({ dueAt }: { dueAt: string | null }) =>
-  dueAt && lightFormat(dueAt, 'yyyy-MM-dd HH:mm');

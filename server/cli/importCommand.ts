@@ -2,8 +2,8 @@ import type { Command } from 'commander';
 import type { ImportOptions, ImportResult } from '../register/importRegister';
 import type { Problem } from '../register/readRegister';
 import { perform, print } from './command';
-import { dateOrderOption, dueColumn, MANAGER } from './documentParts';
-import { counted, oneLine, table } from './output';
+import { dateOrderOption, MANAGER } from './documentParts';
+import { counted, localTime, oneLine, table } from './output';
 import { progressBar } from './progressBar';
 
 const LINES_NAMED = 20;
@@ -25,7 +25,7 @@ function summarise({ dryRun, documents, skippedLines }: ImportResult): string {
       TITLE: document => document.title,
       SENDER: document => document.sender,
       PURPOSE: document => document.purpose,
-      DUE: dueColumn,
+      DUE: document => localTime(document.dueAt),
     },
     '',
   );

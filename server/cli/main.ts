@@ -8,11 +8,17 @@ import { addContactCommands } from './contactCommands';
 import { addDeviceCommands } from './deviceCommands';
 import { addDocumentCommands } from './documentCommands';
 import { oneLine } from './output';
+import { addPruneCommand } from './pruneCommand';
 import { addServeCommands } from './serveCommands';
 import { addUserCommands } from './userCommands';
 
-const complain = (cause: string) =>
-  console.error(`execdocs: ${oneLine(cause.replace(/^error: /, ''))}`);
+function complain(cause: string) {
+  const line = oneLine(cause.replace(/^error: /, ''));
+  const hint = line.startsWith('too many arguments')
+    ? ' Put quotes round a value that has spaces.'
+    : '';
+  console.error(`execdocs: ${line}${hint}`);
+}
 
 const program = new Command('execdocs')
   .description("The server and back office of one organisation's documents")
@@ -26,6 +32,7 @@ addContactCommands(program);
 addDocumentCommands(program);
 addDeviceCommands(program);
 addBackupCommands(program);
+addPruneCommand(program);
 
 // A reader that stops early, as `head` does, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

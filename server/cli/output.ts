@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { countCharacters, shorten } from '../../src/domain/characters';
 
 const MAX_CELL = 60;
@@ -11,38 +12,42 @@ export interface Report {
 /** Keeps users' text from moving the cursor or starting a new line. */
 export const oneLine = (text: string) => text.replace(/\p{Cc}+/gu, ' ').trim();
 
-export function table<T>(
+function columnOf(heading: string, values: (string | null | undefined)[]) {
+  // Ids and e-mails are copied into other commands, so they stay whole.
+  const limit = /^(ID|E-MAIL)$/.test(heading) ? Infinity : MAX_CELL;
+  const cells = [heading, ...values].map(value =>
+    shorten(oneLine(value ?? ''), limit),
+  );
+  const lengths = cells.map(countCharacters);
+  const width = lengths.reduce((widest, length) => Math.max(widest, length));
+  return cells.map(
+    (cell, row) => cell + ' '.repeat(width - (lengths[row] ?? 0)),
+  );
+}
+
+export const table = <T>(
   rows: readonly T[],
   columns: Record<string, (row: T) => string | null | undefined>,
   empty: string,
-): Report {
-  const cells = [
-    Object.keys(columns),
-    ...rows.map(row =>
-      Object.entries(columns).map(([heading, read]) => {
-        const text = oneLine(read(row) ?? '');
-        // Ids and e-mails are copied into other commands, so they stay whole.
-        return /^(ID|E-MAIL)$/.test(heading) ? text : shorten(text, MAX_CELL);
-      }),
-    ),
-  ];
-  const widths = Object.keys(columns).map((_, column) =>
-    cells.reduce(
-      (widest, line) => Math.max(widest, countCharacters(line[column] ?? '')),
-      0,
-    ),
-  );
-  const lines = cells.map(line =>
-    line
-      .map(
-        (cell, column) =>
-          cell + ' '.repeat((widths[column] ?? 0) - countCharacters(cell)),
-      )
-      .join('  ')
-      .trimEnd(),
-  );
-  return { json: rows, text: rows.length > 0 ? lines.join('\n') : empty };
-}
+): Report => ({
+  json: rows,
+  // Laying out a long list takes longer than reading it, and `--json` has no use for that.
+  get text() {
+    const laidOut = Object.entries(columns).map(([heading, read]) =>
+      columnOf(heading, rows.map(read)),
+    );
+    const lines = Array.from({ length: rows.length + 1 }, (_, line) =>
+      laidOut
+        .map(column => column[line])
+        .join('  ')
+        .trimEnd(),
+    );
+    return rows.length > 0 ? lines.join('\n') : empty;
+  },
+});
 
 export const counted = (count: number, noun: string) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const localTime = (instant: string | null) =>
+  instant && lightFormat(instant, 'yyyy-MM-dd HH:mm');

@@ -17,8 +17,14 @@ const PASSWORD_STDIN = [
   'read the password from standard input',
 ] as const;
 
-const readPassword = async () =>
-  (await text(process.stdin)).replace(/\r?\n$/, '');
+async function readPassword() {
+  if (process.stdin.isTTY) {
+    console.error(
+      'Type the password, which will show, then press Enter and Ctrl-D.',
+    );
+  }
+  return (await text(process.stdin)).replace(/[\r\n]+$/, '');
+}
 
 interface Named {
   email?: string;
@@ -35,6 +41,9 @@ const about = (users: Command, name: string, description: string) =>
 function emailOf({ email }: Named, argument: string): string {
   if (!email && !argument) {
     throw new Error('Name the user with --email');
+  }
+  if (email && argument) {
+    throw new Error('Name the user once: as an argument, or with --email');
   }
   return email ?? argument;
 }

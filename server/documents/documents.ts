@@ -9,7 +9,9 @@ import type { Organisation } from '../organisation';
 export function documentById(records: RecordReader, id: string): Doc {
   const document = records.get('document', id);
   if (!document) {
-    throw new Error(`No document has the id ${id}`);
+    throw new Error(
+      `No document has the id ${id}. See "execdocs document list"`,
+    );
   }
   return document;
 }
@@ -20,10 +22,12 @@ export async function listDocuments(
 ): Promise<Doc[]> {
   const manager = await userByEmail(db, managerEmail, 'manager');
   const documents = await listRecords(db, 'document', deskAudience(manager.id));
-  return documents.sort(
-    (a, b) =>
-      Date.parse(a.receivedAt) - Date.parse(b.receivedAt) ||
-      a.number.localeCompare(b.number),
+  return documents.sort((a, b) =>
+    a.receivedAt === b.receivedAt
+      ? a.number.localeCompare(b.number)
+      : a.receivedAt < b.receivedAt
+        ? -1
+        : 1,
   );
 }
 

@@ -71,6 +71,12 @@ export const blobRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
       if (type.length > MAX_TYPE_LENGTH) {
         throw new Failure('bad_request', 'The Content-Type is too long');
       }
+      if (/^multipart\/form-data/i.test(type)) {
+        throw new Failure(
+          'bad_request',
+          'Send the bytes themselves, not a form',
+        );
+      }
       checkMediaSize(type, Number(headers['content-length'] ?? 0));
       // The request must outlive a refusal, or the 413 could not be sent.
       const chunks = raw.iterator({ destroyOnReturn: false });

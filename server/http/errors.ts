@@ -10,6 +10,12 @@ function explained(error: FastifyError): Failure | Refusal | undefined {
   if (error.statusCode === 413) {
     return tooLarge('The body', LIMITS.outboxItemBytes);
   }
+  if (error.statusCode === 415) {
+    return new Failure(
+      'bad_request',
+      "The Content-Type must be application/json or, for /media, the media's own",
+    );
+  }
   if (error.statusCode && error.statusCode < 500) {
     return new Failure('bad_request', error.message.slice(0, 500));
   }

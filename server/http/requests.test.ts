@@ -118,6 +118,26 @@ test('a file is served whole or by range', async () => {
   expect(await office.manager.statusOf(`/files/${fileKey}/text`)).toBe(202);
 });
 
+test('a long sync page is compressed for a client that accepts it', async () => {
+  const { manager } = office;
+  const body = 'Reply. '.repeat(500);
+  for (const name of 'abcde') {
+    await manager.push('template', 'create', {
+      kind: 'resolution',
+      name,
+      body,
+    });
+  }
+  for (const [accepted, used] of [
+    ['gzip', 'gzip'],
+    ['identity', null],
+  ]) {
+    const reply = await manager.get('/sync', { 'accept-encoding': accepted });
+    expect(reply.headers.get('content-encoding')).toBe(used);
+    expect((await reply.json()).templates).toHaveLength(5);
+  }
+});
+
 test('bad requests get an error with a message, and never a 500', async () => {
   const { url, manager } = office;
   const raw = (body: string, type = 'application/json') =>
@@ -154,7 +174,17 @@ test('bad requests get an error with a message, and never a 500', async () => {
         folderId: '\0',
       }),
     ],
+    [
+      422,
+      await manager.push('document', 'update', {
+        id: documentId,
+        status: 'opened',
+        updatedAt: '9999-12-31T23:59:59-12:00',
+      }),
+    ],
     [400, await manager.upload('')],
+    [400, await manager.upload('--a--', 'multipart/form-data; boundary=a')],
+    [400, await answerOf(manager.get('/changes'))],
     [400, await post(`${url}/auth/login`, { email: 1 })],
     [400, await answerOf(manager.get('/sync?since=yesterday'))],
     [400, await answerOf(manager.get('/files/%zz'))],

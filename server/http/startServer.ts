@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -24,6 +25,14 @@ const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
 /** How long a stop waits for requests that are under way. */
 const GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
+
+/** For the routes that ask. The quickest level already leaves a fifth of a sync page. */
+const COMPRESSION = {
+  global: false,
+  encodings: ['gzip' as const],
+  threshold: 16 * 1024,
+  zlibOptions: { level: 1 },
+};
 
 export interface ServerOptions {
   host: string;
@@ -125,6 +134,7 @@ export async function startServer(
     app.log.error({ err }, 'could not read the changes'),
   );
   await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(compress, COMPRESSION);
   await describeApi(app);
   await app.register(api => addRoutes(api, org, hub));
   if (webRoot) {

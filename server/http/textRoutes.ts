@@ -16,6 +16,7 @@ export const textRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
   app.get(
     '/files/:fileKey/text',
     {
+      compress: {},
       schema: {
         summary: 'The text of each page',
         params: z.object({ fileKey: z.string() }),
@@ -35,6 +36,7 @@ export const textRoutes: FastifyPluginAsyncZod<{ service: Service }> = async (
   app.post(
     '/files/text',
     {
+      compress: {},
       schema: {
         summary: 'The text of many files, up to about 1 MB',
         body: fileTextsBodySchema,

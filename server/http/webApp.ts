@@ -16,5 +16,9 @@ export const webApp: FastifyPluginAsync<{ root: string }> = async (
       'referrer-policy': 'no-referrer',
     });
   });
-  await app.register(fastifyStatic, { root, cacheControl: false });
+  await app.register(fastifyStatic, {
+    root,
+    cacheControl: false,
+    preCompressed: true,
+  });
 };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   parentOf,
   type AnyRecord,
@@ -20,6 +21,7 @@ export class Writing extends RecordCache {
     { change: Change; blobsBefore: string[] }
   >();
   private readonly news = new Map<string, Ref & { audiences: Set<string> }>();
+  private readonly retold: { from: readonly string[]; to: string }[] = [];
 
   constructor(
     db: Db,
@@ -58,6 +60,11 @@ export class Writing extends RecordCache {
     audiences.forEach(audience => entry.audiences.add(audience));
   }
 
+  /** Tells `to` of every record that these audiences were ever told of, in the same order. */
+  retell(from: readonly string[], to: string): void {
+    this.retold.push({ from, to });
+  }
+
   /** Numbers the news from `seq + 1` on, and resolves to the last number used. */
   async store(seq: number): Promise<number> {
     await this.storeRecords();
@@ -72,17 +79,45 @@ export class Writing extends RecordCache {
         })),
     );
     for (const rows of slices(feed)) {
-      await this.db
-        .insertInto('feed')
-        .values(rows)
-        .onConflict(conflict =>
-          conflict
-            .columns(['audience', 'entity', 'id'])
-            .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq') })),
-        )
-        .execute();
+      await this.intoFeed().values(rows).execute();
     }
-    return seq + this.news.size;
+    let last = seq + this.news.size;
+    for (const { from, to } of this.retold) {
+      last += await this.storeRetold(from, to, last);
+    }
+    return last;
+  }
+
+  private intoFeed() {
+    return this.db
+      .insertInto('feed')
+      .onConflict(conflict =>
+        conflict
+          .columns(['audience', 'entity', 'id'])
+          .doUpdateSet(({ ref }) => ({ seq: ref('excluded.seq') })),
+      );
+  }
+
+  /** One statement, since a desk may have a hundred thousand records and other writers wait. */
+  private async storeRetold(from: readonly string[], to: string, seq: number) {
+    const { numInsertedOrUpdatedRows } = await this.intoFeed()
+      .columns(['audience', 'entity', 'id', 'seq'])
+      .expression(
+        this.db
+          .selectFrom('feed')
+          .select([
+            sql<string>`${to}`.as('audience'),
+            'entity',
+            'id',
+            sql<number>`${seq} + row_number() over (order by max(seq))`.as(
+              'seq',
+            ),
+          ])
+          .where('audience', 'in', from)
+          .groupBy(['entity', 'id']),
+      )
+      .executeTakeFirstOrThrow();
+    return Number(numInsertedOrUpdatedRows);
   }
 
   private async storeRecords() {

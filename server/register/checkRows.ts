@@ -2,7 +2,6 @@ import { causeOf } from '../causeOf';
 import { inspectPdf, readPdf } from '../documents/inspectPdf';
 import { particularsSchema, type Incoming } from '../documents/loadDocument';
 import { parseDue, type DateOrder } from '../documents/parseDue';
-
 import { describeIssues } from '../input';
 import { sha256 } from '../sha256';
 import { FileFinder } from './FileFinder';

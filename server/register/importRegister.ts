@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { dirname } from 'node:path';
 import type { Doc } from '../../src/domain/records/document';
 import { activeManager } from '../accounts/accounts';
+import { FILES_AT_ONCE } from '../blobs/BlobStore';
 import type { Db } from '../database/tables';
 import { admit, type Incoming } from '../documents/loadDocument';
 import type { DateOrder } from '../documents/parseDue';
@@ -12,8 +13,6 @@ import type { Organisation } from '../organisation';
 import { silent, type Progress } from '../progress';
 import { checkRows, type Entry } from './checkRows';
 import { readRegister, type Problem } from './readRegister';
-
-const FILES_AT_ONCE = 8;
 
 export interface ImportOptions {
   manager: string;

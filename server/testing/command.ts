@@ -19,7 +19,7 @@ export function commandAt(script: string) {
     spawn(process.execPath, [script, ...args, ...flagsFor(location)]);
 
   return {
-    async run(location: Location, args: string[], input = '') {
+    async run(location: Location, args: string[], input: string | Buffer = '') {
       const child = start(location, args);
       child.stdin.on('error', () => {}).end(input);
       const [out, err, [code]] = await Promise.all([

@@ -6,7 +6,9 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w.@+-]{0,127}$/);
 /** A moment in time, normalised to UTC so that two of them compare as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .transform(value => new Date(value).toISOString());
+  .transform(value => new Date(value).toISOString())
+  // An offset can carry a moment into a year that would neither compare nor be read again.
+  .refine(value => /^\d/.test(value), 'The year must be from 0000 to 9999');
 
 /** A calendar day, the same in every time zone. */
 export const daySchema = z.iso.date();
