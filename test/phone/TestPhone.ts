@@ -9,15 +9,13 @@ import { toUtf8 } from '../../src/services/utf8';
 import { createSession } from '../../src/store/createSession';
 import { openWorkspace } from '../../src/usecases/openWorkspace';
 import { confirmPin } from '../../src/usecases/session/confirmOwner';
-import { lockWhenAway } from '../../src/usecases/session/lockWhenAway';
+import { runSession } from '../../src/usecases/session/runSession';
 import type { Session } from '../../src/usecases/session/Session';
 import { setFirstPin } from '../../src/usecases/session/setPin';
 import { signIn } from '../../src/usecases/session/signIn';
-import { startSession } from '../../src/usecases/session/startSession';
-import { stopSession } from '../../src/usecases/session/stopSession';
 import { unlock } from '../../src/usecases/session/unlock';
 import { ManualClock } from '../support/ManualClock';
-import { killAtChange, resetHandset } from './fakes/handset';
+import { handset, killAtChange, resetHandset } from './fakes/handset';
 import { closeMmkv } from './fakes/mmkv';
 
 export const PIN = '1234';
@@ -51,6 +49,14 @@ export function openOffice(clock = new ManualClock()) {
   return { server, manager, document, addManager };
 }
 
+/** All that the phone holds but the theme, language and address, and MMKV's list of store ids. */
+export const leftovers = () => [
+  ...handset.keychain.keys(),
+  ...[...handset.files.keys()].filter(
+    path => !/\/(preferences-1|mmkvIdStore)$/i.test(path),
+  ),
+];
+
 /** The session on the phone's own services, over the fake libraries and the stand-in. */
 export class TestPhone {
   readonly clock = new ManualClock();
@@ -60,7 +66,9 @@ export class TestPhone {
   uptime = 0;
   session!: Session;
   api!: StandInApi;
-  private stopWatching?: () => void;
+  /** Answers a locked device's question. */
+  isRevoked = jest.fn(async (_refreshHash: string) => false);
+  private stop?: () => Promise<void>;
 
   constructor() {
     resetHandset();
@@ -74,14 +82,16 @@ export class TestPhone {
     return this.state.workspace!;
   }
 
-  /** Starts the app, first killing the one that runs: nothing that it still writes lands. */
+  /** Nothing that the app still writes lands. */
+  async kill() {
+    killAtChange(0);
+    await this.stop?.().catch(() => undefined);
+    killAtChange(Infinity);
+  }
+
+  /** Starts the app, first killing the one that runs. */
   async start() {
-    if (this.session) {
-      killAtChange(0);
-      this.stopWatching?.();
-      await stopSession(this.session).catch(() => undefined);
-      killAtChange(Infinity);
-    }
+    await this.kill();
     closeMmkv();
     const { clock, foreground } = this;
     this.session = createSession(
@@ -95,14 +105,21 @@ export class TestPhone {
         openWorkspace,
         connect: (_, tokens) => {
           this.api = connectTo(this.office.server, tokens.read()?.accessToken);
+          this.api.isRevoked = this.isRevoked;
           this.setOnline(this.online);
           return this.api;
         },
       },
       10,
     );
-    this.stopWatching = lockWhenAway(this.session);
-    await startSession(this.session);
+    this.stop = runSession(this.session);
+    await this.settle();
+  }
+
+  /** Waits for the session's steps under way. */
+  async settle() {
+    await this.clock.advance(0);
+    await this.session.inTurn(async () => undefined);
   }
 
   setOnline(online: boolean) {
@@ -140,7 +157,6 @@ export class TestPhone {
     const refusal = () => Promise.reject(new SignedOutError(revoked));
     Object.assign(this.api, { sync: refusal, push: refusal });
     await this.workspace.sync.flush();
-    await this.clock.advance(0);
-    await this.session.inTurn(async () => undefined);
+    await this.settle();
   }
 }

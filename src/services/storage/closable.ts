@@ -39,6 +39,7 @@ export function closable(storage: SealedStorage): OpenStorage {
         abort: () => writer.abort(),
       };
     },
+    remove: name => guarded(() => files.remove(name)),
   });
 
   return {

@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { SEAL_OVERHEAD, type Sealer } from '../crypto/sealer';
 import { createTurns } from '../inTurn';
 import type { SealedFiles, SealedFileWriter } from '../ports';
@@ -35,13 +36,14 @@ function sealingWriter(
   sealer: Sealer,
 ): SealedFileWriter {
   const inTurn = createTurns();
-  const chunk = new Uint8Array(CHUNK_BYTES);
+  let parts: Uint8Array[] = [];
   let filled = 0;
   let index = 0;
 
   async function flush(last: boolean) {
     const label = labelOf(name, index++, last);
-    await target.append(await sealer.seal(chunk.slice(0, filled), label));
+    await target.append(await sealer.seal(concatBytes(...parts), label));
+    parts = [];
     filled = 0;
   }
 
@@ -53,7 +55,8 @@ function sealingWriter(
             await flush(false);
           }
           const part = bytes.subarray(at, at + CHUNK_BYTES - filled);
-          chunk.set(part, filled);
+          // A copy, since the caller may fill its buffer again.
+          parts.push(new Uint8Array(part));
           filled += part.length;
           at += part.length;
         }

@@ -1,6 +1,7 @@
 import type { TokenKeeper } from '../../api/SyncApi';
 import { openAccountSecrets } from '../../repositories/accountSecrets';
 import { endSignIn } from './endSignIn';
+import { allowAsking } from './hearRevocation';
 import { rememberUnsent } from './preferences';
 import type { Session, SignedIn } from './Session';
 
@@ -20,6 +21,8 @@ export async function openAccount(session: Session, dataKey: Uint8Array) {
   const secrets = await openAccountSecrets(device.keychain, dataKey);
   let account = await secrets.read('account');
   const signing = await secrets.read('signing');
+  // A keychain that takes no write must not keep the owner out. The next unlock tries again.
+  await allowAsking(session, account).catch(() => undefined);
   const storage = await device.disk.open(dataKey);
 
   let closed = false;
