@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { seesOnlyForwarded } from '../domain/desk';
 import { groupByDate } from '../domain/folders/headings';
@@ -6,9 +6,10 @@ import type { Doc, Purpose } from '../domain/records/document';
 import type { Folder } from '../domain/records/folder';
 import { useDates } from '../i18n';
 import { listedDocuments } from '../projections/folders/folderDocuments';
+import { noneByPurpose, type ByPurpose } from '../repositories/tally';
+import { useArchiveList } from './useArchiveList';
 import { useNow } from './useNow';
-import { useChildren, useMe, useRecord, useSlice } from './useRecords';
-import { useWorkspace } from './useWorkspace';
+import { useMe, useRecord, useSlice } from './useRecords';
 
 export type FolderRow =
   | { type: 'heading'; key: string; label: string; overdue: boolean }
@@ -19,58 +20,58 @@ export interface FolderList {
   folder: Folder | undefined;
   /** All that the user sees in the folder, in its order. */
   all: readonly Doc[];
-  /** Those of the chosen purpose. */
+  /** How many documents of each purpose the user sees in the folder. */
+  counts: ByPurpose;
+  /** Those of the chosen purpose, in order. Of Archive, only as many as have been asked for. */
   documents: readonly Doc[];
   /** `documents` with date headings between them. */
   rows: FolderRow[];
   /** Older archived documents are still being read. */
   loading: boolean;
+  /** For when the end of the list comes into view. */
+  more(): void;
 }
 
 const NONE: readonly Doc[] = [];
 
 export function useFolderList(
   folderId: string,
-  purpose?: Purpose | null,
+  purpose: Purpose | null,
 ): FolderList {
   const { t } = useTranslation();
   const dates = useDates();
   const now = useNow();
   const me = useMe();
-  const { records } = useWorkspace();
   const folder = useRecord('folder', folderId);
-  const contents = useChildren('document', folderId);
   const onlyForwarded = useSlice(view => seesOnlyForwarded(view, me));
-  const loading = useSlice(
-    view => folder?.system === 'archive' && !view.isArchiveOpen(),
+  const isArchive = folder?.system === 'archive';
+  const archive = useArchiveList(
+    isArchive ? folder : undefined,
+    purpose,
+    onlyForwarded,
   );
-
-  const [, raise] = useState();
-  useEffect(() => {
-    if (loading) {
-      // Thrown from a state update, a failure reaches the screen's error boundary and its Retry.
-      records.openArchive().catch(error =>
-        raise(() => {
-          throw error;
-        }),
-      );
-    }
-  }, [loading, records]);
-
-  // The newest archived documents are always at hand, and in this order they are the list's top.
-  const newestFirst =
-    folder?.sortField === 'receivedAt' && folder.sortDir === 'desc';
-  const all =
-    folder && (newestFirst || !loading)
-      ? listedDocuments(contents, folder, onlyForwarded)
-      : NONE;
-  const documents = useMemo(
-    () => (purpose ? all.filter(each => each.purpose === purpose) : all),
-    [all, purpose],
+  const waiting = useSlice(view =>
+    folder && !isArchive
+      ? listedDocuments(
+          view.children('document', folderId),
+          folder,
+          onlyForwarded,
+        )
+      : NONE,
   );
+  const whole = useMemo(() => {
+    const counts = noneByPurpose();
+    waiting.forEach(each => counts[each.purpose]++);
+    const documents = waiting.filter(
+      each => !purpose || each.purpose === purpose,
+    );
+    return { documents, counts, loading: false, more() {} };
+  }, [purpose, waiting]);
+  const list = isArchive ? archive : whole;
+  const { documents } = list;
 
   const rows = useMemo(() => {
-    const list: FolderRow[] = [];
+    const made: FolderRow[] = [];
     for (const group of folder ? groupByDate(documents, folder, now) : []) {
       const { heading } = group;
       if (heading) {
@@ -79,14 +80,14 @@ export function useFolderList(
             ? dates.month(heading.month)
             : t(`folders.period.${heading.period}`);
         const overdue = heading.period === 'overdue';
-        list.push({ type: 'heading', key: `#${label}`, label, overdue });
+        made.push({ type: 'heading', key: `#${label}`, label, overdue });
       }
       for (const document of group.documents) {
-        list.push({ type: 'document', key: document.id, document });
+        made.push({ type: 'document', key: document.id, document });
       }
     }
-    return list;
+    return made;
   }, [dates, documents, folder, now, t]);
 
-  return { folder, all, documents, rows, loading };
+  return { ...list, folder, all: isArchive ? documents : waiting, rows };
 }

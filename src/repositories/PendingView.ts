@@ -78,6 +78,15 @@ export class PendingView implements RecordView {
     };
   };
 
+  recentlyArchived = () => {
+    const ids = [...this.server.hotRows(), ...this.overlay.changes.values()]
+      .filter(({ entity }) => entity === 'document')
+      .map(({ id }) => id);
+    return [...new Set(ids)]
+      .flatMap(id => this.get('document', id) ?? [])
+      .filter(({ status }) => status === 'done');
+  };
+
   archiveCount = () => {
     const byPurpose = sumOf(this.finished, this.server.archive.unloaded);
     if (!isAlike(byPurpose, this.count.byPurpose)) {

@@ -1,4 +1,5 @@
 import type { Change, Entity, RecordReader, Records } from '../domain/entities';
+import type { Doc } from '../domain/records/document';
 import type { Tally } from './tally';
 
 /**
@@ -19,6 +20,8 @@ export interface RecordView extends RecordReader {
   /** Loads the documents that these records are or hang from, without the rest of the archive. */
   loadDocuments(ids: readonly string[]): Promise<void>;
   isArchiveOpen(): boolean;
+  /** The archived documents that load at unlock. Archive's newest are among them. */
+  recentlyArchived(): Doc[];
   /** Known without opening the archive. */
   archiveCount(): { all: number; forwarded: number; byPurpose: Tally };
   /** Survives a restart, and changes whenever the part behind `openArchive` is written. */
