@@ -271,10 +271,10 @@ test('a new password keeps unsent work for its user, and a revoked device wipes 
     'list',
   ]);
   const { id } = devices.find(({ name }) => name?.startsWith('Browser'))!;
-  // Locked first: an open app would hear at once, and be wiped before it could be unlocked.
-  await page.reload();
+  // Closed first, so that it starts locked and hears of it with no PIN.
+  await page.goto('about:blank');
   await office.command(['device', 'revoke', id]);
-  await unlock(page);
+  await page.goto(office.url);
   await expect(shown(page, /ended this device’s access/)).toBeVisible();
   expect((await stored(page)).count).toBe(0);
 });

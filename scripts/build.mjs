@@ -9,3 +9,5 @@ run('vite', [
   '--configLoader',
   'native',
 ]);
+// Last, so that the service worker does not list the compressed copies.
+run('node', ['server/compressWeb.mjs']);

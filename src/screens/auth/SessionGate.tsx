@@ -7,10 +7,8 @@ import { WorkspaceContext } from '../../hooks/useWorkspace';
 import { LanguageProvider } from '../../i18n';
 import { declareLanguage } from '../../services/declareLanguage';
 import { LookProvider, useLook } from '../../theme';
-import { lockWhenAway } from '../../usecases/session/lockWhenAway';
+import { runSession } from '../../usecases/session/runSession';
 import type { Session } from '../../usecases/session/Session';
-import { startSession } from '../../usecases/session/startSession';
-import { stopSession } from '../../usecases/session/stopSession';
 import { EntryScreen } from './EntryScreen';
 import { LockCover } from './LockCover';
 
@@ -25,12 +23,8 @@ export function SessionGate({ session, children }: Props) {
   const language = useStore(session.state, state => state.language);
 
   useEffect(() => {
-    void startSession(session);
-    const stopWatching = lockWhenAway(session);
-    return () => {
-      stopWatching();
-      void stopSession(session);
-    };
+    const stop = runSession(session);
+    return () => void stop();
   }, [session]);
 
   useEffect(() => {
