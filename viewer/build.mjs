@@ -18,7 +18,7 @@ const ASSETS = {
   wasm: /^(jbig2|openjpeg)\.wasm$/,
 };
 
-async function bundle(entry, define) {
+async function bundle(entry) {
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
@@ -26,16 +26,14 @@ async function bundle(entry, define) {
     write: false,
     format: 'iife',
     target: ['chrome125', 'safari18'],
-    define: { 'import.meta.url': '"about:blank"', ...define },
+    define: { 'import.meta.url': '"about:blank"' },
   });
   return outputFiles[0].text;
 }
 
 async function buildPage() {
   const worker = await bundle(join(pdfjs, 'legacy/build/pdf.worker.mjs'));
-  const script = await bundle(join(here, 'src/main.ts'), {
-    WORKER_SOURCE: JSON.stringify(worker),
-  });
+  const script = await bundle(join(here, 'src/start.ts'));
   const style = await bundle(join(here, 'src/page.css'));
   const scriptHash = `sha256-${createHash('sha256').update(script).digest('base64')}`;
   const policy = [
@@ -51,7 +49,8 @@ async function buildPage() {
   const html = `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${policy}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
-<title>PDF</title><style>${style}</style></head><body><script>${script}</script></body></html>`;
+<title>PDF</title><style>${style}</style></head><body>
+<script type="text/plain" id="worker">${worker}</script><script>${script}</script></body></html>`;
   return { html, scriptHash };
 }
 

@@ -94,7 +94,9 @@ const spotSchema = z.object({
       quote: z.string(),
       boxes: z.array(boxSchema).min(1).max(MAX_HIGHLIGHT_BOXES),
     })
-    .optional(),
+    .optional()
+    // A highlight over more boxes than a mark may have follows its stroke instead.
+    .catch(undefined),
 });
 /** A place on a page. */
 export type Spot = z.infer<typeof spotSchema>;
@@ -118,7 +120,8 @@ export const fromPageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('located'),
     request: count,
-    spot: spotSchema.nullable(),
+    // Every later mark waits for this answer, so a faulty one must still arrive.
+    spot: spotSchema.nullable().catch(null),
   }),
   about('stage', { stage: stageSchema }),
   about('position', {

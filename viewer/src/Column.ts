@@ -32,14 +32,9 @@ export class Column {
     return this.heights[page - 1] ?? 0;
   }
 
-  /** Returns whether other pages moved. */
-  measure(page: number, height: number): boolean {
-    if (this.heightOf(page) === height) {
-      return false;
-    }
+  measure(page: number, height: number) {
     this.heights[page - 1] = height;
     this.stack();
-    return true;
   }
 
   /** A gap belongs to the page below it. */

@@ -96,9 +96,11 @@ export class Reader {
       case 'select':
         return this.marks.select(order.markId, order.movable);
       case 'locate':
-        return this.locate(order.at, order.through).then(spot =>
-          tell({ type: 'located', request: order.request, spot }),
-        );
+        return this.locate(order.at, order.through)
+          .catch(() => null)
+          .then(spot =>
+            tell({ type: 'located', request: order.request, spot }),
+          );
     }
   }
 

@@ -7,12 +7,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { ShownFile } from '../../src/domain/viewerMessages';
 import { readBytes } from './host';
-
-declare const WORKER_SOURCE: string;
-
-const workerUrl = URL.createObjectURL(
-  new Blob([WORKER_SOURCE], { type: 'text/javascript' }),
-);
+import { takeWorker } from './workers';
 
 const CHUNK = 128 * 1024;
 /** pdf.js may ask for a whole damaged file at once; no single message should carry that. */
@@ -61,7 +56,7 @@ interface Listeners {
  * gives back all of its memory.
  */
 export function openFile(file: ShownFile, { onLocked, onFail }: Listeners) {
-  const port = new Worker(workerUrl);
+  const port = takeWorker();
   port.addEventListener('error', onFail);
   const verbosity = VerbosityLevel.ERRORS;
   const task = getDocument({

@@ -59,6 +59,7 @@ export function CameraSheet({ onUse, onClose }: Props) {
 
   return (
     <Sheet
+      sticky={!!photo}
       title={t('viewer.camera.title')}
       scroll={false}
       onClose={onClose}

@@ -14,6 +14,13 @@ import { useLiveStroke } from '../ink/useLiveStroke';
 import { useReport } from '../viewer/usePageLink';
 import type { Marking } from './useMarking';
 
+interface Props {
+  marking: Marking;
+  pen: PenChoices;
+  /** The surface may have just seen its first stylus. */
+  onStroke(): void;
+}
+
 /** In sheet units. A page's print is smaller than the ruled pad's lines, and so is its pen. */
 const MARKER_WIDTH = 14;
 const PEN_SHARE = 0.7;
@@ -22,13 +29,7 @@ const PEN_SHARE = 0.7;
  * Lies over the pages while the pen or highlighter is on. The stroke under the pen is drawn here,
  * at once; a finished one is saved, and the page draws it from then on.
  */
-export function DrawingLayer({
-  marking,
-  pen,
-}: {
-  marking: Marking;
-  pen: PenChoices;
-}) {
+export function DrawingLayer({ marking, pen, onStroke }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { link, documentId, history, mode } = marking;
@@ -38,11 +39,10 @@ export function DrawingLayer({
   const save = (stroke: Stroke) => {
     const { points } = stroke;
     // Asked at once, before the view can move. The history keeps the strokes in order.
-    const located = link.locate(
-      documentId,
-      points[0],
-      isMarker ? points[points.length - 1] : undefined,
-    );
+    const located = isMarker
+      ? link.locate(documentId, points[0], points[points.length - 1])
+      : // A stroke that starts just off a page still belongs to it.
+        link.locate(documentId, points[Math.floor(points.length / 2)]);
     return history.record(async last => {
       const spot = await located;
       if (!spot) {
@@ -59,7 +59,10 @@ export function DrawingLayer({
       scale * (isMarker ? MARKER_WIDTH : INK_WIDTHS[pen.width] * PEN_SHARE),
     steady: isMarker,
     place: (x, y) => ({ x, y }),
-    onStroke: stroke => marking.showFailure(save(stroke)),
+    onStroke(stroke) {
+      marking.showFailure(save(stroke));
+      onStroke();
+    },
   });
 
   return (

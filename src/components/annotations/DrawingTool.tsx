@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { fingersDraw, type PenChoices } from '../../usecases/ink/penChoices';
+import { InkColours } from '../ink/InkColours';
 import { IconButton } from '../ui';
-import { InkColours } from './InkColours';
 import { ToolPanel } from './ToolPanel';
 import type { Marking } from './useMarking';
 
@@ -25,12 +25,14 @@ export function DrawingTool({ marking, pen, onChoose }: Props) {
           onChange={colour => onChoose({ colour })}
         />
       )}
-      <IconButton
-        icon="gesture"
-        label={t('viewer.marks.fingersDraw')}
-        selected={fingersDraw(pen)}
-        onPress={() => onChoose({ fingersDraw: !fingersDraw(pen) })}
-      />
+      {(pen.penSeen || !fingersDraw(pen)) && (
+        <IconButton
+          icon="gesture"
+          label={t('viewer.marks.fingersDraw')}
+          selected={fingersDraw(pen)}
+          onPress={() => onChoose({ fingersDraw: !fingersDraw(pen) })}
+        />
+      )}
     </ToolPanel>
   );
 }

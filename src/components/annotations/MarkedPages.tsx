@@ -1,4 +1,4 @@
-import { type ReactNode, useReducer } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -21,6 +21,7 @@ interface Props {
   isDrawn: boolean;
   /** Stands between the tools and the pages. */
   above?: ReactNode;
+  onDrawingChange?(drawing: boolean): void;
   children: ReactNode;
 }
 
@@ -37,6 +38,7 @@ function MarkInHand({ marking }: { marking: Marking }) {
   if (mode.placing || (mode.moving && selected)) {
     return (
       <ToolPanel
+        unfinished
         hint={t('viewer.marks.placeHint')}
         onDone={() => select(selected?.id)}
       />
@@ -65,6 +67,7 @@ export function MarkedPages({
   documentId,
   isDrawn,
   above,
+  onDrawingChange,
   children,
 }: Props) {
   const styles = useStyles();
@@ -72,7 +75,10 @@ export function MarkedPages({
   const marking = useMarking(link, documentId, isDrawn);
   const [, rereadPen] = useReducer((count: number) => count + 1, 0);
   const { tool } = marking.mode;
-  const pen = (tool === 'ink' || tool === 'highlight') && penChoices(workspace);
+  const drawing = tool === 'ink' || tool === 'highlight';
+  const pen = drawing && penChoices(workspace);
+  const tell = useEffectEvent(() => onDrawingChange?.(drawing));
+  useEffect(() => tell(), [drawing]);
 
   return (
     <View style={styles.whole}>
@@ -80,7 +86,9 @@ export function MarkedPages({
       {above}
       <View style={styles.pages}>
         {children}
-        {pen && <DrawingLayer marking={marking} pen={pen} />}
+        {pen && (
+          <DrawingLayer marking={marking} pen={pen} onStroke={rereadPen} />
+        )}
       </View>
       {pen ? (
         <DrawingTool

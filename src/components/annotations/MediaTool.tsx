@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
+import type { Clip } from '../../domain/voice/clip';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { freeSpot } from '../../usecases/annotations/freeSpot';
 import { keepPhoto } from '../../usecases/annotations/keepPhoto';
 import type { LooseMark } from '../../usecases/annotations/placeMark';
 import { VoiceRecorder } from '../voice/VoiceRecorder';
@@ -28,10 +30,23 @@ export function MediaTool({ marking }: { marking: Marking }) {
     if (!spot) {
       throw new Error('No page is in view');
     }
-    const markId = await marking.place(spot, mark);
+    const markId = await marking.place(
+      freeSpot(workspace, documentId, spot, mark.figure),
+      mark,
+    );
     if (isOpen.current) {
       marking.select(markId);
     }
+  };
+
+  const saveClip = ({ audioKey: mediaKey, audioInfo }: Clip) => {
+    const figure = { kind: 'audio', audioInfo } as const;
+    const saving = save({ type: 'audio', mediaKey, figure });
+    if (!isOpen.current) {
+      // The recorder that would say so has gone.
+      marking.showFailure(saving);
+    }
+    return saving;
   };
 
   return mode.tool === 'photo' ? (
@@ -43,13 +58,8 @@ export function MediaTool({ marking }: { marking: Marking }) {
     <ToolPanel>
       <VoiceRecorder
         autoStart
-        onClip={({ audioKey: mediaKey, audioInfo }) =>
-          save({
-            type: 'audio',
-            mediaKey,
-            figure: { kind: 'audio', audioInfo },
-          })
-        }
+        onClip={saveClip}
+        onDiscard={() => marking.select()}
       />
     </ToolPanel>
   );

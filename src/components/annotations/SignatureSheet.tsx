@@ -20,6 +20,7 @@ export function SignatureSheet({ onSaved, onClose }: Props) {
   const { busy, failure, run } = useSheetWork();
   return (
     <Sheet
+      sticky
       title={t('viewer.signature.title')}
       onClose={onClose}
       footer={

@@ -20,7 +20,11 @@ export function SignatureTool({ marking }: { marking: Marking }) {
   useEffect(() => figure && offer(figure), [figure]);
 
   return figure ? (
-    <ToolPanel hint={t('viewer.marks.placeHint')} onDone={marking.select}>
+    <ToolPanel
+      unfinished
+      hint={t('viewer.marks.placeHint')}
+      onDone={marking.select}
+    >
       <Button
         variant="text"
         label={t('viewer.signature.redraw')}

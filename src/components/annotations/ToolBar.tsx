@@ -1,29 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { annotationTypeSchema } from '../../domain/records/annotation';
 import { useChildren, useUserSettings } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { microphone } from '../../services/audio/microphone';
 import { isCameraDenied } from '../../services/camera';
 import { makeStyles } from '../../theme';
-import { IconButton, Sheet, useToast } from '../ui';
+import { IconButton, Sheet, useTextScale, useToast } from '../ui';
 import { MicrophoneDenied } from '../voice/MicrophoneDenied';
-import { useMicrophone } from '../voice/useMicrophone';
+import { useDenied } from '../voice/useDenied';
 import { CameraDenied } from './CameraDenied';
 import { MarkListSheet } from './MarkListSheet';
-import { TOOL_ICONS } from './toolIcons';
+import { ToolButton } from './ToolButton';
 import type { Marking } from './useMarking';
 
-/** Looks again on each return to the app and each change of tool. */
-function useDeniedTools(cue: unknown) {
-  const inFront = useSignal(useWorkspace().ports.foreground);
-  const [photo, setPhoto] = useState(false);
-  useEffect(() => {
-    isCameraDenied().then(setPhoto, () => setPhoto(false));
-  }, [inFront, cue]);
-  return { photo, audio: useMicrophone(cue).denied };
-}
+/** From this width there is room for the tools' names. */
+const NAMED_FROM = 800;
 
 export function ToolBar({
   marking,
@@ -39,7 +32,12 @@ export function ToolBar({
   const { hiddenButtons } = useUserSettings();
   const marks = useChildren('annotation', documentId);
   const canUndo = useSignal(history.canUndo);
-  const denied = useDeniedTools(mode.tool);
+  const denied = {
+    photo: useDenied(isCameraDenied, mode.tool),
+    audio: useDenied(microphone.isDenied, mode.tool),
+  };
+  const [width, setWidth] = useState(0);
+  const named = width / useTextScale() >= NAMED_FROM;
   const [sheet, setSheet] = useState<'list' | 'denied'>();
 
   const tools = annotationTypeSchema.options.filter(
@@ -63,13 +61,13 @@ export function ToolBar({
         role="toolbar"
         aria-label={t('viewer.marks.tools')}
         style={styles.bar}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
         {tools.map(tool => (
-          <IconButton
+          <ToolButton
             key={tool}
-            icon={TOOL_ICONS[tool]}
-            label={t(`viewer.tools.${tool}`)}
-            tone="secondary"
+            tool={tool}
+            named={named}
             selected={mode.tool === tool}
             disabled={!ready || isDenied(tool)}
             onPress={() => setMode(mode.tool === tool ? {} : { tool })}

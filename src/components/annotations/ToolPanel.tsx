@@ -8,11 +8,13 @@ interface Props {
   hint?: string;
   /** Puts the children in one line with a button that ends the tool. */
   onDone?(): void;
+  /** Nothing has been made yet, so that button says Cancel. */
+  unfinished?: boolean;
   children?: ReactNode;
 }
 
 /** The strip below the pages, for the tool or mark in hand. */
-export function ToolPanel({ hint, onDone, children }: Props) {
+export function ToolPanel({ hint, onDone, unfinished, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -32,7 +34,7 @@ export function ToolPanel({ hint, onDone, children }: Props) {
           {children}
           <Button
             variant="text"
-            label={t('common.done')}
+            label={t(unfinished ? 'common.cancel' : 'common.done')}
             onPress={() => onDone()}
           />
         </Row>

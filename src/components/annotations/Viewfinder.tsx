@@ -43,6 +43,8 @@ export function Viewfinder({ ref, onState }: ViewfinderProps) {
       outputs={[output]}
       isActive={inFront}
       resizeMode="contain"
+      // Android's faster surface cannot be layered or moved with a sheet.
+      implementationMode="compatible"
       onStarted={() => onState('ready')}
       onError={() => onState('failed')}
     />

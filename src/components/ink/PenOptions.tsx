@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  INK_COLOURS,
-  INK_WIDTHS,
-  type InkColour,
-  type InkWidth,
-} from '../../domain/ink/pens';
+import { INK_WIDTHS, type InkWidth } from '../../domain/ink/pens';
 import { makeStyles } from '../../theme';
 import { fingersDraw } from '../../usecases/ink/penChoices';
-import { Icon, Tap, ToggleRow } from '../ui';
+import { Tap, ToggleRow } from '../ui';
+import { InkColours } from './InkColours';
 import type { InkDesk } from './useInkDesk';
 
-const COLOURS = Object.keys(INK_COLOURS) as InkColour[];
 const WIDTHS = Object.keys(INK_WIDTHS) as InkWidth[];
 
 export function PenOptions({ desk }: { desk: InkDesk }) {
@@ -21,30 +16,10 @@ export function PenOptions({ desk }: { desk: InkDesk }) {
   return (
     <View style={styles.options}>
       <View style={styles.choices}>
-        <View
-          role="radiogroup"
-          aria-label={t('resolutions.ink.colour')}
-          style={styles.group}
-        >
-          {COLOURS.map(colour => (
-            <Tap
-              key={colour}
-              role="radio"
-              aria-label={t(`resolutions.ink.colours.${colour}`)}
-              selected={pen.colour === colour}
-              onPress={() => choose({ colour })}
-              style={styles.choice}
-            >
-              <View
-                style={[styles.dab, { backgroundColor: INK_COLOURS[colour] }]}
-              >
-                {pen.colour === colour && (
-                  <Icon name="check" size={18} tone="paper" />
-                )}
-              </View>
-            </Tap>
-          ))}
-        </View>
+        <InkColours
+          colour={pen.colour}
+          onChange={colour => choose({ colour })}
+        />
         <View
           role="radiogroup"
           aria-label={t('resolutions.ink.width')}
@@ -98,15 +73,6 @@ const useStyles = makeStyles(({ colours, space, radius, target }) => ({
     borderColor: colours.clear,
   },
   chosen: { borderColor: colours.brand },
-  dab: {
-    width: 30,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colours.paper,
-  },
   line: {
     width: 24,
     borderRadius: radius.round,

@@ -25,6 +25,8 @@ interface Props {
   scroll?: boolean;
   /** No side padding, for `ListRow`s. */
   flush?: boolean;
+  /** A touch beside the sheet, such as a writer's resting hand, does not close it. */
+  sticky?: boolean;
   children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ function OpenSheet({
   footer,
   scroll = true,
   flush,
+  sticky,
   still,
   children,
 }: Props & { still: boolean }) {
@@ -72,7 +75,7 @@ function OpenSheet({
       backdropTransitionInTiming={still ? 1 : 200}
       // A busy JavaScript thread then cannot stall the sheet halfway.
       useNativeDriver={Platform.OS !== 'web'}
-      onBackdropPress={close}
+      onBackdropPress={sticky ? undefined : close}
       onBackButtonPress={close}
       style={styles.modal}
     >

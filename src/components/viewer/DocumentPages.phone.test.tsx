@@ -7,9 +7,10 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { handset } from '../../../test/phone/fakes/handset';
+import { microphoneAccess } from '../../../test/phone/fakes/microphoneAccess';
 import { camera } from '../../../test/phone/fakes/visionCamera';
 import { posted } from '../../../test/phone/fakes/webView';
 import { openDesk } from '../../../test/support/desk';
@@ -19,7 +20,9 @@ import { LanguageProvider } from '../../i18n';
 import { toBase64 } from '../../services/base64';
 import { fromUtf8 } from '../../services/utf8';
 import { ShareSheet } from '../annotations/ShareSheet';
+import { ToastHost } from '../ui';
 import { DocumentPages } from './DocumentPages';
+import { PageLink } from './PageLink';
 
 const SPOT: Spot = {
   page: 1,
@@ -55,7 +58,9 @@ async function open(bytes: Uint8Array = Uint8Array.of(1, 2, 3, 4)) {
   const app = (screenful: ReactNode) => (
     <LanguageProvider language="en">
       <WorkspaceContext value={workspace}>
-        <GestureHandlerRootView>{screenful}</GestureHandlerRootView>
+        <GestureHandlerRootView>
+          <ToastHost>{screenful}</ToastHost>
+        </GestureHandlerRootView>
       </WorkspaceContext>
     </LanguageProvider>
   );
@@ -93,6 +98,54 @@ test('the page gets only what it was shown, goes nowhere, and starts again when 
   await pageSays({ type: 'ready' });
   expect(lastPosted('show')?.current).toBeNull();
   expect(screen.getByText('This file could not be opened')).toBeTruthy();
+});
+
+test('a page that the system ends now and then comes back where the reader was', async () => {
+  const { desk, document } = await open();
+  const { id } = document;
+  for (const page of [7, 8, 9]) {
+    const position = { page, pages: 9, scale: 1, broken: false };
+    await pageSays({ type: 'position', id, ...position });
+    fireEvent(webView(), 'contentProcessDidTerminate');
+    await pageSays({ type: 'ready' });
+    expect(lastPosted('show')).toMatchObject({ current: { id }, page });
+    await act(() => desk.clock.advance(60_000));
+  }
+});
+
+test('a faulty answer about a place still arrives, so that later marks are not held up', async () => {
+  const link = new PageLink(
+    () => {},
+    async () => undefined,
+  );
+  const boxes = Array(3000).fill({ x: 0, y: 0, width: 1, height: 1 });
+  const spots = [{ ...SPOT, words: { quote: 'a', boxes } }, { page: 'one' }];
+  const answers = spots.map((spot, index) => {
+    const answer = link.locate('id');
+    link.receive(JSON.stringify({ type: 'located', request: index + 1, spot }));
+    return answer;
+  });
+  expect(await Promise.all(answers)).toEqual([SPOT, null]);
+});
+
+test('a refused microphone is explained, also where Android would ask again', async () => {
+  const answer = Platform.OS === 'ios' ? 'denied' : 'not-determined';
+  Object.assign(microphoneAccess, { status: 'not-determined', answer });
+  await open();
+  await press('Audio note');
+  await screen.findByText('Allow the microphone to record.');
+  await press('Allow');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  jest.mocked(Linking.openSettings).mockClear();
+});
+
+test('a discarded audio note closes its tool', async () => {
+  microphoneAccess.status = 'authorized';
+  await open();
+  await press('Audio note');
+  await press('Discard recording');
+  expect(screen.queryByRole('button', { name: 'Record voice' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Audio note' })).not.toBeSelected();
 });
 
 test('a photo is stored upright and small, with no location and no plain file left', async () => {

@@ -1,23 +1,14 @@
-import {
-  type Ref,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useState,
-} from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
+import { viewerHtml } from '../../services/viewerBundle';
 import { MarkedPages } from '../annotations/MarkedPages';
 import { FindBar } from './FindBar';
 import { PageCounter } from './PageCounter';
 import { PageFrame } from './PageFrame';
 import { PagesCover } from './PagesCover';
 import { usePageLink, useReport } from './usePageLink';
-
-export interface DocumentPagesHandle {
-  goToPage(page: number): void;
-}
 
 interface Props {
   document: Doc;
@@ -29,8 +20,9 @@ interface Props {
   find?: string | readonly string[];
   finding?: boolean;
   onFindClose?(): void;
-  onPageChange?(page: number, pages: number): void;
-  ref?: Ref<DocumentPagesHandle>;
+  onPageChange?(page: number): void;
+  /** Told when the pen or the highlighter is taken up, and when it is put down. */
+  onDrawingChange?(drawing: boolean): void;
 }
 
 /** A document's pages with their marks and tools. Keep it mounted from one document to the next. */
@@ -42,7 +34,7 @@ export function DocumentPages({
   finding,
   onFindClose,
   onPageChange,
-  ref,
+  onDrawingChange,
 }: Props) {
   const { t } = useTranslation();
   const { id } = document;
@@ -54,12 +46,9 @@ export function DocumentPages({
     : (file.size !== undefined && reported) || 'opening';
   const isDrawn = stage === 'drawn';
 
-  const goToPage = (wanted: number) =>
-    link.order(id, { type: 'goTo', page: wanted });
-  useImperativeHandle(ref, () => ({ goToPage }));
   const followPage = useEffectEvent(() => {
     if (page && page !== link.state.getState().reports[id]?.position?.page) {
-      goToPage(page);
+      link.order(id, { type: 'goTo', page });
     }
   });
   useEffect(() => followPage(), [page]);
@@ -97,11 +86,18 @@ export function DocumentPages({
     link.order(id, { type: 'nudge', dx: 0, dy: -dy, zoom: 1, x: 0, y: 0 });
 
   return (
-    <MarkedPages link={link} documentId={id} isDrawn={isDrawn} above={findBar}>
+    <MarkedPages
+      link={link}
+      documentId={id}
+      isDrawn={isDrawn}
+      above={findBar}
+      onDrawingChange={onDrawingChange}
+    >
       <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
         <PageFrame
           key={frameKey}
           ref={frame}
+          html={viewerHtml()}
           label={t('viewer.pages')}
           onMessage={text => link.receive(text)}
           onGone={onGone}

@@ -10,7 +10,7 @@ import { useReport } from './usePageLink';
 interface Props {
   link: PageLink;
   documentId: string;
-  onPageChange?(page: number, pages: number): void;
+  onPageChange?(page: number): void;
 }
 
 /** Says which page is in view, to the reader and to the screen, and jumps to another. */
@@ -21,8 +21,8 @@ export function PageCounter({ link, documentId, onPageChange }: Props) {
   const position = useReport(link, documentId, 'position');
   const { page = 1, pages = 1, broken } = position ?? {};
 
-  const report = useEffectEvent(() => onPageChange?.(page, pages));
-  useEffect(() => report(), [documentId, page, pages]);
+  const report = useEffectEvent(() => onPageChange?.(page));
+  useEffect(() => report(), [documentId, page]);
 
   return (
     <>

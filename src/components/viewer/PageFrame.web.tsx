@@ -4,7 +4,6 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import { viewerHtml } from '../../services/viewerBundle';
 import type { PageFrameProps } from './pageFrameProps';
 
 const FILL = {
@@ -25,7 +24,13 @@ const KEY_SCROLL: Record<string, number> = {
 };
 
 /** The PDF page, in a frame with no origin: it can reach neither the app nor its storage. */
-export function PageFrame({ ref, label, onMessage, onScroll }: PageFrameProps) {
+export function PageFrame({
+  ref,
+  html,
+  label,
+  onMessage,
+  onScroll,
+}: PageFrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
@@ -81,7 +86,7 @@ export function PageFrame({ ref, label, onMessage, onScroll }: PageFrameProps) {
       ref={frame}
       title={label}
       sandbox="allow-scripts"
-      srcDoc={viewerHtml()}
+      srcDoc={html}
       style={FILL}
     />
   );

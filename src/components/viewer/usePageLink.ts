@@ -11,6 +11,16 @@ import { useDocumentFile } from './useDocumentFile';
 
 /** A file that ends the page's process this often is not opened again unasked. */
 const MOST_CRASHES = 2;
+/** Phones also end the page while the app is away. Ends further apart than this do not add up. */
+const CRASH_MEMORY_MS = 30_000;
+
+interface Restart {
+  id: string;
+  crashes: number;
+  at: number;
+  /** Where the reader was. */
+  page?: number;
+}
 
 export const useReport = <K extends keyof Report>(
   link: PageLink,
@@ -33,8 +43,11 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
   );
   const start = useStore(link.state, state => state.start);
   const [frameKey, setFrameKey] = useState(0);
-  const [crashes, setCrashes] = useState({ id: '', count: 0 });
-  const crashCount = crashes.id === document.id ? crashes.count : 0;
+  const [restarted, setRestarted] = useState<Restart>();
+  if (restarted && restarted.id !== document.id) {
+    setRestarted(undefined);
+  }
+  const crashCount = restarted?.crashes ?? 0;
   const crashed = crashCount >= MOST_CRASHES;
   const file = useDocumentFile(document);
   const nextFile = useDocumentFile(next);
@@ -57,7 +70,7 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
       current: offer(document, file.size),
       // It may be the next file that memory ran out on.
       next: crashCount > 0 ? null : offer(next, nextFile.size),
-      page,
+      page: restarted?.page ?? page,
     });
   });
   useLayoutEffect(
@@ -65,12 +78,18 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
     [start, crashed, document.id, file.size, next?.id, nextFile.size],
   );
 
-  const restart = (count: number) => {
+  const restart = (crashes: number) => {
+    const { id } = document;
+    const { position } = link.state.getState().reports[id] ?? {};
+    const at = workspace.now().getTime();
     link.reset();
-    setCrashes({ id: document.id, count });
+    setRestarted({ id, crashes, at, page: position?.page ?? restarted?.page });
     setFrameKey(key => key + 1);
   };
-
+  const onGone = () => {
+    const since = workspace.now().getTime() - (restarted?.at ?? 0);
+    restart(since < CRASH_MEMORY_MS ? crashCount + 1 : 1);
+  };
   return {
     link,
     frame,
@@ -79,6 +98,6 @@ export function usePageLink(document: Doc, next?: Doc, page?: number) {
     file,
     crashed,
     reopen: () => restart(0),
-    onGone: () => restart(crashCount + 1),
+    onGone,
   };
 }

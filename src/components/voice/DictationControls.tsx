@@ -1,12 +1,13 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { microphone } from '../../services/audio/microphone';
 import { makeStyles } from '../../theme';
 import type { Dictation } from '../../usecases/voice/Dictation';
 import { Button, Notice } from '../ui';
 import { MicrophoneDenied } from './MicrophoneDenied';
 import { RecordingBar } from './RecordingBar';
-import { useMicrophone } from './useMicrophone';
+import { useDenied } from './useDenied';
 
 interface Props {
   dictation: Dictation;
@@ -24,7 +25,7 @@ export function DictationControls({ dictation, atRest }: Props) {
     () => current().phase === 'idle',
   );
   const note = useSyncExternalStore(subscribe, () => current().note);
-  const { denied } = useMicrophone(note);
+  const denied = useDenied(microphone.isDenied, note);
 
   if (!idle) {
     return <RecordingBar dictation={dictation} />;

@@ -6,8 +6,9 @@ interface Props {
   autoStart?: boolean;
   /** Also called when the limit, a call, the background or an unmount ends the recording. */
   onClip(clip: Clip): unknown;
+  onDiscard(): void;
 }
 
-export function VoiceRecorder({ autoStart, onClip }: Props) {
-  return <DictationControls dictation={useDictation({ onClip }, autoStart)} />;
+export function VoiceRecorder({ autoStart, ...listener }: Props) {
+  return <DictationControls dictation={useDictation(listener, autoStart)} />;
 }

@@ -81,6 +81,10 @@ export const viewer = {
     settings: 'Open system settings',
     inBrowser: 'Allow it in the browser’s settings for this site.',
   },
+  microphone: {
+    needed: 'Allow the microphone to record.',
+    allow: 'Allow',
+  },
   share: {
     title: 'Share document',
     copy: 'Share annotated copy',

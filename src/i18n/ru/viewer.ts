@@ -85,6 +85,10 @@ export const viewer: Translation<typeof en> = {
     settings: 'Открыть настройки системы',
     inBrowser: 'Разрешите доступ в настройках сайта в браузере.',
   },
+  microphone: {
+    needed: 'Для записи нужен доступ к микрофону.',
+    allow: 'Разрешить',
+  },
   share: {
     title: 'Поделиться документом',
     copy: 'Отправить копию с пометками',

@@ -10,6 +10,7 @@ import { mapBox } from '../../domain/marks/plane';
 import type { Spot } from '../../domain/viewerMessages';
 import type { Workspace } from '../Workspace';
 import { addPenStroke } from './addPenStroke';
+import { freeSpot } from './freeSpot';
 import { keepPhoto } from './keepPhoto';
 import { makeAnnotatedCopy } from './makeAnnotatedCopy';
 import { changeMark, deleteMark } from './markEdits';
@@ -68,6 +69,29 @@ async function setUp(bytes?: Uint8Array) {
 }
 
 describe('marks', () => {
+  test('audio notes go in the margin, and do not hide each other', async () => {
+    const { document, workspace, marks } = await setUp();
+    const type = 'audio/aac';
+    const mediaKey = await workspace.files.saveMedia(Uint8Array.of(1), type);
+    const audioInfo = { ms: 1000, type, peaks: [] };
+    const figure: Figure = { kind: 'audio', audioInfo };
+    for (const page of [1, 1, 1, 2]) {
+      const wanted = spotAt(300, 400, page);
+      const spot = freeSpot(workspace, document.id, wanted, figure);
+      const mark = { type: 'audio', figure, mediaKey } as const;
+      await placeMark(workspace, document.id, spot, mark);
+    }
+    const corners = marks().map(mark =>
+      [mark.page, ...geometryOf(mark)!.matrix.slice(4)].join(' '),
+    );
+    expect(corners.sort()).toEqual([
+      '1 554 374',
+      '1 554 418',
+      '1 554 462',
+      '2 554 418',
+    ]);
+  });
+
   test('strokes join while they are near in time and place, and undo one by one', async () => {
     const { desk, document, workspace, marks, history } = await setUp();
     const write = (x: number, page = 1) =>

@@ -35,6 +35,7 @@ export interface DictationListener {
    * takes it back when the user discards the recording.
    */
   onProgress?(clip: Clip | null): unknown;
+  onDiscard?(): void;
   onClip(clip: Clip): unknown;
 }
 
@@ -115,6 +116,7 @@ export class Dictation {
         await this.listener.onProgress?.(null);
         await this.replaceCopy(undefined);
       }
+      this.listener.onDiscard?.();
     });
 
   /** Android's permission prompt sends the app to the background before there is anything to stop. */

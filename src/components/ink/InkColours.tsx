@@ -41,7 +41,7 @@ export function InkColours({ colour, onChange }: Props) {
 }
 
 const useStyles = makeStyles(({ colours, radius, target }) => ({
-  row: { flex: 1, flexDirection: 'row' },
+  row: { flexGrow: 1, flexDirection: 'row' },
   target: {
     minWidth: target,
     minHeight: target,
