@@ -23,7 +23,7 @@ export interface BlobStore {
   add(chunks: Chunks): Promise<StoredBlob>;
   read(key: string, span?: Span): Promise<Readable>;
   /** Lends the bytes as a file on this machine, for another process to read. */
-  withFile(key: string, use: (path: string) => Promise<void>): Promise<void>;
+  withFile(key: string, work: (path: string) => Promise<void>): Promise<void>;
   /** One that is not there is no error. */
   remove(key: string): Promise<void>;
 }

@@ -22,9 +22,9 @@ export function diskBlobs(folder: string, scratch: string): BlobStore {
         ...span,
         highWaterMark: CHUNK_BYTES,
       }),
-    async withFile(key, use) {
+    async withFile(key, work) {
       await access(pathOf(key));
-      await use(resolve(pathOf(key)));
+      await work(resolve(pathOf(key)));
     },
     remove: key => rm(pathOf(key), { force: true }),
   };

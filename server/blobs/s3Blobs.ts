@@ -54,8 +54,8 @@ export function s3Blobs(
         await reply.arrayBuffer();
       }),
     read,
-    async withFile(key, use) {
-      await spool(scratch, await read(key), path => use(resolve(path)));
+    async withFile(key, work) {
+      await spool(scratch, await read(key), path => work(resolve(path)));
     },
     async remove(key) {
       await call(key, { method: 'DELETE' });

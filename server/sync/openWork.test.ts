@@ -1,4 +1,5 @@
 import { archiveIdOf } from '../../src/domain/desk';
+import { documentSchema } from '../../src/domain/records/document';
 import { put } from '../../src/domain/rules/rule';
 import { FOLDER, openOffice, type Office } from '../testing/office';
 
@@ -12,7 +13,7 @@ const idsOf = (records: { id: string }[] = []) => records.map(({ id }) => id);
 
 test('a new device gets the waiting work before a long archive, and then everything', async () => {
   const { manager, assistant, executor } = office;
-  const { pdf: _pdf, ...first } = await office.load();
+  const first = documentSchema.parse(await office.load());
   const archived = {
     status: 'done',
     folderId: archiveIdOf(manager.id),

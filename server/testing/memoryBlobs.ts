@@ -24,8 +24,8 @@ export function memoryBlobs(): BlobStore {
         { objectMode: false },
       );
     },
-    async withFile(key, use) {
-      await spool(tmpdir(), await this.read(key), use);
+    async withFile(key, work) {
+      await spool(tmpdir(), await this.read(key), work);
     },
     async remove(key) {
       stored.delete(key);
