@@ -160,3 +160,11 @@ export class TestPhone {
     await this.settle();
   }
 }
+
+export const openPhone = () => new TestPhone().setUp();
+
+export function openPhoneWithFace() {
+  const phone = new TestPhone();
+  handset.sensor = 'FaceID';
+  return phone.setUp(PROMPT);
+}

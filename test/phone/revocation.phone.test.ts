@@ -4,12 +4,12 @@ import { ASK_EVERY_MS } from '../../src/usecases/session/hearRevocation';
 import { setFirstPin } from '../../src/usecases/session/setPin';
 import { handset } from './fakes/handset';
 import { setConnected } from './fakes/netInfo';
-import { leftovers, PIN, TestPhone } from './TestPhone';
+import { leftovers, openPhone, PIN, type TestPhone } from './TestPhone';
 
 let phone: TestPhone;
 
 beforeEach(async () => {
-  phone = await new TestPhone().setUp();
+  phone = await openPhone();
 });
 afterEach(() => phone.kill());
 
