@@ -379,28 +379,28 @@ test('a small phone: a pull syncs, a swipe stays with its document, and the page
   await lift();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect.poll(() => held.length).toBeGreaterThan(0);
-  await page.unrouteAll();
-  await expect(page.getByRole('progressbar')).toBeHidden();
-
-  await drag(160, 0);
+  // One pull brings both changes, so that the list hands the row from one document to the other.
   await office.command(['document', 'withdraw', id]);
   const lease = await office.load({ title: 'Lease', purpose: 'review' });
+  await drag(160, 0);
+  await expect(shown(page, /^Approve$/)).toHaveCount(3);
+  await page.unrouteAll();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await expect(button(page, 'Lease')).toBeVisible();
   await lift();
-  const documentId = lease.id;
   await office.push('assistant', 'document', 'update', {
-    id: documentId,
+    id: lease.id,
     note: 'They need an answer before the option lapses, which is on Friday.',
   });
   await office.push('assistant', 'resolutionDraft', 'create', {
-    documentId,
+    documentId: lease.id,
     text: 'Agree the terms, but for no more than three years.',
     executorIds: [],
   });
   await button(page, 'Lease').click();
   await expect(button(page, 'Issue draft')).toBeVisible();
   const pageHeight = async () =>
-    (await page.locator('iframe').boundingBox())!.height;
+    (await page.locator('iframe:visible').boundingBox())!.height;
   await expect.poll(pageHeight).toBeGreaterThan(200);
   await page.setViewportSize({ width: 932, height: 430 });
   await expect.poll(pageHeight).toBeGreaterThan(300);

@@ -26,7 +26,14 @@ export function ActionsDock({ actions, onWidth, children }: Props) {
   const paddingBottom = Math.max(bottom, space.gap);
   return (
     <View style={[styles.fill, sideways && styles.across]}>
-      <View style={styles.fill}>{children}</View>
+      <View
+        style={[
+          styles.fill,
+          (sideways || !actions) && { paddingBottom: bottom },
+        ]}
+      >
+        {children}
+      </View>
       <View
         onLayout={event => onWidth(event.nativeEvent.layout.width)}
         style={[
@@ -51,7 +58,7 @@ export function ActionsDock({ actions, onWidth, children }: Props) {
 }
 
 const useStyles = makeStyles(({ colours, space }) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, backgroundColor: colours.page },
   across: { flexDirection: 'row' },
   dock: {
     justifyContent: 'flex-end',

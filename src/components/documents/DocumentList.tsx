@@ -15,6 +15,7 @@ import type { FolderRow } from '../../hooks/useFolderList';
 import { holdTaps } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
 import { DateHeading } from '../folders/DateHeading';
+import { Skeleton } from '../ui';
 import { DocumentRow } from './DocumentRow';
 import { PullToSync } from './PullToSync';
 
@@ -26,7 +27,12 @@ interface Props {
   /** Present while a selection is being made. */
   checkedIds?: ReadonlySet<string>;
   currentId?: string;
+  /** Says which date the headings go by. */
+  datedBy?: string;
   empty?: ReactElement;
+  /** More rows are on their way. */
+  loading?: boolean;
+  onEndReached?(): void;
   onOpen(document: Doc): void;
   onResolve(document: Doc): void;
   onLongPress?(document: Doc): void;
@@ -60,7 +66,10 @@ export function DocumentList({
   rows,
   checkedIds,
   currentId,
+  datedBy,
   empty,
+  loading,
+  onEndReached,
   ...given
 }: Props) {
   const styles = useStyles();
@@ -92,11 +101,24 @@ export function DocumentList({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToSync />}
       ListEmptyComponent={<View style={styles.row}>{empty}</View>}
+      ListFooterComponent={
+        loading && rows.length > 0 ? (
+          <View style={styles.row}>
+            <Skeleton cards={1} />
+          </View>
+        ) : null
+      }
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       contentContainerStyle={{ paddingBottom: insets.bottom + TOAST_ROOM }}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.type === 'heading' ? (
           <View style={styles.heading}>
-            <DateHeading label={item.label} overdue={item.overdue} />
+            <DateHeading
+              label={item.label}
+              overdue={item.overdue}
+              field={index === 0 ? datedBy : undefined}
+            />
           </View>
         ) : (
           <View style={styles.row}>

@@ -24,6 +24,7 @@ import type { Steps } from './MainAction';
 import type { MenuItem } from './MenuSheet';
 import { ShortcutsSheet } from './ShortcutsSheet';
 import { useDocumentActions } from './useDocumentActions';
+import { useHoldOnChange } from './useHoldOnChange';
 import type { Reading, ReadingControl } from './useReading';
 import { useShortcuts } from './useShortcuts';
 import { ViewerFooter } from './ViewerFooter';
@@ -130,7 +131,10 @@ export function DocumentPane({
     focused && !reading.editor && !dictating,
   );
 
-  const buttons = !reading.editor && (
+  // The buttons would lie under the writing hand, and they come back under the tools' Done.
+  const [drawing, setDrawing] = useState(false);
+  useHoldOnChange(drawing);
+  const buttons = !reading.editor && (dictating || !drawing) && (
     <>
       <ProcessedNotice document={document} />
       {dictating ? (
@@ -186,6 +190,7 @@ export function DocumentPane({
           page={page}
           find={hit?.find}
           finding={findingIn === id}
+          onDrawingChange={setDrawing}
           onFindClose={() => setFindingIn(undefined)}
           onPageChange={shown => {
             void rememberPage(workspace, id, shown);

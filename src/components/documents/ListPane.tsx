@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Doc, Purpose } from '../../domain/records/document';
 import type { FolderList } from '../../hooks/useFolderList';
+import { totalOf } from '../../repositories/tally';
 import { makeStyles } from '../../theme';
 import { FolderTitle } from '../folders/FolderTitle';
 import { SortSheet } from '../folders/SortSheet';
@@ -36,8 +37,8 @@ interface Props {
 export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { folder, all, documents, rows, loading } = list;
-  const selection = useSelection(documents, all);
+  const { folder, counts, documents, rows, loading, more } = list;
+  const selection = useSelection(documents, folder?.id);
   const largeText = useTextScale() > LARGE_TEXT;
   const [sorting, setSorting] = useState(false);
   const sideways = useSideways();
@@ -98,8 +99,9 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
         ),
       };
 
-  const pills = all.length > 0 && (
-    <PurposePills documents={all} value={purpose} onChange={onPurposeChange} />
+  const filled = totalOf(counts) > 0;
+  const pills = filled && (
+    <PurposePills counts={counts} value={purpose} onChange={onPurposeChange} />
   );
   // A phone that is held sideways has width to spare and no height.
   const pillsInBar = sideways && !largeText;
@@ -123,6 +125,11 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
       <DocumentList
         key={`${purpose} ${folder.sortField} ${folder.sortDir}`}
         rows={rows}
+        datedBy={t(
+          `documents.list.${folder.sortField === 'dueAt' ? 'byDue' : 'byReceived'}`,
+        )}
+        loading={loading}
+        onEndReached={more}
         checkedIds={selection.ids}
         currentId={props.currentId}
         onOpen={selection.ids ? selection.toggle : props.onOpen}
@@ -132,7 +139,7 @@ export function ListPane({ list, purpose, onPurposeChange, ...props }: Props) {
           <NoDocuments
             folder={folder}
             loading={loading}
-            onShowAll={all.length > 0 ? () => onPurposeChange(null) : undefined}
+            onShowAll={filled ? () => onPurposeChange(null) : undefined}
           />
         }
       />

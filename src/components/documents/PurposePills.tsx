@@ -1,28 +1,19 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  purposeSchema,
-  type Doc,
-  type Purpose,
-} from '../../domain/records/document';
+import { purposeSchema, type Purpose } from '../../domain/records/document';
+import { totalOf, type ByPurpose } from '../../repositories/tally';
 import { keys } from '../../services/keyboard';
 import { Pill, PillRow, useWide } from '../ui';
 
 interface Props {
-  documents: readonly Doc[];
+  counts: ByPurpose;
   value: Purpose | null;
   onChange(purpose: Purpose | null): void;
 }
 
 /** A pill for each purpose that the list has. The chosen one stays even when it runs out. */
-export function PurposePills({ documents, value, onChange }: Props) {
+export function PurposePills({ counts, value, onChange }: Props) {
   const { t } = useTranslation();
   const wide = useWide();
-  const counts = useMemo(() => {
-    const found = { familiarise: 0, review: 0, approve: 0, sign: 0 };
-    documents.forEach(({ purpose }) => found[purpose]++);
-    return found;
-  }, [documents]);
   const purposes = purposeSchema.options.filter(
     purpose => counts[purpose] > 0 || purpose === value,
   );
@@ -41,7 +32,7 @@ export function PurposePills({ documents, value, onChange }: Props) {
           label={
             purpose
               ? `${t(`common.purpose.${purpose}`)} ${counts[purpose]}`
-              : `${t('common.all')} ${documents.length}`
+              : `${t('common.all')} ${totalOf(counts)}`
           }
           selected={purpose === value}
           onPress={() => onChange(purpose)}

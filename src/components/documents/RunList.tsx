@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
+import { useRaise } from '../../hooks/useRaise';
 import { useMe, useSlice } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { awaits } from '../../domain/run';
@@ -22,6 +24,11 @@ export function RunList({ ids, control, onBack }: Props) {
   const styles = useStyles();
   const workspace = useWorkspace();
   const { role } = useMe();
+  const raise = useRaise();
+  // A search may have found documents deep in the archive.
+  useEffect(() => {
+    workspace.records.loadDocuments(ids).catch(raise);
+  }, [ids, raise, workspace]);
   useSlice(view => view.revision('document'));
   const documents = documentsIn(workspace, ids);
   const waiting = documents.filter(each => awaits(each, role)).length;

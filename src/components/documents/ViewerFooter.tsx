@@ -1,17 +1,14 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
-import { useMe } from '../../hooks/useRecords';
 import { makeStyles } from '../../theme';
-import { DictateChip } from '../resolutions/DictateChip';
-import { PinnedTemplates } from '../templates/PinnedTemplates';
-import { PillRow, Row, useLow, useSideways, useTextScale } from '../ui';
-import { ActionPills } from './ActionPills';
+import { Row, useLow, useSideways, useTextScale } from '../ui';
 import { Briefing } from './Briefing';
 import { Guarded } from './Guarded';
 import { LARGE_TEXT } from './looks';
 import { MainAction, type Steps } from './MainAction';
 import { NoActionsNotice } from './NoActionsNotice';
 import { OtherActions } from './OtherActions';
+import { QuickPills } from './QuickPills';
 import type { DocumentActions } from './useDocumentActions';
 import { useHoldOnChange } from './useHoldOnChange';
 import type { EditorStart } from './useReading';
@@ -44,14 +41,13 @@ export function ViewerFooter({
   const sideways = useSideways();
   const low = useLow();
   const largeText = useTextScale() > LARGE_TEXT;
-  const { role } = useMe();
   // A draft that arrives, changes or is withdrawn changes what the main action sends.
   useHoldOnChange(actions?.draft?.updatedAt);
-  const resolves = document.status !== 'done' && actions?.resolves;
+  const resolves = document.status !== 'done' && Boolean(actions?.resolves);
   // The lesser actions join the pills where a row of their own would cost too much of the page.
   const asPills =
     !roomy &&
-    ((low && largeText) || (resolves && (low || Boolean(actions.draft))));
+    ((low && largeText) || (resolves && (low || Boolean(actions?.draft))));
   const others = actions && !asPills && <OtherActions actions={actions} />;
 
   return (
@@ -71,20 +67,14 @@ export function ViewerFooter({
         />
         {actions && <NoActionsNotice actions={actions} />}
         {actions && (resolves || asPills) && (
-          <PillRow scroll={!sideways} bleed>
-            {resolves && <ActionPills items={[actions.write]} />}
-            {resolves && role === 'manager' && (
-              <DictateChip onPress={onDictate} />
-            )}
-            {asPills && <ActionPills items={actions.others} />}
-            {asPills && <ActionPills iconOnly items={actions.extras} />}
-            {resolves && (
-              <PinnedTemplates
-                documents={[document]}
-                onEdit={(_, templateId) => onEdit({ templateId })}
-              />
-            )}
-          </PillRow>
+          <QuickPills
+            document={document}
+            actions={actions}
+            resolves={resolves}
+            lesser={asPills}
+            onEdit={onEdit}
+            onDictate={onDictate}
+          />
         )}
         {/* Leaves a gap above the buttons only if there is something to part them from. */}
         <View />

@@ -2,16 +2,22 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import type { Doc } from '../../domain/records/document';
+import { useSlice } from '../../hooks/useRecords';
 
-/** Picks documents from a list. Only those that its filter shows, of `all`, count as picked. */
-export function useSelection(documents: readonly Doc[], all: readonly Doc[]) {
+/** Picks documents from a folder's list. Only those that its filter shows count as picked. */
+export function useSelection(documents: readonly Doc[], folderId?: string) {
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const active = ids !== undefined;
   const picked = useMemo(
     () => (ids ? documents.filter(({ id }) => ids.has(id)) : []),
     [documents, ids],
   );
-  if (ids?.size && !all.some(({ id }) => ids.has(id))) {
+  const anyLeft = useSlice(view =>
+    [...(ids ?? [])].some(
+      id => view.get('document', id)?.folderId === folderId,
+    ),
+  );
+  if (ids?.size && !anyLeft) {
     // All that was picked has left the folder.
     setIds(undefined);
   }

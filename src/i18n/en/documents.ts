@@ -68,6 +68,8 @@ export const documents = {
     goneHint: 'Its documents are in Inbox.',
     filter: 'Show by purpose',
     sort: 'Sort',
+    byDue: 'By due date',
+    byReceived: 'By date received',
     showAll: 'Show all',
     choose: 'Choose a document',
     chooseHint: 'It opens here, beside the list.',

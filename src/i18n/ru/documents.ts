@@ -73,6 +73,8 @@ export const documents: Translation<typeof en> = {
     goneHint: 'Её документы теперь во входящих.',
     filter: 'Отбор по цели',
     sort: 'Сортировка',
+    byDue: 'По сроку',
+    byReceived: 'По дате получения',
     showAll: 'Показать все',
     choose: 'Выберите документ',
     chooseHint: 'Он откроется здесь, рядом со списком.',

@@ -3,6 +3,7 @@ import { ListAndReading } from '../../components/documents/ListAndReading';
 import { RunList } from '../../components/documents/RunList';
 import { useReading } from '../../components/documents/useReading';
 import { Screen, Skeleton, useWide } from '../../components/ui';
+import { useArchivedRecord } from '../../hooks/useArchivedRecord';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { runFrom } from '../../usecases/documents/followRun';
 import type { ScreenProps } from '../screenSet';
@@ -13,27 +14,17 @@ export const DocumentViewerScreen = (props: Props) => (
   <OnceFound key={props.route.params.documentId} {...props} />
 );
 
-/** Looks in the archive for a document that is not at hand. It looks once, so a run outlives its first document. */
+/** Waits for a document that may be deep in the archive. It waits once, so a run outlives its first document. */
 function OnceFound(props: Props) {
-  const { records } = useWorkspace();
-  const { documentId } = props.route.params;
-  const [looking, setLooking] = useState(
-    () => !records.get('document', documentId) && !records.isArchiveOpen(),
+  const { loading } = useArchivedRecord(
+    'document',
+    props.route.params.documentId,
   );
-  useEffect(() => {
-    if (looking) {
-      // Thrown from a state update, a failure reaches the screen's error boundary and its Retry.
-      records.openArchive().then(
-        () => setLooking(false),
-        error =>
-          setLooking(() => {
-            throw error;
-          }),
-      );
-    }
-  }, [looking, records]);
-
-  return looking ? (
+  const [waiting, setWaiting] = useState(loading);
+  if (waiting && !loading) {
+    setWaiting(false);
+  }
+  return waiting ? (
     <Screen onBack={props.navigation.goBack}>
       <Skeleton cards={1} />
     </Screen>

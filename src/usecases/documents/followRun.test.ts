@@ -127,6 +127,16 @@ it('leaves after a lone document, or when Settings says so', async () => {
   expect(run).toMatchObject({ at: b.id, left: true });
 });
 
+it('stays on a document that the assistant’s other device forwards', async () => {
+  const { workspace } = desk.assistant;
+  const other = await desk.addDevice(workspace.me());
+  const run = start(workspace);
+  await forwardDocuments(other.workspace, [a]);
+  await send();
+  expect(workspace.records.get('document', a.id)?.status).toBe('forwarded');
+  expect(run.at).toBe(a.id);
+});
+
 it('runs through those of a list that wait, and shows a done one alone', async () => {
   await acknowledge(b);
   const listed = [c.id, b.id, 'withdrawn', a.id];

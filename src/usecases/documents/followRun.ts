@@ -59,7 +59,7 @@ interface Follower {
 
 /**
  * Moves a run on when its open document is dealt with on this device, by whatever means, and back
- * when that is undone. One that is closed elsewhere stays open, for the viewer to say so.
+ * when that is undone. One that is closed or forwarded elsewhere stays open, for the viewer to say so.
  * Returns a function that stops following.
  */
 export function followRun(workspace: Workspace, follower: Follower) {
@@ -85,7 +85,7 @@ export function followRun(workspace: Workspace, follower: Follower) {
         undone = passed.delete(id) ? id : undone;
       } else if (waiting.delete(id) && id === run.at) {
         const status = records.get('document', id)?.status;
-        dealtWith = status === 'done' ? outbox.closes(id) : Boolean(status);
+        dealtWith = status === 'done' ? outbox.closes(id) : outbox.forwards(id);
       }
     }
 
