@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -161,4 +162,24 @@ test('a stored file that has rotted fails the backup, and leaves no half of one'
   );
   expect(existsSync(file)).toBe(false);
   expect((await readdir(location.data)).join()).not.toContain('partial');
+});
+
+test('a backup that is stopped leaves nothing behind', async () => {
+  await office.load();
+  await office.load();
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  await expect(
+    backup(office.org, file, { signal }, () => () => stopping.abort()),
+  ).rejects.toThrow('The backup was stopped');
+  expect((await readdir(location.data)).join()).not.toContain('backup');
+});
+
+test('a database of a newer version is refused', async () => {
+  await sql`insert into kysely_migration values ('999-future', '2099')`.execute(
+    office.org.db,
+  );
+  await expect(openOrganisation(location)).rejects.toThrow(
+    'a newer version of execdocs',
+  );
 });

@@ -6,6 +6,7 @@ import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { pack, type Pack } from 'tar-stream';
 import type { Chunks } from '../blobs/BlobStore';
+import { verified } from '../blobs/verified';
 import { SCHEMA_VERSIONS } from '../database/migrations';
 import {
   COPIED_TABLES,
@@ -33,7 +34,7 @@ async function* pagesOf<T extends CopiedTable>(view: Db, table: T) {
       : sql``;
     const { rows } = await sql<Tables[T]>`
       select * from ${sql.table(table)} ${after}
-      order by ${columns} limit ${rowsAtOnce(table)}`.execute(view);
+      order by ${columns} limit ${sql.lit(rowsAtOnce(table))}`.execute(view);
     if (rows.length === 0) {
       return;
     }
@@ -48,18 +49,6 @@ async function count(view: Db, table: CopiedTable) {
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return row.count;
-}
-
-/** A file that has rotted on disk must fail the backup, and not the restore. */
-async function* verified(key: string, chunks: Chunks) {
-  const hash = createHash('sha256');
-  for await (const chunk of chunks) {
-    hash.update(chunk);
-    yield chunk;
-  }
-  if (hash.digest('hex') !== key) {
-    throw new Error(`The stored file ${key} is damaged`);
-  }
 }
 
 /** Blobs never change and are stored before any row names them, so a view of the rows is enough. */
@@ -99,7 +88,8 @@ async function fill(
   const step = progress('Copying', manifest.files);
   for await (const blobs of pagesOf(view, 'blobs')) {
     for (const { key, size } of blobs) {
-      await add(`blobs/${key}`, size, verified(key, await org.blobs.read(key)));
+      // A file that has rotted on disk must fail the backup, and not the restore.
+      await add(`blobs/${key}`, size, verified(org.blobs, key));
       step();
     }
   }
@@ -117,7 +107,7 @@ async function fill(
 export async function backup(
   org: Organisation,
   file: string,
-  { force = false } = {},
+  { force, signal }: { force?: boolean; signal?: AbortSignal } = {},
   progress: Progress = silent,
 ): Promise<Manifest> {
   await access(dirname(file), constants.W_OK);
@@ -139,6 +129,7 @@ export async function backup(
           mode: 0o600,
           highWaterMark: CHUNK_BYTES,
         }),
+        { signal },
       ),
       org.database
         .snapshot(view => fill(org, view, tar, progress))
@@ -154,7 +145,9 @@ export async function backup(
         ),
     ]);
     if (written.status === 'rejected') {
-      throw written.reason;
+      throw signal?.aborted
+        ? new Error('The backup was stopped')
+        : written.reason;
     }
     if (filled.status === 'rejected') {
       throw filled.reason;

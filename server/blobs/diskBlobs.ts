@@ -17,11 +17,11 @@ export function diskBlobs(folder: string, scratch: string): BlobStore {
         await rename(path, pathOf(key));
         await flushFolder(shelf);
       }),
-    read: async (key, span) =>
-      (await open(pathOf(key))).createReadStream({
-        ...span,
-        highWaterMark: CHUNK_BYTES,
-      }),
+    async read(key, span) {
+      const file = await open(pathOf(key));
+      const highWaterMark = Math.min(CHUNK_BYTES, (await file.stat()).size + 1);
+      return file.createReadStream({ ...span, highWaterMark });
+    },
     async withFile(key, work) {
       await access(pathOf(key));
       await work(resolve(pathOf(key)));

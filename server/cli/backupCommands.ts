@@ -3,6 +3,7 @@ import type { Manifest } from '../backup/format';
 import { perform } from './command';
 import { counted } from './output';
 import { progressBar } from './progressBar';
+import { stopSignal } from './stopSignal';
 
 const contents = ({ users, files }: Manifest) =>
   `${counted(users, 'user')} and ${counted(files, 'file')}`;
@@ -16,7 +17,12 @@ export function addBackupCommands(program: Command): void {
       .option('--force', 'replace the file if it exists'),
     async (org, options, file) => {
       const { backup } = await import('../backup/backup');
-      const manifest = await backup(org, file, options, progressBar);
+      const manifest = await backup(
+        org,
+        file,
+        { ...options, signal: stopSignal() },
+        progressBar,
+      );
       return {
         json: { file, ...manifest },
         text: `Backed up ${contents(manifest)} to ${file}`,

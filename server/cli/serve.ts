@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
@@ -8,6 +9,7 @@ import { TextQueue } from '../documents/TextQueue';
 import { startServer } from '../http/startServer';
 import type { Organisation } from '../organisation';
 import { TextReader } from '../text/TextReader';
+import { stopSignal } from './stopSignal';
 
 export interface ServeOptions {
   host: string;
@@ -18,18 +20,6 @@ export interface ServeOptions {
   logLevel: string;
   ocrData?: string;
 }
-
-const SIGNALS = ['SIGINT', 'SIGTERM'] as const;
-
-/** Resolves at the first signal. A second one finds no handler, and ends the process at once. */
-const stopRequested = () =>
-  new Promise<void>(done => {
-    function stop() {
-      SIGNALS.forEach(signal => process.off(signal, stop));
-      done();
-    }
-    SIGNALS.forEach(signal => process.on(signal, stop));
-  });
 
 async function readTls({ tlsCert, tlsKey }: ServeOptions) {
   if (tlsCert && tlsKey) {
@@ -80,7 +70,7 @@ export async function serve(
   );
   void texts.wake();
 
-  const stopped = stopRequested();
+  const stopped = once(stopSignal(), 'abort');
   onReady(server.url);
   await stopped;
   log.info('stopping');

@@ -34,6 +34,8 @@ export async function openSqlite(file: string): Promise<Database> {
     // A commit returns only once it is on disk.
     connection.pragma('synchronous = FULL');
     connection.pragma('fullfsync = ON');
+    // Or every insert of many rows would write its undo log to a temporary file.
+    connection.pragma('temp_store = MEMORY');
     // Kysely takes no lock to migrate SQLite, and two commands may start on a new folder at once.
     connection.exec('BEGIN IMMEDIATE');
     await migrate(db);

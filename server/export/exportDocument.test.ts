@@ -110,7 +110,7 @@ it('writes nothing when the stored file has been altered', async () => {
   const source = await exportSourceOf(org, (await load()).id);
   const read = async () => Readable.from([tinyPdf('Forged')]);
   await expect(exportDocument({ ...source, read }, out)).rejects.toThrow(
-    'does not match',
+    'is damaged',
   );
   expect(await readdir(out)).toEqual([]);
 });

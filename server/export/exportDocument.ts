@@ -1,11 +1,11 @@
 import { Buffer } from 'node:buffer';
-import { createHash } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { resolutionFiles } from '../../src/domain/slip/resolutionFiles';
+import { verified } from '../blobs/verified';
 import type { ExportSource } from '../documents/exportSource';
 import { detachedSignature } from './detachedSignature';
 
@@ -74,23 +74,13 @@ async function refuseToMix(outDir: string, id: string, names: string[]) {
   }
 }
 
-async function copyOriginal({ document, read }: ExportSource, path: string) {
+async function copyOriginal(source: ExportSource, path: string) {
   const partial = `${path}.partial`;
-  const hash = createHash('sha256');
   try {
     await pipeline(
-      await read(document.fileKey),
-      async function* (chunks: AsyncIterable<Buffer>) {
-        for await (const chunk of chunks) {
-          hash.update(chunk);
-          yield chunk;
-        }
-      },
+      verified(source, source.document.sha256),
       createWriteStream(partial, { mode: 0o600 }),
     );
-    if (hash.digest('hex') !== document.sha256) {
-      throw new Error('The stored file does not match its recorded hash');
-    }
     await rename(partial, path);
   } finally {
     await rm(partial, { force: true });
