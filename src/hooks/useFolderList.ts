@@ -18,8 +18,6 @@ export type FolderRow =
 export interface FolderList {
   /** Absent once the folder is deleted. */
   folder: Folder | undefined;
-  /** All that the user sees in the folder, in its order. */
-  all: readonly Doc[];
   /** How many documents of each purpose the user sees in the folder. */
   counts: ByPurpose;
   /** Those of the chosen purpose, in order. Of Archive, only as many as have been asked for. */
@@ -89,5 +87,5 @@ export function useFolderList(
     return made;
   }, [dates, documents, folder, now, t]);
 
-  return { ...list, folder, all: isArchive ? documents : waiting, rows };
+  return { ...list, folder, rows };
 }

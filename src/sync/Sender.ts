@@ -108,7 +108,7 @@ export class Sender {
   }
 
   private async attempt(entry: Entry): Promise<Problem | undefined> {
-    const { api, queue, files } = this.parts;
+    const { api, queue, files, erasures } = this.parts;
     const media = mediaKeysOf(entry.payload);
     const isIt = ({ id }: Entry) => id === entry.id;
     try {
@@ -135,6 +135,10 @@ export class Sender {
     }
     if (entry.closes) {
       queue.closed.add(entry.closes);
+    }
+    if (entry.op === 'delete') {
+      // A full disk must not stop the sending.
+      await erasures.add(entry).catch(() => {});
     }
     queue.notBefore.delete(entry.id);
     queue.note(isIt, { stage: 'accepted', attempts: 0, problem: undefined });

@@ -1,5 +1,6 @@
 import type { SyncApi } from '../api/SyncApi';
 import type { Bookmark } from '../repositories/Bookmark';
+import type { Erasures } from '../repositories/Erasures';
 import type { FileStore } from '../repositories/FileStore';
 import type { PendingView } from '../repositories/PendingView';
 import type { ServerRecords } from '../repositories/ServerRecords';
@@ -15,4 +16,5 @@ export interface SyncParts {
   queue: Queue;
   bookmark: Bookmark;
   files: FileStore;
+  erasures: Erasures;
 }

@@ -5,6 +5,7 @@ import type { Change, Entity } from '../domain/entities';
 import type { User } from '../domain/records/people';
 import { Refusal } from '../domain/refusal';
 import { documentIdOf, isAlike, rowOf, type Row } from '../repositories/change';
+import type { Erasure } from '../repositories/Erasures';
 import type { Entry } from '../repositories/outboxFile';
 import { Overlay } from '../repositories/Overlay';
 import { RecordTable } from '../repositories/RecordTable';
@@ -68,7 +69,12 @@ function editsOf({ entity, id, record }: Row, theirs: Fields = {}): Intent[] {
 }
 
 /** The items that bring the restored server's records up to what this user had done. */
-function intentsFor(mine: RecordTable, theirs: RecordTable, user: User) {
+function intentsFor(
+  mine: RecordTable,
+  theirs: RecordTable,
+  user: User,
+  erased: readonly Erasure[],
+) {
   const trial = new Overlay(theirs);
   const intents: Intent[] = [];
   const refusalOf = (intent: Intent) => {
@@ -104,6 +110,19 @@ function intentsFor(mine: RecordTable, theirs: RecordTable, user: User) {
       }
     }
   }
+  // Last, since deleting a folder moves whatever is still in it.
+  for (const { entity, payload, at } of erased) {
+    const intent: Intent = {
+      entity,
+      op: 'delete',
+      payload: { ...payload, updatedAt: at },
+    };
+    const isBack =
+      trial.get(entity, payload.id) && !mine.get(entity, payload.id);
+    if (isBack && !refusalOf(intent)) {
+      intents.push(intent);
+    }
+  }
   return intents;
 }
 
@@ -125,7 +144,7 @@ function isOwnAnswer(user: User, { entity, record }: Row, edit: Intent) {
  * saved, resolves to the changes that make the device's copy match, and the documents spared.
  */
 export async function recover(
-  { server, queue, view }: SyncParts,
+  { server, queue, view, erasures }: SyncParts,
   everything: readonly Change[],
 ) {
   await server.openArchive();
@@ -140,9 +159,9 @@ export async function recover(
         entity === intent.entity &&
         op === intent.op &&
         payload.id === intent.payload.id &&
-        (op === 'create' || isAlike(payload, intent.payload)),
+        (op !== 'update' || isAlike(payload, intent.payload)),
     );
-  const resent = intentsFor(mine, theirs, user)
+  const resent = intentsFor(mine, theirs, user, erasures.all())
     .filter(intent => !isQueued(intent))
     .map((intent): Entry => ({
       ...intent,
@@ -151,7 +170,7 @@ export async function recover(
       at: String(intent.payload.updatedAt),
       desk: deskOf(user),
       stage: 'new',
-      about: titleFor(mine, intent),
+      about: titleFor(intent.op === 'delete' ? theirs : mine, intent),
       makes: intent.op === 'create' ? [intent.payload.id] : [],
       resent: true,
     }));

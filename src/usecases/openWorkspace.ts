@@ -1,11 +1,12 @@
 import type { SignedOutError, SyncApi } from '../api/SyncApi';
 import type { User } from '../domain/records/people';
 import { Bookmark } from '../repositories/Bookmark';
-import { closable } from '../repositories/closable';
+import { Erasures } from '../repositories/Erasures';
 import { FileStore } from '../repositories/FileStore';
 import { PendingView } from '../repositories/PendingView';
 import { ServerRecords } from '../repositories/ServerRecords';
 import type { DevicePorts } from '../services/ports';
+import { closable } from '../services/storage/closable';
 import { createFileShelf } from '../sync/createFileShelf';
 import { createOutbox } from '../sync/createOutbox';
 import { Queue } from '../sync/Queue';
@@ -27,7 +28,7 @@ export async function openWorkspace(
   options: WorkspaceOptions,
 ): Promise<Workspace> {
   const { user, api, onSignedOut } = options;
-  const { storage, close: closeStorage } = closable(options.ports.storage);
+  const storage = closable(options.ports.storage);
   const ports = { ...options.ports, storage };
   const [recordStore, outboxStore, local] = await Promise.all([
     storage.openStore('records'),
@@ -39,7 +40,16 @@ export async function openWorkspace(
   const view = new PendingView(server, user);
   const bookmark = new Bookmark(recordStore, ports.clock);
   const queue = new Queue(outboxStore, view);
-  const parts: SyncParts = { api, ports, server, view, queue, bookmark, files };
+  const parts: SyncParts = {
+    api,
+    ports,
+    server,
+    view,
+    queue,
+    bookmark,
+    files,
+    erasures: new Erasures(outboxStore),
+  };
   const loop = new SyncLoop(parts, onSignedOut);
   const outbox = createOutbox(parts, loop.wake);
   loop.start();
@@ -50,7 +60,7 @@ export async function openWorkspace(
     loop.stop();
     await Promise.allSettled(stops.map(async stop => stop()));
     await queue.saved();
-    await closeStorage();
+    await storage.close();
   }
 
   return {

@@ -201,3 +201,38 @@ test('a kill at any write of the recovery loses nothing', async () => {
     expect(phone.workspace.outbox.waiting.current()).toEqual([]);
   }
 });
+
+test('what was deleted after the backup stays deleted, and what was moved out of it stays moved', async () => {
+  const memo = await office.load('approve');
+  const phone = await signIn(office.manager.email);
+  const [old, kept, stamp] = [
+    newFolder('Old'),
+    newFolder('Kept'),
+    mark(memo.id),
+  ];
+  const into = ({ payload }: Intent) =>
+    update('document', memo.id, { folderId: payload.id });
+  const removal = ({ entity, payload }: Intent): Intent => ({
+    entity,
+    op: 'delete',
+    payload: { id: payload.id },
+  });
+  await act(phone, old, kept, stamp, into(old));
+  await takeBackup();
+  await act(phone, into(kept));
+  await act(phone, removal(old), removal(stamp));
+
+  await restoreBackup();
+  await phone.login();
+  await phone.restart();
+  await phone.goOnline();
+  const { folders, annotations, documents } = await phone.api.sync(null);
+  expect(folders.map(({ name }) => name).sort()).toEqual([
+    'Archive',
+    'Inbox',
+    'Kept',
+  ]);
+  expect(annotations).toEqual([]);
+  expect(documents).toMatchObject([{ folderId: kept.payload.id }]);
+  expect(phone.workspace.records.all('annotation')).toEqual([]);
+});

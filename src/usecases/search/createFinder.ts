@@ -5,6 +5,7 @@ import {
   type Criteria,
   type Criterion,
 } from '../../domain/search/criteria';
+import { fewerWords, type FewerWords } from '../../domain/text/fewerWords';
 import type { Query } from '../../domain/text/query';
 import {
   filterOf,
@@ -29,6 +30,8 @@ export interface Results extends Pick<Found, 'query' | 'respelled' | 'ids'> {
   waysOut: WayOut[];
   /** How many documents the filters let through whose page text is not on the device yet. */
   withoutText: number;
+  /** For a text that finds nothing: the part of it that does. */
+  fewer(): FewerWords | undefined;
 }
 
 export type Finder = (
@@ -77,6 +80,7 @@ export function createFinder(criteria: Criteria, viewer: Viewer): Finder {
       assignments: total() - count,
       waysOut: found.ids.length === 0 ? waysOut(index, found.query) : [],
       withoutText: hasWords(text) ? index.size(textless) : 0,
+      fewer: () => fewerWords(text, query => index.count(query, everything)),
     };
   };
 }
