@@ -18,7 +18,7 @@ const marks = (page: Page) =>
   page.getByTestId('search-mark').filter({ visible: true });
 const marksOnPage = (page: Page, number: number) =>
   page
-    .frameLocator('iframe')
+    .frameLocator('iframe:visible')
     .locator(`.sheet[data-page="${number}"] rect.match`);
 const picker = (page: Page, name: string) =>
   page.getByRole('combobox', { name });

@@ -186,6 +186,23 @@ test('a pinned template closes a document in one tap, and any other in four', as
   await field(page, 'Text').fill('');
   await button(page, 'Close').click();
 
+  // The date in a template's text follows its field, also after the editor was closed.
+  for (const tap of [
+    'Resolution',
+    'For action',
+    'Close',
+    'Resolution',
+    'Tomorrow',
+  ]) {
+    await button(page, tap).click();
+  }
+  await expect(field(page, 'Text')).toHaveValue(
+    'Answer IN-B by 8 January 2027',
+  );
+  for (const tap of ['Start over', 'Discard', 'Close']) {
+    await button(page, tap).click();
+  }
+
   for (const tap of ['Resolution', 'Templates']) {
     await button(page, tap).click();
   }

@@ -17,16 +17,8 @@ import { useDates } from '../../i18n';
 import { updateAssignment } from '../../usecases/assignments/updateAssignment';
 import { DuePicker } from '../pickers/DuePicker';
 import { InkAndVoice } from '../resolutions/InkAndVoice';
-import {
-  Button,
-  Card,
-  DiscardGuard,
-  Field,
-  IconButton,
-  Screen,
-  Section,
-  Txt,
-} from '../ui';
+import { SaveAsTemplateButton } from '../templates/SaveAsTemplateButton';
+import { Button, Card, DiscardGuard, Field, Screen, Section, Txt } from '../ui';
 import { AssignmentControls } from './AssignmentControls';
 import { AssignmentHeading } from './AssignmentHeading';
 import { DocumentLink } from './DocumentLink';
@@ -93,17 +85,7 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }) {
     <Screen
       title={t('assignments.one')}
       onBack={go.goBack}
-      actions={
-        <IconButton
-          icon="text-box-plus-outline"
-          label={t('templates.saveAs')}
-          onPress={() =>
-            go.navigate('TemplateEditor', {
-              from: { entity: 'assignment', id },
-            })
-          }
-        />
-      }
+      actions={<SaveAsTemplateButton from={{ entity: 'assignment', id }} />}
       footer={
         status !== 'cancelled' && (
           <AssignmentControls

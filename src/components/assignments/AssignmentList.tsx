@@ -6,6 +6,7 @@ import { useAll, useMe } from '../../hooks/useRecords';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { makeStyles } from '../../theme';
+import { OfflineNotice } from '../sync/OfflineNotice';
 import { EmptyState, Skeleton } from '../ui';
 import { AssignmentCard } from './AssignmentCard';
 
@@ -37,6 +38,8 @@ export function AssignmentList({ tab }: { tab: AssignmentTab }) {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refreshing}
       onRefresh={refresh}
+      ListHeaderComponent={OfflineNotice}
+      ListHeaderComponentStyle={!online && styles.notice}
       ListEmptyComponent={
         !loaded && online ? (
           <Skeleton />
@@ -52,4 +55,7 @@ export function AssignmentList({ tab }: { tab: AssignmentTab }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ list: { padding: space.md } }));
+const useStyles = makeStyles(({ space }) => ({
+  list: { padding: space.md },
+  notice: { marginBottom: space.gap },
+}));

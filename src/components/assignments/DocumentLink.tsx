@@ -1,25 +1,18 @@
-import { useEffect } from 'react';
 import { shownTo } from '../../domain/desk';
+import { useArchivedRecord } from '../../hooks/useArchivedRecord';
 import { useGo } from '../../hooks/useGo';
 import { useMe, useSlice } from '../../hooks/useRecords';
-import { useWorkspace } from '../../hooks/useWorkspace';
 import { ListRow, Section } from '../ui';
 
 /** Leads to the document, if it is one that this user may see. */
 export function DocumentLink({ documentId }: { documentId: string }) {
   const go = useGo();
   const me = useMe();
-  const { records } = useWorkspace();
-  const document = useSlice(view => {
-    const found = view.get('document', documentId);
-    return found && shownTo(view, me)(found) ? found : undefined;
-  });
-  useEffect(() => {
-    if (!records.get('document', documentId)) {
-      void records.openArchive();
-    }
-  }, [documentId, records]);
-  return document ? (
+  const { record: document } = useArchivedRecord('document', documentId);
+  const isShown = useSlice(
+    records => !!document && shownTo(records, me)(document),
+  );
+  return document && isShown ? (
     <Section rows>
       <ListRow
         chevron

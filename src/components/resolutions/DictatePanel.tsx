@@ -8,7 +8,14 @@ import { makeStyles } from '../../theme';
 import { Aside } from '../documents/Aside';
 import { Guarded } from '../documents/Guarded';
 import { ExecutorPicker } from '../pickers/ExecutorPicker';
-import { Button, IconButton, Notice, Row, useTextScale } from '../ui';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Row,
+  useSideways,
+  useTextScale,
+} from '../ui';
 import { useResolutionForm } from './useResolutionForm';
 import { VoiceField } from './VoiceField';
 
@@ -19,14 +26,15 @@ interface Props {
   onEdit(): void;
 }
 
-/** With large text or a phone on its side, all but Save scrolls. */
-const MOST_OF_WINDOW = 0.42;
+/** With large text all but Save scrolls. On a phone on its side the panel has a column of its own. */
+const MOST_OF_WINDOW = { below: 0.42, beside: 0.7 };
 
 /** Takes the place of the viewer's buttons, and records from the moment it shows. The document stays readable. */
 export function DictatePanel({ document, onClose, onEdit }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const share = MOST_OF_WINDOW[useSideways() ? 'beside' : 'below'];
   const roomy = useTextScale() < 1.5;
   const control = useResolutionForm({ document, dictate: true });
   const { form, change, dictation, fault, status } = control;
@@ -58,7 +66,7 @@ export function DictatePanel({ document, onClose, onEdit }: Props) {
       style={styles.panel}
     >
       <ScrollView
-        style={{ maxHeight: height * MOST_OF_WINDOW }}
+        style={{ maxHeight: height * share }}
         contentContainerStyle={styles.panel}
       >
         <VoiceField control={control} />

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '../../domain/limits';
 import type { Doc } from '../../domain/records/document';
 import { isBlank } from '../../domain/resolutions/form';
 import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
 import { useMe, useRecord } from '../../hooks/useRecords';
 import { makeStyles } from '../../theme';
+import { AddPointButton } from '../templates/AddPointButton';
 import { TemplateStrip } from '../templates/TemplateStrip';
 import { useTemplating } from '../templates/useTemplating';
 import {
@@ -135,14 +135,7 @@ function Editor({
           />
           {/* The hand that writes rests about here. */}
           <Row wrap style={page.writing && styles.inert}>
-            <Button
-              grow
-              variant="outline"
-              icon="plus"
-              label={t('resolutions.editor.addPoint')}
-              disabled={points.length >= LIMITS.points}
-              onPress={addPoint}
-            />
+            <AddPointButton points={points.length} onPress={addPoint} />
             <Button
               grow
               icon="check"
@@ -202,6 +195,6 @@ function Editor({
 const useStyles = makeStyles(({ space }) => ({
   page: { gap: space.gap },
   voice: { padding: space.gap },
-  hint: { flex: 1, minWidth: 160 },
+  hint: { flex: 1, minWidth: 120 },
   inert: { pointerEvents: 'none' },
 }));

@@ -43,7 +43,6 @@ export function ShareSlipButton({ resolution, document }: Props) {
 
   return (
     <Button
-      grow
       icon="share-variant-outline"
       label={t('resolutions.detail.share')}
       busy={busy}

@@ -33,18 +33,12 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { records, sync } = useWorkspace();
+  const { sync } = useWorkspace();
   const { online, loaded } = useSignal(sync.summary);
   const list = useRef<FlatList<string>>(null);
   const [more, setMore] = useState({ search, limit: PAGE });
   const limit = more.search === search ? more.limit : PAGE;
   const { results, behind, failed, retry } = useSearch(search, limit);
-  const [archiveFailed, setArchiveFailed] = useState(false);
-
-  const openArchive = useCallback(() => {
-    setArchiveFailed(false);
-    records.openArchive().catch(() => setArchiveFailed(true));
-  }, [records]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -57,10 +51,6 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
   );
 
   const isFilling = !failed && (behind || (!loaded && online));
-  const retrying = (onPress: () => void) => ({
-    label: t('common.retry'),
-    onPress,
-  });
   const header = (
     <View style={styles.notices}>
       {failed && (
@@ -68,14 +58,7 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
           tone="warning"
           message={t('search.failed')}
           detail={t('search.failedHint')}
-          action={retrying(retry)}
-        />
-      )}
-      {archiveFailed && (
-        <Notice
-          tone="danger"
-          message={t('search.archiveFailed')}
-          action={retrying(openArchive)}
+          action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
       {isFilling && <Notice icon="timer-sand" message={t('search.behind')} />}
@@ -101,7 +84,6 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
           query={results!.query}
           onOpen={onOpen}
           run={run}
-          onNeedArchive={openArchive}
         />
       )}
       keyboardShouldPersistTaps="handled"

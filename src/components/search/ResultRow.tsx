@@ -1,8 +1,9 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { shownTo } from '../../domain/desk';
 import type { Query } from '../../domain/text/query';
-import { useMe, useRecord, useSlice } from '../../hooks/useRecords';
+import { useArchivedRecord } from '../../hooks/useArchivedRecord';
+import { useMe, useSlice } from '../../hooks/useRecords';
 import { assignmentIdIn } from '../../projections/search/entries';
 import { makeStyles } from '../../theme';
 import { Skeleton } from '../ui';
@@ -14,33 +15,23 @@ interface Props {
   query: Query;
   onOpen(): void;
   run(): string[] | undefined;
-  /** The index knows older archived documents without their being loaded; their cards need them. */
-  onNeedArchive(): void;
 }
 
-function ResultRowBody({ entryId, onNeedArchive, run, ...result }: Props) {
+function ResultRowBody({ entryId, run, ...result }: Props) {
   const styles = useStyles();
   const me = useMe();
   const assignmentId = assignmentIdIn(entryId);
-  const assignment = useRecord('assignment', assignmentId);
-  const document = useRecord('document', assignmentId ? null : entryId);
+  const task = useArchivedRecord('assignment', assignmentId);
+  const paper = useArchivedRecord('document', assignmentId ? null : entryId);
+  const [assignment, document] = [task.record, paper.record];
   // The index follows the records by a moment, and a hidden document must not show even for that.
   const isShown = useSlice(
     records => !!document && shownTo(records, me)(document),
   );
-  const isShelved = useSlice(
-    records => !assignmentId && !document && !records.isArchiveOpen(),
-  );
-
-  useEffect(() => {
-    if (isShelved) {
-      onNeedArchive();
-    }
-  }, [isShelved, onNeedArchive]);
 
   return (
     <View style={styles.row}>
-      {isShelved && <Skeleton cards={1} />}
+      {(task.loading || paper.loading) && <Skeleton cards={1} />}
       {document && isShown && (
         <DocumentResult document={document} run={run} {...result} />
       )}

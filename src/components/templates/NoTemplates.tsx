@@ -4,13 +4,14 @@ import { STARTER_TEMPLATES } from '../../domain/templates/starterTemplates';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useLanguage } from '../../i18n';
 import { addTemplates } from '../../usecases/templates/addTemplates';
-import { EmptyState, useToast } from '../ui';
+import { EmptyState } from '../ui';
+import { useSaving } from '../ui/useSaving';
 
 /** The empty state, which offers the starter set in the user's language. */
 export function NoTemplates({ kind }: { kind: TemplateKind }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const toast = useToast();
+  const { attempt } = useSaving();
   const starters = STARTER_TEMPLATES[useLanguage()].filter(
     template => template.kind === kind,
   );
@@ -21,10 +22,7 @@ export function NoTemplates({ kind }: { kind: TemplateKind }) {
       hint={t('templates.emptyHint')}
       action={{
         label: t('templates.addStarters', { count: starters.length }),
-        onPress: () =>
-          addTemplates(workspace, starters).catch(() =>
-            toast(t('common.saveFailed')),
-          ),
+        onPress: () => attempt(() => addTemplates(workspace, starters)),
       }}
     />
   );

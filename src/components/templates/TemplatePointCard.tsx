@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { LIMITS } from '../../domain/limits';
@@ -18,6 +18,8 @@ interface Props {
   /** Counted from 1, and absent while this is the only point. */
   number?: number;
   error?: string;
+  /** Each new object here puts the cursor in the text. */
+  focus?: object;
   onChange(point: TemplatePoint): void;
   onRemove(): void;
 }
@@ -26,6 +28,7 @@ export function TemplatePointCard({
   point,
   number,
   error,
+  focus,
   onChange,
   onRemove,
 }: Props) {
@@ -34,6 +37,12 @@ export function TemplatePointCard({
   const input = useRef<TextInput>(null);
   const cursor = useRef<TextRange>({ start: body.length, end: body.length });
   const [forced, setForced] = useState<TextRange>();
+
+  useEffect(() => {
+    if (focus) {
+      input.current?.focus();
+    }
+  }, [focus]);
 
   function insert(name: Placeholder) {
     const head = `${body.slice(0, cursor.current.start)}{${name}}`;

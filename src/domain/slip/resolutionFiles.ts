@@ -22,13 +22,17 @@ export async function resolutionFiles({
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
   );
   for (const [index, resolution] of inOrder.entries()) {
-    const { inkKey, audioKey, text } = resolution;
+    const { inkKey, audioKey, text, transcript } = resolution;
     const stem = index ? `resolution-${index + 1}` : 'resolution';
     const slip = await writeSlip({
       ...about,
       resolution,
       strokes: inkKey ? sheetFromBytes(await readMedia(inkKey)) : [],
-      language: /[а-яё]/i.test(about.document.title + text) ? 'ru' : 'en',
+      language: /[а-яё]/i.test(
+        about.document.title + (text || transcript || ''),
+      )
+        ? 'ru'
+        : 'en',
     });
     files.push({ name: `${stem}.pdf`, bytes: slip });
     if (audioKey) {

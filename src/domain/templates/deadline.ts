@@ -1,8 +1,9 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays } from 'date-fns/addDays';
+import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { isWeekend } from 'date-fns/isWeekend';
 import { previousFriday } from 'date-fns/previousFriday';
-import { dayOf } from '../due';
+import { dayOf, startOf } from '../due';
 import type { Deadline } from '../records/template';
 
 function aimOf(
@@ -36,3 +37,7 @@ export function dueDayOf(
   const choices = isWeekend(aim) ? [previousFriday(aim), aim] : [aim];
   return choices.map(dayOf).find(day => day >= today) ?? today;
 }
+
+/** The working days after today, up to and including a day. The library counts the first day and not the last. */
+export const workingDaysTo = (day: string, now: Date): number =>
+  differenceInBusinessDays(addDays(startOf(day), 1), addDays(now, 1));

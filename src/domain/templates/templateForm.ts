@@ -1,6 +1,4 @@
-import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { fitsIn, shorten } from '../characters';
-import { startOf } from '../due';
 import { summarise } from '../instruction';
 import { LIMITS } from '../limits';
 import type { Point } from '../records/resolution';
@@ -12,6 +10,7 @@ import {
   type TemplatePoint,
 } from '../records/template';
 import { EMPTY_POINT, templatePointsOf, type Setting } from './applyTemplate';
+import { workingDaysTo } from './deadline';
 import { bodyFrom, type Placeholder } from './placeholders';
 import type { TemplateFields } from './starterTemplates';
 
@@ -98,9 +97,7 @@ export function formFromPoints(
 ): TemplateForm {
   const converted = points.map((point): TemplatePoint => {
     const { text, executorIds, dueAt } = point;
-    const days = dueAt
-      ? differenceInBusinessDays(startOf(dueAt), setting.now)
-      : undefined;
+    const days = dueAt ? workingDaysTo(dueAt, setting.now) : undefined;
     return {
       body: bodyFrom(text, valuesIn(point, setting)),
       executorIds,

@@ -193,6 +193,23 @@ describe('saving as a template', () => {
     },
   );
 
+  test.each([4, 7, 8, 9, 10])(
+    'gives back the same date on the same day, %i January',
+    today => {
+      for (const dueAt of ['2027-01-11', '2027-01-15', '2027-02-02']) {
+        const then = { ...setting, now: january(today) };
+        const form = formFromPoints(
+          'resolution',
+          [{ text: 'Reply', executorIds: [], dueAt }],
+          then,
+        );
+        expect(applyTemplate(fieldsOf(form), then).points[0]!.dueAt).toBe(
+          dueAt,
+        );
+      }
+    },
+  );
+
   test('gives back the same text for the same document', () => {
     const values: Record<string, string> = { number: 'IN-7', sender: 'Agency' };
     const piece = fc.constantFrom(

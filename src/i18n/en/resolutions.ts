@@ -115,7 +115,7 @@ export const resolutions = {
     remark: 'Remark',
     remarkNeeded: 'Say what should change.',
     givenBack: 'Draft returned',
-    submitted: 'Draft sent to the manager',
+    submitted: 'Draft saved for the manager',
     withdraw: 'Withdraw draft',
     withdrawn: 'Draft withdrawn',
   },
@@ -141,7 +141,6 @@ export const resolutions = {
     share: 'Share as PDF',
     shareFailed: 'The PDF could not be shared.',
     shareAway: 'The handwriting is available when online. Share it then.',
-    saveAsTemplate: 'Save as template',
     differs:
       'This draft was issued on two devices with different wording. Both resolutions are stored and sent.',
     second: 'A second, different resolution from the same draft',

@@ -12,7 +12,6 @@ export const search = {
   behind: 'Still reading your documents. More may turn up.',
   failed: 'The latest changes cannot be searched yet',
   failedHint: 'The device may be out of space.',
-  archiveFailed: 'Older documents could not be read',
   withoutText_one: 'The pages of {{count}} document cannot be searched yet.',
   withoutText_other: 'The pages of {{count}} documents cannot be searched yet.',
   withoutTextOffline: 'Their text arrives when you are online.',

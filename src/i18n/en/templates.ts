@@ -22,7 +22,7 @@ export const templates = {
     number: 'Number',
     title: 'Title',
     sender: 'Sender',
-    date: 'Date',
+    date: 'Date received',
     executor: 'Executor',
     due: 'Due date',
     blank: 'Blank',
@@ -34,7 +34,6 @@ export const templates = {
   gone: 'This template was deleted',
   name: 'Name',
   point: 'Point {{number}}',
-  addPoint: 'Add point',
   removePoint: 'Remove point {{number}}',
   preview: 'Preview',
   sample: {

@@ -122,7 +122,7 @@ export const resolutions: Translation<typeof en> = {
     remark: 'Замечание',
     remarkNeeded: 'Напишите, что исправить.',
     givenBack: 'Проект возвращён',
-    submitted: 'Проект отправлен руководителю',
+    submitted: 'Проект сохранён для руководителя',
     withdraw: 'Отозвать проект',
     withdrawn: 'Проект отозван',
   },
@@ -150,7 +150,6 @@ export const resolutions: Translation<typeof en> = {
     share: 'Поделиться PDF',
     shareFailed: 'Не удалось поделиться файлом PDF.',
     shareAway: 'Рукописный текст доступен при подключении. Повторите позже.',
-    saveAsTemplate: 'Сохранить как шаблон',
     differs:
       'Этот проект утверждён на двух устройствах в разных редакциях. Обе резолюции сохранены и отправлены.',
     second: 'Вторая редакция того же проекта',

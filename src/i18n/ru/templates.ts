@@ -27,7 +27,7 @@ export const templates: Translation<typeof en> = {
     number: 'Номер',
     title: 'Заголовок',
     sender: 'Отправитель',
-    date: 'Дата',
+    date: 'Дата поступления',
     executor: 'Исполнитель',
     due: 'Срок',
     blank: 'Пропуск',
@@ -39,7 +39,6 @@ export const templates: Translation<typeof en> = {
   gone: 'Этот шаблон удалён',
   name: 'Название',
   point: 'Пункт {{number}}',
-  addPoint: 'Добавить пункт',
   removePoint: 'Удалить пункт {{number}}',
   preview: 'Как это выглядит',
   sample: {

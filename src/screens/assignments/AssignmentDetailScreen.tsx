@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AssignmentDetail } from '../../components/assignments/AssignmentDetail';
-import { EmptyState, Screen } from '../../components/ui';
-import { useRecord } from '../../hooks/useRecords';
+import { EmptyState, Screen, Skeleton } from '../../components/ui';
+import { useArchivedRecord } from '../../hooks/useArchivedRecord';
 import type { ScreenProps } from '../screenSet';
 
 export function AssignmentDetailScreen({
@@ -9,15 +9,22 @@ export function AssignmentDetailScreen({
   route,
 }: ScreenProps<'AssignmentDetail'>) {
   const { t } = useTranslation();
-  const assignment = useRecord('assignment', route.params.assignmentId);
+  const { record: assignment, loading } = useArchivedRecord(
+    'assignment',
+    route.params.assignmentId,
+  );
   return assignment ? (
-    <AssignmentDetail assignment={assignment} />
+    <AssignmentDetail key={assignment.id} assignment={assignment} />
   ) : (
     <Screen title={t('assignments.one')} onBack={navigation.goBack}>
-      <EmptyState
-        icon="clipboard-remove-outline"
-        title={t('assignments.gone')}
-      />
+      {loading ? (
+        <Skeleton cards={2} />
+      ) : (
+        <EmptyState
+          icon="clipboard-remove-outline"
+          title={t('assignments.gone')}
+        />
+      )}
     </Screen>
   );
 }

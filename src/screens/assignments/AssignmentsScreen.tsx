@@ -5,7 +5,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { AssignmentList } from '../../components/assignments/AssignmentList';
 import { AssignmentTabBar } from '../../components/assignments/AssignmentTabBar';
-import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { IconButton, Screen } from '../../components/ui';
 import type { AssignmentTab } from '../../domain/assignments';
 import { useMe } from '../../hooks/useRecords';
@@ -40,7 +39,6 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>) {
                 />
               }
             >
-              <OfflineNotice />
               <AssignmentList tab={tab} />
             </Screen>
           )}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { View, type ScrollView, type TextInput } from 'react-native';
 import { AttachmentField } from '../../components/assignments/AttachmentField';
 import { DuePicker } from '../../components/pickers/DuePicker';
 import { ExecutorPicker } from '../../components/pickers/ExecutorPicker';
@@ -44,6 +44,8 @@ export function NewAssignmentScreen({
   const [tried, setTried] = useState(false);
   const leaving = useRef(false);
   const titleInput = useRef<TextInput>(null);
+  const scroller = useRef<ScrollView>(null);
+  const executorsAt = useRef(0);
   const templating = useTemplating({
     kind: 'assignment',
     document,
@@ -69,7 +71,13 @@ export function NewAssignmentScreen({
     setTried(true);
     if (faults.has('title')) {
       titleInput.current?.focus();
-    } else if (!templating.stopAtBlank() && faults.size === 0) {
+    } else if (faults.has('text')) {
+      templating.inputs.get(0)?.focus();
+    } else if (templating.stopAtBlank()) {
+      return;
+    } else if (faults.has('executorIds')) {
+      scroller.current?.scrollTo({ y: executorsAt.current });
+    } else {
       const message = t('assignments.issuedTo', {
         names: names(point.executorIds),
       });
@@ -84,6 +92,7 @@ export function NewAssignmentScreen({
     <Screen
       title={t('assignments.new')}
       onClose={navigation.goBack}
+      scrollProps={{ ref: scroller }}
       footer={<Button icon="check" label={t('common.save')} onPress={save} />}
     >
       <DiscardGuard
@@ -119,15 +128,21 @@ export function NewAssignmentScreen({
         limit={LIMITS.text}
         error={faulty('text') ? t('assignments.problem.text') : null}
       />
-      <Section title={t('pickers.executors')}>
-        <ExecutorPicker
-          value={point.executorIds}
-          error={
-            faulty('executorIds') ? t('assignments.problem.executors') : null
-          }
-          onChange={executorIds => setPoint({ ...point, executorIds })}
-        />
-      </Section>
+      <View
+        onLayout={({ nativeEvent }) => {
+          executorsAt.current = nativeEvent.layout.y;
+        }}
+      >
+        <Section title={t('pickers.executors')}>
+          <ExecutorPicker
+            value={point.executorIds}
+            error={
+              faulty('executorIds') ? t('assignments.problem.executors') : null
+            }
+            onChange={executorIds => setPoint({ ...point, executorIds })}
+          />
+        </Section>
+      </View>
       <Section title={t('pickers.dueDate')}>
         <DuePicker
           value={point.dueAt}

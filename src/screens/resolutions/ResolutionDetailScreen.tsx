@@ -1,31 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InstructionView } from '../../components/resolutions/InstructionView';
 import { ResolutionProgress } from '../../components/resolutions/ResolutionProgress';
 import { ShareSlipButton } from '../../components/resolutions/ShareSlipButton';
 import { TranscriptForm } from '../../components/resolutions/TranscriptForm';
+import { SaveAsTemplateButton } from '../../components/templates/SaveAsTemplateButton';
 import {
   Button,
   Card,
   EmptyState,
   ListRow,
   Notice,
-  Row,
   Screen,
   Skeleton,
 } from '../../components/ui';
 import type { Doc } from '../../domain/records/document';
 import type { Resolution } from '../../domain/records/resolution';
 import { needsTranscript } from '../../domain/resolutions/transcript';
+import { useArchivedRecord } from '../../hooks/useArchivedRecord';
 import { useNames } from '../../hooks/useContacts';
 import { useGo } from '../../hooks/useGo';
-import {
-  useChildren,
-  useMe,
-  useRecord,
-  useSlice,
-} from '../../hooks/useRecords';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useChildren, useMe, useRecord } from '../../hooks/useRecords';
 import { useDates } from '../../i18n';
 import type { ScreenProps } from '../screenSet';
 
@@ -34,21 +29,17 @@ export function ResolutionDetailScreen({
   route,
 }: ScreenProps<'ResolutionDetail'>) {
   const { t } = useTranslation();
-  const { records } = useWorkspace();
-  const resolution = useRecord('resolution', route.params.resolutionId);
+  const { record: resolution, loading } = useArchivedRecord(
+    'resolution',
+    route.params.resolutionId,
+  );
   const document = useRecord('document', resolution?.documentId);
-  const mayBeArchived = !useSlice(view => view.isArchiveOpen()) && !document;
-  useEffect(() => {
-    if (mayBeArchived) {
-      void records.openArchive();
-    }
-  }, [mayBeArchived, records]);
 
   return resolution && document ? (
     <Detail key={resolution.id} resolution={resolution} document={document} />
   ) : (
     <Screen title={t('resolutions.title')} onBack={navigation.goBack}>
-      {mayBeArchived ? (
+      {loading ? (
         <Skeleton cards={2} />
       ) : (
         <EmptyState
@@ -85,23 +76,13 @@ function Detail({ resolution, document }: DetailProps) {
       title={t('resolutions.title')}
       subtitle={`${names([authorId])} · ${dates.dayAndTime(createdAt)}`}
       onBack={go.goBack}
+      actions={
+        (resolution.text.trim() !== '' || !!transcript) &&
+        !typing && <SaveAsTemplateButton from={{ entity: 'resolution', id }} />
+      }
       footer={
         !typing && (
-          <Row wrap>
-            {(resolution.text.trim() !== '' || !!transcript) && (
-              <Button
-                grow
-                variant="outline"
-                label={t('resolutions.detail.saveAsTemplate')}
-                onPress={() =>
-                  go.navigate('TemplateEditor', {
-                    from: { entity: 'resolution', id },
-                  })
-                }
-              />
-            )}
-            <ShareSlipButton resolution={resolution} document={document} />
-          </Row>
+          <ShareSlipButton resolution={resolution} document={document} />
         )
       }
     >

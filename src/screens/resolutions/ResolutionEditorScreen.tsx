@@ -7,7 +7,7 @@ import {
   EDITOR_WIDTH,
   ResolutionEditor,
 } from '../../components/resolutions/ResolutionEditor';
-import { Button, EmptyState, Screen, useWide } from '../../components/ui';
+import { Button, EmptyState, Screen, useTablet } from '../../components/ui';
 import { DocumentPages } from '../../components/viewer/DocumentPages';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../screenSet';
@@ -18,12 +18,12 @@ export function ResolutionEditorScreen({
   route,
 }: ScreenProps<'ResolutionEditor'>) {
   const { t } = useTranslation();
-  const wide = useWide();
+  const beside = useTablet();
   const { documentId, ...start } = route.params;
   const document = useRecord('document', documentId);
   // The pages are opened when first asked for, and then keep their place.
   const [asked, setAsked] = useState<'now' | 'before'>();
-  const reading = !wide && asked === 'now' && !!document;
+  const reading = !beside && asked === 'now' && !!document;
   const backToEditor = () => setAsked('before');
   usePreventRemove(reading, backToEditor);
 
@@ -46,8 +46,8 @@ export function ResolutionEditorScreen({
 
   return (
     <Panes>
-      {(wide || asked) && (
-        <Pane hidden={!wide && !reading}>
+      {(beside || asked) && (
+        <Pane hidden={!beside && !reading}>
           <Screen
             pane
             scroll={false}
@@ -69,12 +69,12 @@ export function ResolutionEditorScreen({
           </Screen>
         </Pane>
       )}
-      <Pane width={wide ? EDITOR_WIDTH : undefined} hidden={reading}>
+      <Pane width={beside ? EDITOR_WIDTH : undefined} hidden={reading}>
         <ResolutionEditor
           {...start}
           document={document}
           onClose={navigation.goBack}
-          onShowDocument={wide ? undefined : showDocument}
+          onShowDocument={beside ? undefined : showDocument}
         />
       </Pane>
     </Panes>

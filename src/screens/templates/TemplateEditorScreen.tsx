@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type { TextInput } from 'react-native';
+import { AddPointButton } from '../../components/templates/AddPointButton';
 import { TemplatePointCard } from '../../components/templates/TemplatePointCard';
 import { TemplatePreview } from '../../components/templates/TemplatePreview';
 import {
@@ -46,7 +47,8 @@ export function TemplateEditorScreen({
   const [form, setForm] = useState(opened);
   const [tried, setTried] = useState(false);
   const leaving = useRef(false);
-  const scroller = useRef<ScrollView>(null);
+  const nameInput = useRef<TextInput>(null);
+  const [focus, setFocus] = useState<{ index: number }>();
   const change = (fields: Partial<TemplateForm>) =>
     setForm({ ...form, ...fields });
 
@@ -71,8 +73,11 @@ export function TemplateEditorScreen({
 
   async function save() {
     setTried(true);
-    if (problems.name || problems.points.some(Boolean)) {
-      scroller.current?.scrollTo({ y: 0 });
+    const faulty = problems.points.findIndex(Boolean);
+    if (problems.name) {
+      nameInput.current?.focus();
+    } else if (faulty >= 0) {
+      setFocus({ index: faulty });
     } else if (
       await attempt(() =>
         saveTemplate(workspace, params.templateId, opened, form),
@@ -86,21 +91,19 @@ export function TemplateEditorScreen({
 
   const { points } = form;
   const resolution = form.kind === 'resolution';
+  function addPoint() {
+    change({ points: [...points, { body: '' }] });
+    setFocus({ index: points.length });
+  }
+
   return (
     <Screen
       title={t(params.templateId ? 'templates.edit' : 'templates.new')}
       onClose={navigation.goBack}
-      scrollProps={{ ref: scroller }}
       footer={
         <Row wrap>
-          {resolution && points.length < LIMITS.points && (
-            <Button
-              grow
-              variant="outline"
-              icon="plus"
-              label={t('templates.addPoint')}
-              onPress={() => change({ points: [...points, { body: '' }] })}
-            />
+          {resolution && (
+            <AddPointButton points={points.length} onPress={addPoint} />
           )}
           <Button
             grow
@@ -117,6 +120,7 @@ export function TemplateEditorScreen({
         <Notice tone="warning" message={t('templates.gone')} />
       )}
       <Field
+        ref={nameInput}
         label={t('templates.name')}
         value={form.name}
         error={say(problems.name)}
@@ -127,6 +131,7 @@ export function TemplateEditorScreen({
         <TemplatePointCard
           key={index}
           point={point}
+          focus={focus?.index === index ? focus : undefined}
           number={points.length > 1 ? index + 1 : undefined}
           error={say(problems.points[index])}
           onChange={changed =>
