@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
-import { viewerHtml } from '../../services/viewerBundle';
 import { MarkedPages } from '../annotations/MarkedPages';
 import { FindBar } from './FindBar';
 import { PageCounter } from './PageCounter';
@@ -97,7 +96,6 @@ export function DocumentPages({
         <PageFrame
           key={frameKey}
           ref={frame}
-          html={viewerHtml()}
           label={t('viewer.pages')}
           onMessage={text => link.receive(text)}
           onGone={onGone}

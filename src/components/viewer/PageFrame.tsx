@@ -1,5 +1,6 @@
 import { type ComponentRef, useImperativeHandle, useRef } from 'react';
 import { WebView } from 'react-native-webview';
+import { viewerHtml } from '../../services/viewerBundle';
 import { makeStyles } from '../../theme';
 import type { PageFrameProps } from './pageFrameProps';
 
@@ -13,13 +14,7 @@ const ANY_ORIGIN = ['*'];
 const NO_DETECTORS: ['none'] = ['none'];
 
 /** The PDF page, shut off from the network, files and storage. */
-export function PageFrame({
-  ref,
-  html,
-  label,
-  onMessage,
-  onGone,
-}: PageFrameProps) {
+export function PageFrame({ ref, label, onMessage, onGone }: PageFrameProps) {
   const styles = useStyles();
   const webView = useRef<ComponentRef<typeof WebView>>(null);
   useImperativeHandle(
@@ -32,7 +27,7 @@ export function PageFrame({
       ref={webView}
       accessibilityLabel={label}
       style={styles.frame}
-      source={{ html, baseUrl: ADDRESS }}
+      source={{ html: viewerHtml(), baseUrl: ADDRESS }}
       originWhitelist={ANY_ORIGIN}
       onShouldStartLoadWithRequest={({ url }) => url === ADDRESS}
       onMessage={event => onMessage(event.nativeEvent.data)}

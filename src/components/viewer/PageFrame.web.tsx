@@ -4,6 +4,7 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
+import { viewerHtml } from '../../services/viewerBundle';
 import type { PageFrameProps } from './pageFrameProps';
 
 const FILL = {
@@ -24,13 +25,7 @@ const KEY_SCROLL: Record<string, number> = {
 };
 
 /** The PDF page, in a frame with no origin: it can reach neither the app nor its storage. */
-export function PageFrame({
-  ref,
-  html,
-  label,
-  onMessage,
-  onScroll,
-}: PageFrameProps) {
+export function PageFrame({ ref, label, onMessage, onScroll }: PageFrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
@@ -86,7 +81,7 @@ export function PageFrame({
       ref={frame}
       title={label}
       sandbox="allow-scripts"
-      srcDoc={html}
+      srcDoc={viewerHtml()}
       style={FILL}
     />
   );

@@ -6,7 +6,6 @@ export interface PageFrameHandle {
 
 export interface PageFrameProps {
   ref: Ref<PageFrameHandle>;
-  html: string;
   label: string;
   onMessage(text: string): void;
   /** The system ended the page's process, usually for want of memory. */
