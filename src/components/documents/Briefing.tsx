@@ -13,13 +13,21 @@ interface Props {
   document: Doc;
   /** The note and the draft fit side by side. */
   roomy: boolean;
+  /** The note gets one line. */
+  terse: boolean;
   /** Absent once the note no longer matters. */
   onReadNote?(): void;
   onEdit(start: EditorStart): void;
 }
 
 /** What has been written about the open document: a resolution, or the assistant's note and draft. */
-export function Briefing({ document, roomy, onReadNote, onEdit }: Props) {
+export function Briefing({
+  document,
+  roomy,
+  terse,
+  onReadNote,
+  onEdit,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [putAway, setPutAway] = useState<string>();
@@ -36,7 +44,7 @@ export function Briefing({ document, roomy, onReadNote, onEdit }: Props) {
         <Txt
           size="small"
           tone="secondary"
-          numberOfLines={2}
+          numberOfLines={terse ? 1 : 2}
           style={styles.words}
         >
           {note}

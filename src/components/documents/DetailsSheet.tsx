@@ -10,6 +10,7 @@ import { useActionsHost } from './actionsHost';
 import { Aside } from './Aside';
 import { DueLabel, useDue } from './DueLabel';
 import { History } from './History';
+import { LARGE_TEXT } from './looks';
 
 const KB = 1024;
 const MB = KB * KB;
@@ -33,7 +34,7 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
           })),
   ];
   // Large names would break inside a word in a narrow column.
-  const stacked = useTextScale() > 1.3;
+  const stacked = useTextScale() > LARGE_TEXT;
   const facts = [
     ['number', document.number],
     ['sender', document.sender],

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Doc } from '../../domain/records/document';
 import { unlessHeld } from '../../store/tapGuard';
 import { makeStyles } from '../../theme';
-import { Button, IconButton, Row, useTextScale } from '../ui';
+import { Button, IconButton, Row, useSideways, useTextScale } from '../ui';
 import { LARGE_TEXT } from './looks';
 import type { MenuItem } from './MenuSheet';
 import { Standing } from './Standing';
@@ -26,6 +26,7 @@ interface Props {
 export function MainAction({ document, main, steps }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const sideways = useSideways();
   const largeText = useTextScale() > LARGE_TEXT;
   return (
     <Row>
@@ -40,6 +41,7 @@ export function MainAction({ document, main, steps }: Props) {
       )}
       {main ? (
         <Button
+          narrow={sideways}
           label={main.label}
           icon={largeText ? undefined : main.icon}
           style={styles.main}

@@ -7,7 +7,7 @@ import type { DocumentActions } from './useDocumentActions';
 /** In a narrower window two long words and their icons do not fit in one line. */
 const ICONS_FROM = 385;
 
-/** The row of lesser actions. The first has words, and the extras after it have only icons. */
+/** The row of lesser actions. The extras at its end have only icons, unless one of them comes first. */
 export function OtherActions({ actions }: { actions: DocumentActions }) {
   const styles = useStyles();
   const sideways = useSideways();
@@ -23,6 +23,7 @@ export function OtherActions({ actions }: { actions: DocumentActions }) {
             <Button
               key={icon}
               small
+              narrow={sideways}
               variant="outline"
               label={label}
               icon={icons ? icon : undefined}

@@ -13,8 +13,8 @@ import type { DocumentActions } from './useDocumentActions';
 import { useHoldOnChange } from './useHoldOnChange';
 import type { EditorStart } from './useReading';
 
-/** What stands above the buttons scrolls past this share of the window, so that the page stays in view. */
-const MOST_OF_WINDOW = 0.3;
+/** The note and the draft scroll past this share of the window, so that the page stays in view. */
+const MOST_OF_WINDOW = 0.24;
 
 interface Props {
   document: Doc;
@@ -49,6 +49,16 @@ export function ViewerFooter({
     !roomy &&
     ((low && largeText) || (resolves && (low || Boolean(actions?.draft))));
   const others = actions && !asPills && <OtherActions actions={actions} />;
+  const pills = actions && (resolves || asPills) && (
+    <QuickPills
+      document={document}
+      actions={actions}
+      resolves={resolves}
+      lesser={asPills}
+      onEdit={onEdit}
+      onDictate={onDictate}
+    />
+  );
 
   return (
     <Guarded style={sideways && styles.column}>
@@ -62,23 +72,16 @@ export function ViewerFooter({
         <Briefing
           document={document}
           roomy={roomy}
+          terse={low && largeText}
           onReadNote={actions?.details.run}
           onEdit={onEdit}
         />
         {actions && <NoActionsNotice actions={actions} />}
-        {actions && (resolves || asPills) && (
-          <QuickPills
-            document={document}
-            actions={actions}
-            resolves={resolves}
-            lesser={asPills}
-            onEdit={onEdit}
-            onDictate={onDictate}
-          />
-        )}
+        {sideways && pills}
         {/* Leaves a gap above the buttons only if there is something to part them from. */}
         <View />
       </ScrollView>
+      {!sideways && pills && <View style={styles.pills}>{pills}</View>}
       <Row style={styles.line}>
         {roomy && <View style={styles.half}>{others}</View>}
         <View style={styles.half}>
@@ -91,7 +94,8 @@ export function ViewerFooter({
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  column: { flex: 1, justifyContent: 'space-between' },
+  column: { flex: 1, gap: space.xs, justifyContent: 'space-between' },
+  pills: { marginBottom: space.sm },
   line: { gap: space.lg },
   half: { flex: 1, gap: space.sm },
   upper: { flexGrow: 0, marginHorizontal: -space.md },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { commentable, type QuickAction } from '../../domain/buttons';
+import { commentable, offerFor, type QuickAction } from '../../domain/buttons';
 import { isForwarded } from '../../domain/desk';
 import type { Doc } from '../../domain/records/document';
 import { useGo } from '../../hooks/useGo';
-import { useMe } from '../../hooks/useRecords';
+import { useMe, useUserSettings } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { retellProcessed } from '../../usecases/documents/retellProcessed';
 import { useDraft } from '../resolutions/useDraft';
@@ -19,7 +19,6 @@ import { RejectSheet } from './RejectSheet';
 import { SignSheet } from './SignSheet';
 import { useDecide } from './useDecide';
 import { useForward } from './useForward';
-import { useOffer } from './useOffer';
 
 /** Opens the resolution editor somewhere other than on a screen of its own. */
 export type Resolve = (document: Doc) => void;
@@ -33,7 +32,7 @@ export function useDocumentActions(document: Doc, onResolve?: Resolve) {
   const { present } = useActionsHost();
   const decide = useDecide();
   const forward = useForward();
-  const offer = useOffer(document);
+  const offer = offerFor(document, role, useUserSettings().hiddenButtons);
   const { draft, issue } = useDraft(document);
   const documentId = document.id;
   const open = document.status !== 'done';

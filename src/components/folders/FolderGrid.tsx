@@ -26,6 +26,8 @@ export function FolderGrid({ summaries }: { summaries: FolderSummary[] }) {
   const shown = revealed
     ? summaries
     : summaries.filter(summary => !hidable.includes(summary));
+  // Alone on its line, New folder has no need of a tile's height.
+  const besideTiles = layout === 'tiles' && shown.length % columns > 0;
 
   return (
     <>
@@ -46,7 +48,7 @@ export function FolderGrid({ summaries }: { summaries: FolderSummary[] }) {
         <Tap
           aria-label={t('folders.newFolder')}
           onPress={() => go.navigate('FolderEditor', {})}
-          style={[styles.add, layout === 'tiles' ? styles.tile : styles.row]}
+          style={[styles.add, besideTiles ? styles.tile : styles.row]}
         >
           <Icon name="folder-plus-outline" tone="faint" />
           <Txt size="small" tone="faint" centred>

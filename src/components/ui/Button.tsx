@@ -23,6 +23,8 @@ export interface ButtonProps extends Omit<TapProps, 'children'> {
   grow?: boolean;
   /** For a lesser action in a crowded row. */
   small?: boolean;
+  /** It stands in a narrow column, so its words grow less. */
+  narrow?: boolean;
 }
 
 export function Button({
@@ -33,6 +35,7 @@ export function Button({
   busy,
   grow,
   small,
+  narrow,
   style,
   onPress,
   ...rest
@@ -64,7 +67,7 @@ export function Button({
         centred
         size={small ? 'small' : 'body'}
         tone={tone}
-        maxFontSizeMultiplier={cramped ? 1.5 : 2}
+        maxFontSizeMultiplier={cramped || narrow ? 1.5 : 2}
         style={styles.label}
       >
         {label}

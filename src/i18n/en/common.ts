@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -9,7 +8,6 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   more: 'More',
   remove: 'Remove',
@@ -18,9 +16,7 @@ export const common = {
   search: 'Search',
   share: 'Share',
   undo: 'Undo',
-  today: 'Today',
   tomorrow: 'Tomorrow',
-  yesterday: 'Yesterday',
   overdue: 'Overdue',
   documents_one: '{{count}} document',
   documents_other: '{{count}} documents',

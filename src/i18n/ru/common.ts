@@ -2,7 +2,6 @@ import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof en> = {
-  add: 'Добавить',
   all: 'Все',
   back: 'Назад',
   cancel: 'Отмена',
@@ -12,7 +11,6 @@ export const common: Translation<typeof en> = {
   delete: 'Удалить',
   discard: 'Не сохранять',
   done: 'Готово',
-  edit: 'Изменить',
   loading: 'Загрузка',
   more: 'Ещё',
   remove: 'Убрать',
@@ -21,9 +19,7 @@ export const common: Translation<typeof en> = {
   search: 'Поиск',
   share: 'Поделиться',
   undo: 'Отменить',
-  today: 'Сегодня',
   tomorrow: 'Завтра',
-  yesterday: 'Вчера',
   overdue: 'Просрочено',
   documents_one: '{{count}} документ',
   documents_few: '{{count}} документа',

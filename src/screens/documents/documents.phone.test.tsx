@@ -153,3 +153,27 @@ test('a selection outlasts a look at another purpose', async () => {
   await press('All 2');
   expect(screen.getByLabelText('Approve · 1')).toBeTruthy();
 });
+
+test('a draft that arrives under the finger is not issued unread', async () => {
+  const { assistant, manager, documents, settle } = await openInbox({
+    purpose: 'review',
+  });
+  const payload = {
+    id: 'draft',
+    documentId: documents[0]!.id,
+    text: 'Agree',
+    executorIds: [],
+  };
+  await press('Document 1');
+  await settled();
+  await act(async () => {
+    await assistant.workspace.outbox.submit([
+      { entity: 'resolutionDraft', op: 'create', payload },
+    ]);
+    await settle();
+  });
+  await tap('Issue draft');
+  expect(manager.workspace.records.all('resolution')).toEqual([]);
+  await press('Issue draft');
+  expect(manager.workspace.records.all('resolution')).toHaveLength(1);
+});
