@@ -80,6 +80,10 @@ test('a search is corrected, filtered, acted on, saved and repeated', async ({
   await expect(field(page, 'Search')).toHaveValue('x'.repeat(500));
   await expect(shown(page, 'Nothing found')).toBeVisible();
 
+  await type(page, 'Kindly see MEM-77 before lunch');
+  await button(page, 'Search for “MEM-77”: 1 found').click();
+  await expect(button(page, 'Budget note')).toBeVisible();
+
   await type(page, 'leases warehuose');
   await expect(
     shown(page, 'Page 3 · The warehouse lease ends in March'),

@@ -2,11 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  hasWords,
-  type Criteria,
-  type SearchRequest,
-} from '../../domain/search/criteria';
+import type { SearchRequest } from '../../domain/search/criteria';
 import { useSearch } from '../../hooks/useSearch';
 import { useSignal } from '../../hooks/useSignal';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -20,7 +16,7 @@ import { ResultsHeading } from './ResultsHeading';
 
 interface Props {
   search: SearchRequest;
-  onChangeFilters(filters: Criteria): void;
+  onChange(search: SearchRequest): void;
   onOpen(): void;
 }
 
@@ -29,7 +25,7 @@ const PAGE = 50;
 const FOOT = 72;
 
 /** A `FlatList`, since recycled cells would be read out in the wrong order as results are reshuffled. */
-export function ResultList({ search, onChangeFilters, onOpen }: Props) {
+export function ResultList({ search, onChange, onOpen }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -104,10 +100,9 @@ export function ResultList({ search, onChangeFilters, onOpen }: Props) {
         ) : (
           results && (
             <NothingFound
-              filters={search.filters}
-              hasWords={hasWords(search.text)}
-              waysOut={results.waysOut}
-              onChange={onChangeFilters}
+              search={search}
+              results={results}
+              onChange={onChange}
             />
           )
         )

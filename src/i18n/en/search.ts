@@ -20,6 +20,7 @@ export const search = {
     hint: 'Every word must match. Try fewer words, or part of the number.',
     filtered: 'Nothing found with these filters',
     drop: 'Drop “{{filter}}”: {{count}} found',
+    fewer: 'Search for “{{text}}”: {{count}} found',
     dropAll: 'Drop all filters: {{count}} found',
   },
   filter: {

@@ -27,6 +27,7 @@ export const search: Translation<typeof en> = {
     hint: 'Совпасть должно каждое слово. Уберите лишние или введите часть номера.',
     filtered: 'С этими фильтрами ничего не найдено',
     drop: 'Убрать «{{filter}}»: найдётся {{count}}',
+    fewer: 'Искать «{{text}}»: найдётся {{count}}',
     dropAll: 'Убрать все фильтры: найдётся {{count}}',
   },
   filter: {

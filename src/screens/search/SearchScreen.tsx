@@ -74,7 +74,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
       {isBlank(shown) ? (
         <PastSearches onChoose={setSearch} />
       ) : (
-        <ResultList search={shown} onChangeFilters={filter} onOpen={remember} />
+        <ResultList search={shown} onChange={setSearch} onOpen={remember} />
       )}
     </Screen>
   );
