@@ -12,7 +12,7 @@ export async function settings(walk: Walk) {
   await walk.check(walk.starting('templates.moreFor'));
   await walk.peek(walk.starting('templates.moreFor'));
   await walk.press('templates.new');
-  await walk.check('templates.addPoint');
+  await walk.check('resolutions.editor.addPoint');
   await walk.press('common.close', 'common.back');
   await walk.press(walk.starting('settings.buttons'));
   await walk.check('documents.settings.title');
