@@ -28,7 +28,7 @@ test('all six tools work offline, and the marks reach the assistant with their a
   office,
   device,
 }) => {
-  const document = await office.load({ title: TITLE, pages: [TEXT] });
+  const document = await office.load({ title: TITLE, pages: [TEXT, 'Annex'] });
   const page = await device('manager', {
     permissions: ['camera', 'microphone'],
     serviceWorkers: 'allow',
@@ -56,8 +56,16 @@ test('all six tools work offline, and the marks reach the assistant with their a
     await expect(marks).toHaveCount(1);
   });
 
-  await test.step('strokes of one word are one mark, which can be dragged', async () => {
+  await test.step('a stroke that starts just below a page belongs to it', async () => {
     await button(page, 'Pen').click();
+    await expect(button(page, 'Approve')).toHaveCount(0);
+    await drag(page, await at(300, 1425), await at(400, 1250));
+    await expect(marks).toHaveCount(2);
+    await button(page, 'Undo last mark').click();
+    await expect(marks).toHaveCount(1);
+  });
+
+  await test.step('strokes of one word are one mark, which can be dragged', async () => {
     await drag(page, await at(100, 400), await at(200, 450));
     await drag(page, await at(220, 400), await at(300, 450));
     await expect(marks.locator('path')).toHaveCount(3);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { holdTaps } from '../../store/tapGuard';
 import { fingersDraw, type PenChoices } from '../../usecases/ink/penChoices';
 import { InkColours } from '../ink/InkColours';
 import { IconButton } from '../ui';
@@ -17,7 +18,11 @@ export function DrawingTool({ marking, pen, onChoose }: Props) {
   return (
     <ToolPanel
       hint={isPen ? undefined : t('viewer.marks.highlightHint')}
-      onDone={marking.select}
+      onDone={() => {
+        // The document's main action comes back under this finger.
+        holdTaps();
+        marking.select();
+      }}
     >
       {isPen && (
         <InkColours

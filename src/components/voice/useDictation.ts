@@ -26,7 +26,9 @@ function useRefusalNotice({ state }: Dictation) {
   );
   const tell = useEffectEvent(() =>
     toast({
-      message: t('viewer.microphone.needed'),
+      message: t(
+        `viewer.microphone.${openSystemSettings ? 'needed' : 'inBrowser'}`,
+      ),
       action: openSystemSettings && {
         label: t('viewer.microphone.allow'),
         onPress: openSystemSettings,

@@ -83,6 +83,8 @@ export const viewer = {
   },
   microphone: {
     needed: 'Allow the microphone to record.',
+    inBrowser:
+      'To record, allow the microphone in the browser’s settings for this site.',
     allow: 'Allow',
   },
   share: {

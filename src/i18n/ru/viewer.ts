@@ -87,6 +87,8 @@ export const viewer: Translation<typeof en> = {
   },
   microphone: {
     needed: 'Для записи нужен доступ к микрофону.',
+    inBrowser:
+      'Для записи разрешите микрофон в настройках браузера для этого сайта.',
     allow: 'Разрешить',
   },
   share: {
