@@ -1,74 +1,21 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import {
-  chmod,
-  mkdir,
-  readdir,
-  readFile,
-  stat,
-  writeFile,
-} from 'node:fs/promises';
-import { request, type IncomingMessage } from 'node:http';
-import { get } from 'node:https';
+import { chmod, mkdir, readdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Client, PASSWORD } from '../testing/Client';
-import { buildCommand } from '../testing/command';
-import { FOLDER } from '../testing/office';
 import {
-  onServices,
-  testLocation,
-  type TestLocation,
-} from '../testing/testLocation';
+  addManager,
+  command,
+  json,
+  load,
+  location,
+  MANAGER,
+  run,
+  scratch,
+  serve,
+} from '../testing/terminal';
+import { onServices } from '../testing/testLocation';
 import { tinyPdf } from '../testing/tinyPdf';
-
-const MANAGER = 'manager@example.com';
-let command: ReturnType<typeof buildCommand>;
-let location: TestLocation;
-let scratch: TestLocation;
-const servers: Awaited<ReturnType<typeof command.serve>>[] = [];
-
-/** Arguments are separated by spaces, and `@name` is a file in the scratch folder. */
-const run = (line: string) =>
-  command.run(
-    location,
-    line.split(' ').map(word => word.replace(/^@/, `${scratch.data}/`)),
-    `${PASSWORD}\n`,
-  );
-
-async function json(line: string) {
-  const { out, err, code } = await run(`${line} --json`);
-  expect([code, err]).toEqual([0, '']);
-  return JSON.parse(out);
-}
-
-async function serve(...args: string[]) {
-  const server = await command.serve(location, ...args);
-  servers.push(server);
-  return server;
-}
-
-const addManager = (email = MANAGER) =>
-  json(
-    `user add --email ${email} --name Maria --role manager --password-stdin`,
-  );
-const load = (file: string) =>
-  `document load @${file} --manager ${MANAGER} --purpose sign --number 007 --title Lease --sender Legal`;
-
-beforeAll(() => {
-  command = buildCommand();
-});
-afterAll(() => command.remove());
-beforeEach(async () => {
-  [location, scratch] = await Promise.all([
-    testLocation(),
-    testLocation(false),
-  ]);
-  await writeFile(join(scratch.data, 'lease.pdf'), tinyPdf('Lease'));
-});
-afterEach(async () => {
-  await Promise.all(servers.splice(0).map(server => server.stop()));
-  await Promise.all([location.remove(), scratch.remove()]);
-});
 
 test('the back office works while the server runs, and devices hear of it', async () => {
   await chmod(location.data, 0o755);
@@ -229,74 +176,3 @@ test('a folder that holds other things keeps its permissions', async () => {
     expect(err).toContain('Pass --s3-url');
   },
 );
-
-test('serves HTTPS with a given certificate', async () => {
-  const [cert = '', key = ''] = ['cert', 'key'].map(name =>
-    join(scratch.data, name),
-  );
-  const make =
-    'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...make.split(' '), '-out', cert, '-keyout', key], {
-    stdio: 'ignore',
-  });
-  const { url } = await serve('--tls-cert', cert, '--tls-key', key);
-  const [reply] = await once(
-    get(`${url}/health`, { ca: await readFile(cert) }),
-    'response',
-  );
-  expect((reply as IncomingMessage).resume().statusCode).toBe(200);
-});
-
-test('a stop closes sockets, finishes the request under way, and exits with 0', async () => {
-  const [server] = await Promise.all([serve(), addManager()]);
-  const manager = await Client.signIn(server.url, MANAGER);
-  const socket = await manager.watch();
-  const upload = request(`${server.url}/media`, {
-    method: 'POST',
-    headers: {
-      ...manager.headers,
-      'content-type': 'audio/aac',
-      expect: '100-continue',
-    },
-  });
-  await once(upload, 'continue');
-  upload.write('first half');
-  const stopped = server.stop();
-  await once(socket, 'close');
-  const [reply] = await once(upload.end('second half'), 'response');
-  expect((reply as IncomingMessage).resume().statusCode).toBe(200);
-
-  const { code, log } = await stopped;
-  expect(code).toBe(0);
-  const messages = log
-    .trim()
-    .split('\n')
-    .map(line => JSON.parse(line).msg);
-  expect(messages.slice(-2)).toEqual(['stopping', 'request']);
-});
-
-test('kill -9 under load loses no push that was answered', async () => {
-  await addManager();
-  const answered: unknown[] = [];
-  let server = await serve();
-  const manager = await Client.signIn(server.url, MANAGER);
-  for (const killAt of [150, 400]) {
-    const victim = server;
-    await Promise.allSettled(
-      Array.from({ length: 32 }, async () => {
-        for (let sent = 0; sent < killAt; sent++) {
-          const { body } = await manager.push('folder', 'create', FOLDER);
-          if (answered.push(body.id) === killAt) {
-            await victim.stop('SIGKILL');
-          }
-        }
-      }),
-    );
-    expect((await victim.stop()).code).toBeNull();
-    server = await serve();
-    manager.url = server.url;
-    expect(await manager.ids('folder')).toEqual(
-      expect.arrayContaining(answered),
-    );
-  }
-});
