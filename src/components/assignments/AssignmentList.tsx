@@ -9,6 +9,7 @@ import { makeStyles } from '../../theme';
 import { OfflineNotice } from '../sync/OfflineNotice';
 import { EmptyState, Skeleton } from '../ui';
 import { AssignmentCard } from './AssignmentCard';
+import { ShowOlderButton } from './ShowOlderButton';
 
 export function AssignmentList({ tab }: { tab: AssignmentTab }) {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export function AssignmentList({ tab }: { tab: AssignmentTab }) {
       onRefresh={refresh}
       ListHeaderComponent={OfflineNotice}
       ListHeaderComponentStyle={!online && styles.notice}
+      ListFooterComponent={ShowOlderButton}
       ListEmptyComponent={
         !loaded && online ? (
           <Skeleton />

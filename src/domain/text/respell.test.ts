@@ -5,7 +5,7 @@ const PAPERS = {
   lease: 'IN-0041 Warehouse lease, for 18,400 a month from 01.02.2027',
   rent: 'IN-0412 Notice: the rent is 18 a day and 4005 a year',
   roof: 'СЗ-88 Смета на ремонт кровли: 1\u00a0250\u00a0000,50 руб.',
-  drill: 'Fire drill during the stocktake, 7300 in all',
+  drill: 'Fire drill during the stocktake, 7300 in all, form F2.05',
   letter: 'О письме по поводу аренды',
 };
 const match = createListMatcher(Object.entries(PAPERS), ([, text]) => [text]);
@@ -31,10 +31,15 @@ test.each([
   expect(match(text).map(([found]) => found)).toEqual([name]);
 });
 
-test.each(['18401', 'IN-42', 'IN-410', '2.1.2027', 'about', 'warehouse drill'])(
-  '%j finds nothing',
-  text => expect(match(text)).toEqual([]),
-);
+test.each([
+  '18401',
+  'IN-42',
+  'IN-410',
+  'F2.5',
+  '2.1.2027',
+  'about',
+  'warehouse drill',
+])('%j finds nothing', text => expect(match(text)).toEqual([]));
 
 test('an amount is marked whole', () => {
   const text = 'Row 7 18,400.50 2,150';

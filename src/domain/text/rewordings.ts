@@ -12,8 +12,8 @@ const SMALL_WORDS = new Set(
 
 const GROUPED_AMOUNT = /\b\d{1,3}(?:[,\s'’]\d{3})+\b/g;
 const DATE = /\b(\d{1,2})([./])(\d{1,2})\2(\d{4})\b/g;
-/** The last digits of a reference such as "IN-41", and the zeros before them. */
-const SERIAL = /(\p{L}\S*?\D|\p{L})0*([1-9]\d*)(?!\S)/u;
+/** The last digits of a reference such as "IN-41", and the zeros before them. After a decimal point, zeros count. */
+const SERIAL = /([^\s\d.,:])0*([1-9]\d*)(?!\S)/;
 const ZEROS = ['0000', '000', '00', '0', ''];
 
 /** A small word before a figure may be the letters of a number, as in "IN 41". */

@@ -5,6 +5,7 @@ export const assignments = {
   gone: 'This assignment is no longer here',
   tab: { issued: 'Issued by me', toMe: 'To me' },
   empty: 'No assignments here',
+  showOlder: 'Show older closed ones',
   emptyHint: {
     issued: 'Press + to give one, or name an executor in a resolution.',
     toMe: 'Assignments that name you will show here.',

@@ -8,6 +8,7 @@ export const assignments: Translation<typeof en> = {
   gone: 'Этого поручения больше нет',
   tab: { issued: 'Выданные мной', toMe: 'Мне' },
   empty: 'Поручений нет',
+  showOlder: 'Показать давно закрытые',
   emptyHint: {
     issued: 'Нажмите + или укажите исполнителя в резолюции.',
     toMe: 'Здесь появятся поручения, выданные вам.',
