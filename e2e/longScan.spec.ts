@@ -1,4 +1,4 @@
-import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName, PDFPageTree } from '@cantoo/pdf-lib';
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -7,7 +7,10 @@ import { expectDrawn, goToPage, openFromInbox, sheetOf } from './support/pages';
 
 const PAGES = 50;
 
-/** Laid out as scanners write: one flat list of pages, each stored beside its own heavy data. */
+/**
+ * Laid out as scanners write: one list of pages, each stored beside its own heavy data. The list
+ * only looks flat, since its second entry holds two pages and its third none.
+ */
 async function longScan(): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   for (let number = 1; number <= PAGES; number++) {
@@ -16,10 +19,20 @@ async function longScan(): Promise<Uint8Array> {
     const data = pdf.context.stream(randomBytes(130_000));
     page.node.set(PDFName.of('Scan'), pdf.context.register(data));
   }
+  const { context, catalog } = pdf;
+  const kids = catalog.Pages().Kids();
+  const top = context.getObjectRef(catalog.Pages());
+  const branch = (pages: number[]) => {
+    const tree = PDFPageTree.withContext(context, top);
+    pages.forEach(index => tree.Kids().push(kids.get(index)));
+    tree.set(PDFName.of('Count'), context.obj(pages.length));
+    return context.register(tree);
+  };
+  [branch([1, 2]), branch([])].forEach((ref, at) => kids.set(at + 1, ref));
   return pdf.save({ useObjectStreams: false });
 }
 
-test('a long scan opens at any page without being read whole', async ({
+test('a long scan opens without being read whole, and every page is in its place', async ({
   office,
   device,
 }) => {
@@ -37,7 +50,9 @@ test('a long scan opens at any page without being read whole', async ({
   });
   await openFromInbox(page, 'Scanned deed');
   await expectDrawn(page);
-  await goToPage(page, 40);
-  await expect(sheetOf(page, 40).getByText('Sheet 40')).toBeAttached();
   expect((await reads.jsonValue()).length).toBeLessThan(PAGES / 2);
+  for (const number of [3, PAGES]) {
+    await goToPage(page, number);
+    await expect(sheetOf(page, number)).toHaveText(`Sheet ${number}`);
+  }
 });
