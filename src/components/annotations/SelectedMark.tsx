@@ -42,8 +42,8 @@ export function SelectedMark({ marking, mark }: Props) {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.words} aria-live="polite">
-          <Txt size="small" bold>
+        <View style={styles.words}>
+          <Txt role="status" size="small" bold>
             {name}
           </Txt>
           <Txt size="caption" tone="faint">

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Doc } from '../../domain/records/document';
 import { makeStyles } from '../../theme';
-import { Row, Txt } from '../ui';
+import { Row, Txt, useSpoken } from '../ui';
 import { useDue } from './DueLabel';
 
 interface Props {
@@ -16,6 +16,7 @@ export function ViewerTitle({ document, ids }: Props) {
   const styles = useStyles();
   const due = useDue(document);
   const at = ids.indexOf(document.id) + 1;
+  useSpoken(`${document.number}, ${document.title}`);
   return (
     <View aria-live="polite">
       <Row style={styles.line}>

@@ -1,9 +1,9 @@
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLook } from '../../theme';
-import { Button, Card, Icon, LockedContext, Row, Txt } from '../ui';
+import { Button, Card, Icon, LockedContext, Row, Txt, useSpoken } from '../ui';
 
 /** Leaves the screen's own bar, and so Back, within reach. */
 const BAR_HEIGHT = 64;
@@ -21,13 +21,7 @@ export function FloatingAlert({ title, onDismiss, children }: Props) {
   const { colours } = useLook();
   const insets = useSafeAreaInsets();
   const locked = useContext(LockedContext);
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (!locked && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [locked, title]);
+  useSpoken(title);
 
   return locked ? null : (
     <View

@@ -4,6 +4,7 @@ import { makeStyles } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
+import { useSpoken } from './useSpoken';
 
 interface Props {
   icon: IconName;
@@ -24,6 +25,7 @@ export function EmptyState({
   children,
 }: Props) {
   const styles = useStyles();
+  useSpoken(error && title);
   return (
     <View role={error ? 'alert' : undefined} style={styles.state}>
       <View style={styles.disc}>

@@ -42,7 +42,7 @@ export function Field({
       ) : null}
       <InputBox aria-label={label} invalid={Boolean(error)} {...input} />
       {error ? (
-        <Txt role="alert" aria-live="polite" size="small" tone="danger">
+        <Txt role="alert" size="small" tone="danger">
           {error}
         </Txt>
       ) : hint ? (

@@ -3,6 +3,7 @@ import { makeStyles, tonesOf, useLook, type ColourName } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
+import { useSpoken } from './useSpoken';
 
 interface Props {
   message: string;
@@ -24,6 +25,7 @@ export function Notice({
   const styles = useStyles();
   const tones = tonesOf(look.colours[tone], look);
   const urgent = tone === 'danger';
+  useSpoken((urgent || tone === 'warning') && message);
   return (
     <View
       role={urgent ? 'alert' : undefined}

@@ -5,7 +5,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTapsHeld } from '../../store/tapGuard';
 import { makeStyles, useLook } from '../../theme';
@@ -14,6 +14,7 @@ import { LockedContext, useKeyboardHeight } from './environment';
 import { ToastContext, type Toast, type Toasts } from './toasts';
 import { Txt } from './Txt';
 import { useCramped } from './useCramped';
+import { useSpoken } from './useSpoken';
 
 const PLAIN_MS = 4000;
 const WITH_ACTION_MS = 6000;
@@ -58,14 +59,12 @@ export function ToastHost({ children }: { children: ReactNode }) {
     if (!toast) {
       return;
     }
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
     const ms = toast.ms ?? (toast.action ? WITH_ACTION_MS : PLAIN_MS);
     const timer = setTimeout(() => setToast(null), ms);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  useSpoken(toast?.message);
 
   const bottom =
     keyboard + Math.max(insets.bottom, ...reserved.values()) + space.gap;

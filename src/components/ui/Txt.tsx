@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { makeStyles, useLook, type ColourName, type Look } from '../../theme';
 import { atTextScale } from './textScale';
+import { useSpoken } from './useSpoken';
 
 export interface TxtProps extends TextProps {
   size?: keyof Look['type'];
@@ -9,7 +10,16 @@ export interface TxtProps extends TextProps {
   centred?: boolean;
 }
 
-/** Text in the app's type scale. A nested `Txt` does not inherit, so give it its size and tone. */
+function LiveText(props: TextProps) {
+  useSpoken(typeof props.children === 'string' && props.children);
+  // React Native's Text, unlike its View, ignores `aria-live`.
+  return <Text accessibilityLiveRegion="polite" {...props} />;
+}
+
+/**
+ * Text in the app's type scale. A nested `Txt` does not inherit, so give it its size and tone.
+ * A screen reader says an alert, a status or live text whenever it changes.
+ */
 export function Txt({
   size = 'body',
   tone = 'text',
@@ -21,8 +31,11 @@ export function Txt({
 }: TxtProps) {
   const { type, colours } = useLook();
   const styles = useStyles();
+  const live =
+    rest['aria-live'] || rest.role === 'alert' || rest.role === 'status';
+  const Words = live ? LiveText : Text;
   return (
-    <Text
+    <Words
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...rest}
       style={[

@@ -34,6 +34,7 @@ export {
   useTablet,
   useWide,
 } from './environment';
+export { useSpoken } from './useSpoken';
 export { useCramped } from './useCramped';
 export { useTextScale } from './textScale';
 export { FULL_WINDOW } from './modalProps';
