@@ -126,7 +126,7 @@ async function start(db: Db) {
 async function upkeep(db: Db) {
   await db.schema.alterTable('receipts').addColumn('at', 'bigint').execute();
   await db.schema.alterTable('texts').addColumn('recognised', 'text').execute();
-  await createTable(db, 'erased', ['key'], { key: 'text', at: 'bigint' });
+  await createTable(db, 'erased', ['key'], { key: 'text', at: 'bigint?' });
 }
 
 /** A restore inserts an older backup's rows as they are, so a migration may add only what can be null. */

@@ -24,8 +24,8 @@ export interface Tables {
     at: number | null;
   };
   blobs: { key: string; size: number; type: string };
-  /** The files that `prune` has lately taken out of `blobs`. */
-  erased: { key: string; at: number };
+  /** The files that `prune` has lately taken out of `blobs`. `at` is when the file itself went. */
+  erased: { key: string; at: number | null };
   /** The desks that have uploaded a blob, and so may name it. */
   uploads: { key: string; desk: string };
   /** The records that name a blob. Whoever sees one may read it. */

@@ -36,6 +36,16 @@ const isStored = (key: string) =>
       () => false,
     );
 
+function pruneAfterNextStoring() {
+  const { org } = office;
+  const { add } = org.blobs;
+  jest.spyOn(org.blobs, 'add').mockImplementationOnce(async chunks => {
+    const blob = await add(chunks);
+    await prune(org);
+    return blob;
+  });
+}
+
 test('only a withdrawn PDF that nothing else names is deleted, with its text', async () => {
   const { org, manager } = office;
   const [gone, shared, attached] = [
@@ -68,18 +78,33 @@ test('only a withdrawn PDF that nothing else names is deleted, with its text', a
 });
 
 test('a load whose file is pruned under it fails, and records nothing', async () => {
-  const { org, manager } = office;
+  const { manager } = office;
   const { pdf } = await withdrawn();
-  const { add } = org.blobs;
-  jest.spyOn(org.blobs, 'add').mockImplementationOnce(async chunks => {
-    const blob = await add(chunks);
-    await prune(org);
-    return blob;
-  });
+  pruneAfterNextStoring();
   await expect(loadAgain(pdf)).rejects.toThrow(
     'pruned while it was being stored',
   );
   expect(await manager.ids('document')).toEqual([]);
+});
+
+test('a file is deleted once, so a later prune cannot take it from a new load', async () => {
+  const { org } = office;
+  const { pdf, fileKey } = await withdrawn();
+  await prune(org);
+  now += RECEIPT_MS;
+  pruneAfterNextStoring();
+  await loadAgain(pdf);
+  expect(await isStored(fileKey)).toBe(true);
+});
+
+test('a prune that is cut short is finished by the next, however late', async () => {
+  const { org } = office;
+  const { fileKey } = await withdrawn();
+  jest.spyOn(org.blobs, 'remove').mockRejectedValueOnce(new Error('Down'));
+  await expect(prune(org)).rejects.toThrow('Down');
+  now += RECEIPT_MS;
+  await prune(org);
+  expect(await isStored(fileKey)).toBe(false);
 });
 
 test('a receipt is kept for half a year, counted from the first prune if it has no time', async () => {

@@ -37,7 +37,7 @@ async function measure(db: Db, now: number): Promise<Pruned> {
 
 async function deleteRows(db: Db, now: number) {
   for (const { key } of await withdrawnFiles(db)) {
-    await db.insertInto('erased').values({ key, at: now }).execute();
+    await db.insertInto('erased').values({ key, at: null }).execute();
     await db.deleteFrom('texts').where('key', '=', key).execute();
     await db.deleteFrom('blobs').where('key', '=', key).execute();
   }
@@ -52,18 +52,26 @@ async function deleteRows(db: Db, now: number) {
     .execute();
 }
 
-/** Under the writers' lock, so that a load of the same file either keeps it or learns that it went. */
+/**
+ * Under the writers' lock, so that a load of the same file either keeps it or learns that it went.
+ * Each file goes once: a second time could take it from a load, and then forget having done so.
+ */
 async function deleteFiles(org: Organisation, now: number) {
-  for (const { key } of await org.db
+  const due = await org.db
     .selectFrom('erased')
     .select('key')
-    .execute()) {
+    .where('at', 'is', null)
+    .execute();
+  for (const { key } of due) {
     await org.ledger.write(async ({ db }) => {
-      const erased = db
-        .selectFrom('erased')
-        .select('key')
-        .where('key', '=', key);
-      if (await erased.executeTakeFirst()) {
+      const claimed = await db
+        .updateTable('erased')
+        .set({ at: org.now() })
+        .where('key', '=', key)
+        .where('at', 'is', null)
+        .returning('key')
+        .executeTakeFirst();
+      if (claimed) {
         await org.blobs.remove(key);
       }
     });
