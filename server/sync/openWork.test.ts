@@ -1,6 +1,7 @@
 import { archiveIdOf } from '../../src/domain/desk';
 import { documentSchema } from '../../src/domain/records/document';
 import { put } from '../../src/domain/rules/rule';
+import { withdrawDocument } from '../documents/documents';
 import { FOLDER, openOffice, type Office } from '../testing/office';
 
 let office: Office;
@@ -66,4 +67,11 @@ test('a new device gets the waiting work before a long archive, and then everyth
 test('a desk that fits one page comes in one', async () => {
   await office.load();
   expect(await office.manager.pull('&first=open')).toHaveLength(1);
+});
+
+test('a device that lost its first cursor hears of what was withdrawn since', async () => {
+  const { id } = await office.load();
+  await withdrawDocument(office.org, id);
+  const [page] = await office.manager.pull('&first=open');
+  expect(page?.deleted).toEqual([{ entity: 'document', id }]);
 });

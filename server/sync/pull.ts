@@ -104,5 +104,6 @@ export async function pull(
   }
   const { sent, gone } = await judge(org.db, user, taken);
   const last = hasMore ? taken.at(-1)?.seq : undefined;
-  return page(last ?? head.seq, sent, since ? gone : []);
+  // A device that was killed before it saved its first cursor still has that page's records.
+  return page(last ?? head.seq, sent, since || first ? gone : []);
 }
