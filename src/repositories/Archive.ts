@@ -7,19 +7,29 @@ import { SHELVED } from './shelving';
 import { readValue, writeValue } from './storedValue';
 import { countIn, emptyTally, sumOf, type Tally } from './tally';
 
-/** What is known of the archive's store without opening it. */
+/** What is known of the archive without opening it. */
 interface Cover {
   version: number;
   /** No document in it was received later. */
   newest: string;
   /** False while it is being written, and so after a kill in the middle. */
   settled: boolean;
-  /** Release 0.1.0 wrote neither these nor the guide. */
+  /** Release 0.1.0 wrote none of these, nor the guide, and kept every page on one store. */
+  pagesPerStore?: number;
   pages?: number;
   tally?: Tally;
 }
 
-const EMPTY: Cover = { version: 0, newest: '', settled: true, pages: 0 };
+/** A store is read whole when it opens, so each holds only about 4 MB. */
+const PAGES_PER_STORE = 64;
+
+const EMPTY: Cover = {
+  version: 0,
+  newest: '',
+  settled: true,
+  pagesPerStore: PAGES_PER_STORE,
+  pages: 0,
+};
 
 const countDocument = (tally: Tally, rows: readonly Row[], step: 1 | -1) =>
   rows.forEach(
@@ -27,7 +37,7 @@ const countDocument = (tally: Tally, rows: readonly Row[], step: 1 | -1) =>
   );
 
 /**
- * Older archived documents, on a store of their own that is read only as far as it is needed.
+ * Older archived documents, on stores of their own that are read only as far as they are needed.
  * A document comes in, is handed out and leaves as a whole, with all that hangs from it.
  */
 export class Archive {
@@ -42,11 +52,12 @@ export class Archive {
   private readonly tally: Tally;
   private readonly guide: PageGuide;
   private readonly storedPages: number;
-  private pages?: RecordPages;
+  private readonly pagesPerStore?: number;
+  private readonly pages: RecordPages;
   /** The rows read so far, by document, and the documents among them still to be handed out. */
   private readonly rowsOf = new Map<string, Row[]>();
   private readonly unannounced = new Set<string>();
-  /** Keys that stay on this store until their records are safe on the other. */
+  /** Keys that stay here until their records are safe on the small store. */
   private readonly leaving = new Set<string>();
   private isUnsaved: boolean;
 
@@ -69,18 +80,14 @@ export class Archive {
     this.tally = tally;
     this.unloaded = sumOf(this.tally);
     this.guide = new PageGuide(records);
+    this.pagesPerStore = cover.pagesPerStore;
+    this.pages = new RecordPages(this.storeOf, this.keep, pages);
   }
 
   /** Hands out every document. One call at a time. */
   async open() {
-    const pages = await this.openPages();
     const pace = createPace(this.ports.clock);
-    for (let number = 0, rows; (rows = pages.read(number)); number += 1) {
-      this.keep(rows);
-      if (this.needsRepair) {
-        this.count(rows);
-        this.guide.note(number, rows);
-      }
+    for (let number = 0; await this.pages.read(number); number += 1) {
       if (pace.isDue()) {
         await pace.rest();
       }
@@ -106,10 +113,9 @@ export class Archive {
     for (const id of wanted) {
       const numbers = this.guide.pagesWith(id, this.storedPages);
       if (numbers.length > 0) {
-        const pages = await this.openPages();
-        numbers.forEach(number => this.keep(pages.read(number)));
+        await Promise.all(numbers.map(number => this.pages.read(number)));
         for (const entity of SHELVED) {
-          const row = pages.get(keyOf({ entity, id }));
+          const row = this.pages.get(keyOf({ entity, id }));
           wanted.add((row && documentIdOf(row)) ?? id);
         }
         isAnyNew = this.announce(id) || isAnyNew;
@@ -123,8 +129,8 @@ export class Archive {
 
   /** Takes in documents that are already loaded. Nothing is written before `save`. */
   async shelve(documents: ReadonlyMap<string, Row[]>) {
-    const pages = await this.openPages();
-    this.keep(pages.read(pages.length - 1));
+    const { pages } = this;
+    await pages.read(Math.max(0, pages.length - 1));
     for (const [id, rows] of documents) {
       this.rowsOf.set(id, rows);
       this.count(rows);
@@ -151,7 +157,7 @@ export class Archive {
     if (!this.isUnsaved) {
       return saveOthers();
     }
-    const pages = await this.openPages();
+    const { pages } = this;
     await this.saveCover(this.version + 1, false);
     await pages.flush(this.guide.note);
     await saveOthers();
@@ -164,20 +170,26 @@ export class Archive {
   }
 
   private async saveCover(version: number, settled: boolean) {
-    const { newest, tally } = this;
-    const pages = this.pages?.length;
-    const cover: Cover = { version, newest, settled, pages, tally };
+    const { newest, tally, pagesPerStore } = this;
+    const pages = this.pages.length;
+    const cover: Cover = {
+      version,
+      newest,
+      settled,
+      pagesPerStore,
+      pages,
+      tally,
+    };
     await writeValue(this.records, 'archive', cover);
     this.version = version;
   }
 
-  private async openPages() {
-    if (!this.pages) {
-      const store = await this.ports.storage.openStore('archive');
-      this.pages ??= new RecordPages(store, this.storedPages);
-    }
-    return this.pages;
-  }
+  private readonly storeOf = (page: number) => {
+    const number = Math.floor(page / (this.pagesPerStore ?? Infinity));
+    return this.ports.storage.openStore(
+      number ? `archive-${number}` : 'archive',
+    );
+  };
 
   private count(rows: readonly Row[]) {
     countDocument(this.tally, rows, 1);
@@ -188,7 +200,7 @@ export class Archive {
     }
   }
 
-  private keep(rows: readonly Row[] = []) {
+  private readonly keep = (rows: readonly Row[], page: number) => {
     for (const row of rows) {
       const id = documentIdOf(row) ?? row.id;
       if (!this.rowsOf.get(id)?.push(row)) {
@@ -196,7 +208,11 @@ export class Archive {
         this.unannounced.add(id);
       }
     }
-  }
+    if (this.needsRepair) {
+      this.count(rows);
+      this.guide.note(page, rows);
+    }
+  };
 
   private announce(id: string) {
     const rows = this.unannounced.delete(id) && this.rowsOf.get(id);

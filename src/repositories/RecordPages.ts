@@ -9,7 +9,7 @@ type Page = Map<string, Row>;
 type StoredPage = [Entity, AnyRecord][];
 
 /**
- * Records on a store, many to a key. It knows only the pages that have been read, and a change
+ * Stored records, many to a key. It knows only the pages that have been read, and a change
  * rewrites only its page, on `flush`.
  */
 export class RecordPages {
@@ -21,18 +21,20 @@ export class RecordPages {
 
   /** Without a `length`, every page must be read before anything is put. */
   constructor(
-    private readonly store: TextStore,
+    private readonly storeOf: (page: number) => Promise<TextStore>,
+    private readonly onRead: (rows: readonly Row[], page: number) => void,
     public length = 0,
   ) {}
 
-  /** The rows of a page if this is its first reading, and `undefined` past the last page. */
-  read(number: number): Row[] | undefined {
+  /** Reads a page unless it has been read. Resolves to whether there is such a page. */
+  async read(number: number): Promise<boolean> {
+    const store = await this.storeOf(number);
     if (this.pages[number]) {
-      return [];
+      return true;
     }
-    const stored = readValue<StoredPage>(this.store, `page-${number}`);
+    const stored = readValue<StoredPage>(store, `page-${number}`);
     if (!stored) {
-      return undefined;
+      return false;
     }
     const page: Page = (this.pages[number] = new Map());
     this.length = Math.max(this.length, number + 1);
@@ -48,14 +50,8 @@ export class RecordPages {
         this.pageOf.set(key, number);
       }
     }
-    return [...page.values()];
-  }
-
-  /** Reads what is left to read, a page at a time. */
-  *readAll(): Generator<Row[]> {
-    for (let number = 0, rows; (rows = this.read(number)); number += 1) {
-      yield rows;
-    }
+    this.onRead([...page.values()], number);
+    return true;
   }
 
   get(key: string): Row | undefined {
@@ -88,9 +84,10 @@ export class RecordPages {
   /** Writes in page order, so that a kill leaves no gap. What fails is written by the next flush. */
   async flush(onWritten?: (number: number, rows: readonly Row[]) => void) {
     for (const number of [...this.unsaved].sort((a, b) => a - b)) {
+      const store = await this.storeOf(number);
       const rows = [...(this.pages[number]?.values() ?? [])];
       await writeValue<StoredPage>(
-        this.store,
+        store,
         `page-${number}`,
         rows.map(({ entity, record }) => [entity, record]),
       );

@@ -31,10 +31,10 @@ export class ServerRecords {
   private opening?: Promise<void>;
 
   private constructor(store: TextStore, ports: Ports) {
-    this.hot = new RecordPages(store);
-    for (const rows of this.hot.readAll()) {
-      rows.forEach(row => this.table.apply(row));
-    }
+    this.hot = new RecordPages(
+      async () => store,
+      rows => rows.forEach(row => this.table.apply(row)),
+    );
     this.archive = new Archive(store, ports, all => {
       const rows = all.filter(row => !this.hot.get(keyOf(row)));
       rows.forEach(row => this.table.apply(row));
@@ -44,6 +44,7 @@ export class ServerRecords {
 
   static async open(store: TextStore, ports: Ports) {
     const records = new ServerRecords(store, ports);
+    for (let page = 0; await records.hot.read(page); page += 1) {}
     if (records.archive.needsRepair) {
       await records.archive.open();
       records.hotRows().forEach(row => records.thaw(row));
@@ -120,16 +121,16 @@ export class ServerRecords {
 
   private toLoad(change: Change, arriving: Set<string>): string[] {
     const { entity, id } = change;
-    if (!SHELVED.includes(entity) || this.table.get(entity, id)) {
-      return [];
+    const known = this.table.get(entity, id);
+    const record = change.record ?? known;
+    if (!record) {
+      return SHELVED.includes(entity) ? [id] : [];
     }
-    if (!isRow(change)) {
-      return [id];
+    const row = rowOf(entity, record);
+    if (row.entity === 'document') {
+      return !known && row.record.receivedAt <= this.archive.newest ? [id] : [];
     }
-    if (change.entity === 'document') {
-      return change.record.receivedAt <= this.archive.newest ? [id] : [];
-    }
-    const parent = documentIdOf(change);
+    const parent = documentIdOf(row);
     return !parent ||
       this.table.get('document', parent) ||
       arriving.has(keyOf({ entity: 'document', id: parent }))

@@ -1,6 +1,8 @@
 import { openDesk, type Desk, type DeskDevice } from '../../test/support/desk';
 import { approval, create, mark, update } from '../../test/support/intents';
+import { archiveIdOf } from '../domain/desk';
 import type { Doc } from '../domain/records/document';
+import { put } from '../domain/rules/rule';
 import { RECENT_DOCUMENTS } from './shelving';
 
 const ARCHIVED = 2 * RECENT_DOCUMENTS + 50;
@@ -136,6 +138,20 @@ test('a change or a delete reaches a document in the shut archive', async () => 
   expect(records.get('document', oldest.id)?.note).toBe('Late note');
 });
 
+test('a late draft on an old document brings it back whole', async () => {
+  const { desk, phone, oldest } = await restarted();
+  const [, neighbour] = desk.server.records.all('document');
+  const { records } = phone.workspace;
+  await records.loadDocuments([neighbour!.id]);
+  const draft = create('resolutionDraft', { documentId: oldest.id, text: 'A' });
+  desk.server.push(desk.assistant.user, { ...draft, id: 'late' });
+  await desk.settle();
+  await records.openArchive();
+  expect(records.get('document', oldest.id)).toBeDefined();
+  expect(records.children('annotation', oldest.id)).toHaveLength(1);
+  expect(records.archiveCount().all).toBe(ARCHIVED);
+});
+
 const pagesRead = (reads: string[]) =>
   reads.filter(key => key.startsWith('archive page-'));
 
@@ -186,6 +202,32 @@ test('an archive as release 0.1.0 wrote it, with no guide, opens whole and gains
   await records.loadDocuments([oldest.id]);
   expect(records.all('document')).toHaveLength(RECENT_DOCUMENTS + 1);
   await expectWhole(phone, ARCHIVED);
+});
+
+test('a large archive lies on several stores, and one document opens one of them', async () => {
+  const desk = await openDesk();
+  desk.assistant.goOffline();
+  const model = desk.admit();
+  const folderId = archiveIdOf(model.managerId);
+  const documents = Array.from({ length: 10_000 }, (_, n) =>
+    put('document', {
+      ...model,
+      id: `old${n}`,
+      receivedAt: new Date(n * 1000).toISOString(),
+      status: 'done',
+      folderId,
+    }),
+  );
+  desk.server.write(documents);
+  await desk.settle();
+  const { records } = await desk.manager.restart();
+  await records.loadDocuments(['old9500']);
+  expect(records.get('document', 'old9500')).toBeDefined();
+  expect(
+    desk.manager.disk.opened.filter(name => /^archive/.test(name)),
+  ).toEqual(['archive-1']);
+  await records.openArchive();
+  expect(records.children('document', folderId)).toHaveLength(10_000);
 });
 
 test('a kill at any write of a change to a shut archive loses no record', async () => {

@@ -5,26 +5,13 @@ import type { Entry } from '../repositories/outboxFile';
 import { DiskFullError } from '../services/ports';
 import { coalesce } from './coalesce';
 import { Downloads } from './Downloads';
-import { hasFailed, isQuiet, isStalled } from './entries';
+import { isQuiet, isStalled } from './entries';
 import { steadySignal } from './steadySignal';
-import { pull, type PullHooks } from './pull';
+import { pull } from './pull';
 import { Sender } from './Sender';
+import { summarise, type PullOutcome } from './summary';
 import type { SyncParts } from './SyncParts';
 import { BURST_MS, POLL_MS, POLL_UNREACHABLE_MS } from './timing';
-
-export interface SyncSummary {
-  /** Whether the device has a network and the server last answered. */
-  online: boolean;
-  /** Unsent actions. Marking a document opened is not counted. */
-  pending: number;
-  failed: boolean;
-  /** Whether the first pull has finished. */
-  loaded: boolean;
-  /** Why the last pull brought nothing, though the server answered. */
-  pullProblem?: 'diskFull' | 'failing';
-}
-
-type PullOutcome = 'done' | 'unreachable' | 'diskFull' | 'failing';
 
 /** Decides when to pull, send and download. */
 export class SyncLoop {
@@ -46,7 +33,7 @@ export class SyncLoop {
   ) {
     this.sender = new Sender(parts, this.isLive);
     this.downloads = new Downloads(parts, error => this.signOut(error));
-    this.summary = steadySignal(this.summarise(), isAlike);
+    this.summary = steadySignal(summarise(this.parts, this.lastPull), isAlike);
   }
 
   start() {
@@ -135,51 +122,55 @@ export class SyncLoop {
     this.lastSent = answered ? this.parts.ports.clock.now() : this.lastSent;
   }
 
-  /** A first pull brings the waiting work at its start, and must not hold up what the user does with it. */
-  private readonly hooks: PullHooks = {
-    onPage: () => {
-      void this.downloads.prefetch();
-    },
-    shouldPause: async () => {
-      const { api, bookmark, view } = this.parts;
-      return (
-        !this.isLive() ||
-        (!bookmark.place.loaded &&
-          this.sender.hasDue() &&
-          // News that an assistant has been linked to another desk would come only at the end.
-          deskOf(await api.me()) === deskOf(view.me()))
-      );
-    },
-  };
-
   private isInBurst() {
     const since = this.parts.ports.clock.now() - this.lastSent;
     return this.lastPull === 'done' && since >= 0 && since < BURST_MS;
   }
 
   private async pull() {
-    const before = this.lastPull;
+    const hooks = {
+      onPage: () => this.heard('done'),
+      shouldPause: this.shouldPause,
+    };
     this.paused = false;
     try {
-      this.paused = !(await this.downloads.withRoom(() =>
-        pull(this.parts, this.hooks),
-      ));
-      this.lastPull = 'done';
+      const ended = await this.downloads.withRoom(() =>
+        pull(this.parts, hooks),
+      );
+      this.paused = !ended;
+      this.heard('done');
     } catch (error) {
       if (error instanceof SignedOutError) {
         throw error;
       }
       const other = error instanceof DiskFullError ? 'diskFull' : 'failing';
-      this.lastPull = error instanceof UnreachableError ? 'unreachable' : other;
+      this.heard(error instanceof UnreachableError ? 'unreachable' : other);
     }
-    if (this.lastPull === 'done' && before !== 'done') {
+  }
+
+  private heard(outcome: PullOutcome) {
+    const before = this.lastPull;
+    this.lastPull = outcome;
+    if (outcome === 'done' && before !== 'done') {
       this.parts.queue.revive(isStalled);
     }
-    if (this.lastPull !== 'unreachable') {
+    if (outcome !== 'unreachable') {
       void this.downloads.prefetch();
     }
     this.publish();
   }
+
+  /** A first pull brings the waiting work at its start, and must not hold up what the user does with it. */
+  private readonly shouldPause = async () => {
+    const { api, bookmark, view } = this.parts;
+    return (
+      !this.isLive() ||
+      (!bookmark.place.loaded &&
+        this.sender.hasDue() &&
+        // News that an assistant has been linked to another desk would come only at the end.
+        deskOf(await api.me()) === deskOf(view.me()))
+    );
+  };
 
   private schedule() {
     const { clock } = this.parts.ports;
@@ -239,20 +230,6 @@ export class SyncLoop {
   private readonly isLive = () =>
     !this.stopped && this.parts.ports.connected.current();
 
-  private readonly publish = () => this.summary.set(this.summarise());
-
-  private summarise(): SyncSummary {
-    const { queue, ports, bookmark } = this.parts;
-    const { lastPull } = this;
-    const waiting = queue.waiting.current();
-    return {
-      online: ports.connected.current() && lastPull !== 'unreachable',
-      pending: waiting.length,
-      failed: waiting.some(hasFailed),
-      loaded: bookmark.place.loaded,
-      ...((lastPull === 'diskFull' || lastPull === 'failing') && {
-        pullProblem: lastPull,
-      }),
-    };
-  }
+  private readonly publish = () =>
+    this.summary.set(summarise(this.parts, this.lastPull));
 }

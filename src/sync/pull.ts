@@ -14,7 +14,7 @@ import { RETRY_MS } from './timing';
 /** A long pull saves this seldom: each save rewrites the whole of the small store. */
 const PAGES_PER_SAVE = 8;
 
-export interface PullHooks {
+interface PullHooks {
   /** After each page but the last. */
   onPage(): void;
   /** Asked between pages. */
@@ -158,11 +158,16 @@ async function followPages(parts: SyncParts, hooks: PullHooks) {
 /** Brings the device's copy up to date. Resolves to false if it paused on the way. */
 export async function pull(parts: SyncParts, hooks: PullHooks) {
   const { queue } = parts;
-  const page = await followPages(parts, hooks);
-  if (page.restored) {
-    await startOver(parts, page);
-  } else if (page.hasMore) {
-    return false;
+  try {
+    const page = await followPages(parts, hooks);
+    if (page.restored) {
+      await startOver(parts, page);
+    } else if (page.hasMore) {
+      return false;
+    }
+  } finally {
+    // Sending follows a pull that paused or failed, too.
+    await parkOtherDesks(parts);
   }
 
   // Nothing is pushed during a pull, so it has brought the result of every accepted item.
@@ -171,7 +176,6 @@ export async function pull(parts: SyncParts, hooks: PullHooks) {
     queue.remove(isAccepted);
     await queue.saveIfPossible();
   }
-  await parkOtherDesks(parts);
   await dropStrays(parts);
   return true;
 }

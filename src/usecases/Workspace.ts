@@ -11,7 +11,7 @@ import type {
 } from '../services/ports';
 import type { Readiness } from '../sync/Downloads';
 import type { Intent } from '../sync/entries';
-import type { SyncSummary } from '../sync/SyncLoop';
+import type { SyncSummary } from '../sync/summary';
 
 export type { Intent, SyncSummary };
 

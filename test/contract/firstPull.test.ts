@@ -1,10 +1,11 @@
+import { linkAssistant } from '../../server/testing';
 import { PASSWORD } from '../../server/testing/Client';
 import { openOffice, type Office } from '../../server/testing/office';
 import { UnreachableError } from '../../src/api/SyncApi';
 import { archiveIdOf } from '../../src/domain/desk';
 import { documentSchema, type Doc } from '../../src/domain/records/document';
 import { put } from '../../src/domain/rules/rule';
-import { approval } from '../support/intents';
+import { approval, newFolder } from '../support/intents';
 import { httpApiAt, realClock } from '../support/overHttp';
 import { TestDevice } from '../support/TestDevice';
 
@@ -26,16 +27,20 @@ beforeEach(async () => {
     ),
   );
   waiting = await office.load();
-  const api = httpApiAt(office.url);
-  await api.login({ email: office.manager.email, password: PASSWORD });
-  device = new TestDevice(await api.me(), api, realClock);
-  device.goOffline();
-  await device.start();
+  await signIn(office.manager.email);
 });
 afterEach(async () => {
   await device.workspace.close();
   await office.close();
 });
+
+async function signIn(email: string) {
+  const api = httpApiAt(office.url);
+  await api.login({ email, password: PASSWORD });
+  device = new TestDevice(await api.me(), api, realClock);
+  device.goOffline();
+  await device.start();
+}
 
 /** Runs `step` before each page is asked for. */
 function beforeEachPage(step: (page: number) => Promise<void> | void) {
@@ -92,4 +97,42 @@ test('a first pull that is cut off goes on from its last page after a restart', 
   expect(records.archiveCount().all).toBe(ARCHIVED);
   await records.openArchive();
   expect(records.all('document')).toHaveLength(ARCHIVED + 2);
+});
+
+test('what an assistant made for one desk is not sent to the next while the first pull pauses', async () => {
+  await device.workspace.close();
+  await signIn(office.assistant.email);
+  const { outbox } = device.workspace;
+  beforeEachPage(async page => {
+    if (page === 2) {
+      await linkAssistant(
+        office.org,
+        office.assistant.email,
+        office.stranger.email,
+      );
+      await outbox.submit([newFolder('For the first manager')]);
+    }
+  });
+  await device.goOnline();
+  expect(await office.stranger.ids('folder')).toHaveLength(2);
+  expect(outbox.waiting.current()).toMatchObject([
+    { problem: { code: 'other_desk' } },
+  ]);
+});
+
+test('a long pull shows the device online from its first page', async () => {
+  const { summary, run } = device.workspace.sync;
+  const online: boolean[] = [];
+  let isDown = true;
+  beforeEachPage(() => {
+    if (isDown) {
+      throw new UnreachableError();
+    }
+    online.push(summary.current().online);
+  });
+  await device.goOnline();
+  isDown = false;
+  await run();
+  // The second page is asked for before the first is taken in.
+  expect(online.slice(0, 3)).toEqual([false, false, true]);
 });

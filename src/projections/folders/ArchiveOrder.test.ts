@@ -104,6 +104,17 @@ test('a full list follows an action and its Undo', async () => {
   expect(listed()).toEqual(expected(BY_TITLE));
 });
 
+test('a document whose decision was undone leaves the remembered top', async () => {
+  const { id } = await desk.load({ title: 'Agenda' });
+  desk.manager.goOffline();
+  const items = await desk.manager.workspace.outbox.submit([approval(id)]);
+  await (await opened(BY_TITLE)).order.reach(1, any);
+  const { order, listed } = await opened(BY_TITLE);
+  await order.reach(1, any);
+  await desk.manager.workspace.outbox.undo(items);
+  expect(listed()).toEqual(expected(BY_TITLE, 29));
+});
+
 test('sorting in slices agrees with sorting at once, whatever changed in between', () =>
   fc.assert(
     fc.asyncProperty(

@@ -95,7 +95,10 @@ export class ArchiveOrder {
     const { records } = this.parts;
     const recent = records.recentlyArchived();
     const top = new Set(
-      this.idsIn(this.top).flatMap(id => records.get('document', id) ?? []),
+      this.idsIn(this.top)
+        .flatMap(id => records.get('document', id) ?? [])
+        // A decision may have been undone since.
+        .filter(({ folderId }) => folderId === this.folderId),
     );
     const known = sortDocuments([...new Set([...recent, ...top])], this.sort);
     let end = this.isNewestFirst ? RECENT_DOCUMENTS : 0;
