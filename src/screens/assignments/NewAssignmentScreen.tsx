@@ -15,6 +15,7 @@ import {
   Screen,
   Section,
 } from '../../components/ui';
+import { faultyFields } from '../../domain/assignmentForm';
 import { LIMITS } from '../../domain/limits';
 import type { AttachedFile } from '../../domain/records/assignment';
 import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
@@ -22,10 +23,7 @@ import { useNames } from '../../hooks/useContacts';
 import { useRecord } from '../../hooks/useRecords';
 import { useUndoable } from '../../components/documents/useUndoable';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import {
-  faultyFields,
-  issueAssignment,
-} from '../../usecases/assignments/issueAssignment';
+import { issueAssignment } from '../../usecases/assignments/issueAssignment';
 import type { ScreenProps } from '../screenSet';
 
 export function NewAssignmentScreen({
