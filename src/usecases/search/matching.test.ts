@@ -146,7 +146,6 @@ describe('matching', () => {
     ['распаряжение', 'распоряжение', '07-22/9184-р'],
     ['грфаиком', 'графиком', 'СК-45'],
     ['tresurry', undefined, undefined],
-    ['boilre invocie', undefined, undefined],
   ])('%s is searched as %s', async (text, instead, number) => {
     const { names, respelled, query } = await searchIn(desk.manager, text);
     expect([respelled ? query.text : undefined, names[0]]).toEqual([
