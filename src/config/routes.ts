@@ -1,3 +1,4 @@
+import type { AssignmentForm } from '../domain/assignmentForm';
 import type { TemplateKind } from '../domain/records/template';
 
 /** The screens of an unlocked app. Parameters are ids and plain values, never records. */
@@ -36,7 +37,11 @@ export type Routes = {
   };
   Assignments: undefined;
   AssignmentDetail: { assignmentId: string };
-  NewAssignment: { documentId?: string };
+  NewAssignment: {
+    documentId?: string;
+    /** What the form held when its Save was undone. */
+    undone?: AssignmentForm;
+  };
   Waiting: undefined;
   Settings: undefined;
   ChangePin: undefined;
