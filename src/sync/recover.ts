@@ -184,9 +184,11 @@ export async function recover(
   await queue.save();
 
   const needed = new Set(queue.entries.flatMap(referencesOf));
+  // A withdrawn document is no stray: its decision and assignments stay, and must not go with it.
+  const known = new Set(theirs.rows().map(documentIdOf));
   const strays = mine
     .all('document')
-    .filter(({ id }) => needed.has(id) && !theirs.get('document', id))
+    .filter(({ id }) => needed.has(id) && !known.has(id))
     .map(({ id }) => id);
   const lost = mine
     .rows()

@@ -2,7 +2,7 @@ import { generateKeyPairSync, sign } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { backup, restore } from '../../server/testing';
+import { backup, restore, withdrawDocument } from '../../server/testing';
 import { PASSWORD } from '../../server/testing/Client';
 import { openOffice, type Office } from '../../server/testing/office';
 import { ENTITIES } from '../../src/domain/entities';
@@ -75,6 +75,13 @@ async function restoreBackup() {
   devices.forEach(device => device.goOffline());
   await settle();
   await restore(office.org, join(folder, 'backup.tar'), { force: true });
+}
+
+/** Each start has one attempt due at once. */
+async function useUpAttempts(device: TestDevice) {
+  while (!device.workspace.sync.summary.current().failed) {
+    await (await device.restart()).sync.run();
+  }
 }
 
 const recordsOf = ({ workspace }: TestDevice) =>
@@ -151,11 +158,7 @@ test('a decision on a document that the backup lacks is kept and shown until it 
   await phone.workspace.files.fetchDocument(decided);
   await restoreBackup();
   await phone.goOnline();
-
-  // Each start has one attempt due at once.
-  for (let attempt = 0; attempt < 3; attempt += 1) {
-    await (await phone.restart()).sync.run();
-  }
+  await useUpAttempts(phone);
   const { outbox, records, files, sync } = phone.workspace;
   const [entry] = outbox.waiting.current();
   expect(entry).toMatchObject({
@@ -171,6 +174,24 @@ test('a decision on a document that the backup lacks is kept and shown until it 
   await outbox.discard(entry?.id ?? '');
   await sync.run();
   expect([...records.all('document'), ...records.all('decision')]).toEqual([]);
+});
+
+test('a withdrawn document leaves its decision, though an unsent mark was on it', async () => {
+  const { id } = await office.load();
+  const phone = await signIn(office.manager.email);
+  await act(phone, approval(id));
+  phone.goOffline();
+  await withdrawDocument(office.org, id);
+  await takeBackup();
+  await restoreBackup();
+  const [late = ''] = await phone.workspace.outbox.submit([mark(id)]);
+  await phone.goOnline();
+  await useUpAttempts(phone);
+  const { outbox, records, sync } = phone.workspace;
+  await outbox.discard(late);
+  await sync.run();
+  expect(records.all('document')).toEqual([]);
+  expect(records.all('decision')).toHaveLength(1);
 });
 
 test('a kill at any write of the recovery loses nothing', async () => {
