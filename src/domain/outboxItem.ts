@@ -14,7 +14,6 @@ export const sentItemSchema = z.object({
 });
 export type SentItem = z.infer<typeof sentItemSchema>;
 
-export const outboxItemSchema = sentItemSchema.extend({
-  attempts: z.number().int().nonnegative(),
-});
-export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export interface OutboxItem extends SentItem {
+  attempts: number;
+}

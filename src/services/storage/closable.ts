@@ -44,7 +44,12 @@ export function closable(storage: SealedStorage): OpenStorage {
 
   return {
     openStore(name) {
-      const store = stores.get(name) ?? openGuarded(name);
+      const store =
+        stores.get(name) ??
+        openGuarded(name).catch(error => {
+          stores.delete(name);
+          throw error;
+        });
       stores.set(name, store);
       return store;
     },
