@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** What axe does not judge: one line for each control or text that is out of reach, too small or in motion. */
+/** What axe does not judge: one line for each control or text that is out of reach, too small, broken or in motion. */
 export const layoutFaults = (page: Page) =>
   page.evaluate(() => {
     const CONTROLS =
@@ -38,6 +38,22 @@ export const layoutFaults = (page: Page) =>
       const { width, height } = node.getBoundingClientRect();
       if (Math.min(width, height) < 43.5) {
         faults.push(`Only ${width} by ${height} pt: ${name(node)}`);
+      }
+    }
+    // At 200% on a small phone, a long word has no other way to fit.
+    if (getComputedStyle(document.documentElement).fontSize === '16px') {
+      for (const { firstChild: text } of showing('[dir=auto]')) {
+        for (const word of text?.nodeValue?.matchAll(
+          /(?<!\S)\p{L}+(?![\p{L}\d])/gu,
+        ) ?? []) {
+          const range = new Range();
+          range.setStart(text!, word.index);
+          range.setEnd(text!, word.index + word[0].length);
+          const lines = [...range.getClientRects()].map(({ top }) => top);
+          if (new Set(lines).size > 1) {
+            faults.push(`Broken across lines: ${word[0]}`);
+          }
+        }
       }
     }
     if (matchMedia('(prefers-reduced-motion)').matches) {
