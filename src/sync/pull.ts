@@ -2,7 +2,7 @@ import { changesIn } from '../api/syncPage';
 import { deskOf } from '../domain/desk';
 import type { Change } from '../domain/entities';
 import type { SyncPage } from '../domain/wire';
-import { documentIdOf } from '../repositories/change';
+import { documentIdOf, isRow } from '../repositories/change';
 import type { Entry } from '../repositories/outboxFile';
 import { correctClock } from './correctClock';
 import { isRefused, referencesOf } from './entries';
@@ -42,11 +42,6 @@ async function apply(parts: SyncParts, changes: readonly Change[]) {
   await parts.server.apply(changes);
 }
 
-async function store(parts: SyncParts, changes: readonly Change[]) {
-  await apply(parts, changes);
-  await parts.server.save();
-}
-
 /** The old cursor stays until the end, so a kill on the way starts the recovery again. */
 async function startOver(parts: SyncParts, first: SyncPage) {
   let page = first;
@@ -56,7 +51,8 @@ async function startOver(parts: SyncParts, first: SyncPage) {
     changes = (page.restored ? [] : changes).concat(changesIn(page));
   }
   const { differences, strays } = await recover(parts, changes);
-  await store(parts, differences);
+  await apply(parts, differences);
+  await parts.server.save();
   await parts.bookmark.move({ cursor: page.lastSyncAt, loaded: true, strays });
 }
 
@@ -97,25 +93,35 @@ async function parkOtherDesks({ queue, view }: SyncParts) {
   }
 }
 
+/** Removes documents, with all that hangs from them. */
+async function forget(parts: SyncParts, ids: readonly string[]) {
+  const { server } = parts;
+  await server.load(ids);
+  const rows = server.table
+    .rows()
+    .filter(row => ids.includes(documentIdOf(row) ?? ''));
+  await apply(
+    parts,
+    rows.map(row => ({ ...row, record: null })),
+  );
+}
+
 async function dropStrays(parts: SyncParts) {
   const { bookmark, queue, server } = parts;
   const { strays } = bookmark.place;
   const needed = new Set(
     strays.length ? queue.entries.flatMap(referencesOf) : [],
   );
-  const gone = new Set<string | undefined>(
-    strays.filter(id => !needed.has(id)),
-  );
-  if (gone.size > 0) {
-    await server.openArchive();
-    const rows = server.table.rows().filter(row => gone.has(documentIdOf(row)));
-    await store(
-      parts,
-      rows.map(row => ({ ...row, record: null })),
-    );
+  const gone = strays.filter(id => !needed.has(id));
+  if (gone.length > 0) {
+    await forget(parts, gone);
+    await server.save();
     await bookmark.move({ strays: strays.filter(id => needed.has(id)) });
   }
 }
+
+const concerns = (change: Change, documentId: string) =>
+  (isRow(change) ? documentIdOf(change) : change.id) === documentId;
 
 /** Takes in pages until the last, a pause or a restore. The cursor is saved after its records. */
 async function followPages(parts: SyncParts, hooks: PullHooks) {
@@ -138,10 +144,17 @@ async function followPages(parts: SyncParts, hooks: PullHooks) {
           ? askFor(parts, page.lastSyncAt)
           : undefined;
       const changes = changesIn(page);
+      // The server knows these strays after all, as after a relink, and its word replaces the copy.
+      const found = strays.filter(id =>
+        changes.some(each => concerns(each, id)),
+      );
+      if (found.length > 0) {
+        await forget(parts, found);
+      }
       await apply(parts, changes);
       cursor = page.lastSyncAt;
       loaded ||= !page.hasMore;
-      strays = strays.filter(id => !changes.some(change => change.id === id));
+      strays = strays.filter(id => !found.includes(id));
       if (!next) {
         return page;
       }

@@ -15,8 +15,9 @@ import { ManualClock } from '../support/ManualClock';
 import { TestDevice } from '../support/TestDevice';
 import { Network } from './Network';
 
-const MANAGER = 'manager@example.com';
-const password = 'correct horse battery';
+export const MANAGER = 'manager@example.com';
+export const ASSISTANT = 'assistant@example.com';
+export const password = 'correct horse battery';
 
 /** The real server and three real devices: two of a manager's, and their assistant's. */
 export class World {
@@ -28,7 +29,7 @@ export class World {
 
   private constructor(
     readonly clock: ManualClock,
-    private readonly org: Organisation,
+    readonly org: Organisation,
     idempotent: boolean,
   ) {
     this.service = createService(org);
@@ -50,7 +51,7 @@ export class World {
       password,
     });
     const assistant = await addUser(org, {
-      email: 'assistant@example.com',
+      email: ASSISTANT,
       name: 'Assistant',
       role: 'assistant',
       manager: MANAGER,
@@ -77,7 +78,7 @@ export class World {
   }
 
   async withdraw(id: string | undefined) {
-    if (id && !this.withdrawn.has(id)) {
+    if (id && (await this.org.ledger.read(all => all.get('document', id)))) {
       await withdrawDocument(this.org, id);
       this.withdrawn.add(id);
     }

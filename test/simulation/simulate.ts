@@ -5,8 +5,9 @@ import { hasFailed, isStalled, withDependents } from '../../src/sync/entries';
 import { HOLD_MS } from '../../src/sync/timing';
 import type { TestDevice } from '../support/TestDevice';
 import { DEEDS, type Dice } from './deeds';
+import { Upheavals } from './Upheavals';
 import { checkConverged, checkDeeds, type Deed } from './verdict';
-import { World } from './World';
+import { MANAGER, World } from './World';
 
 const STEPS = 120;
 const MINUTE = 60_000;
@@ -44,6 +45,8 @@ class Run {
     private readonly world: World,
     private readonly dice: Dice,
     private readonly tally: Tally,
+    /** Whether a device may show what its user can no longer act on. */
+    private readonly mayRefuse: boolean,
   ) {}
 
   async step() {
@@ -53,7 +56,11 @@ class Run {
     const device = world.devices[index] as TestDevice;
     const roll = dice.below(100);
     if (roll < 28) {
-      this.act(device).catch(error => (this.fault = error));
+      this.act(device).catch(error => {
+        if (!(this.mayRefuse && error instanceof Refusal)) {
+          this.fault = error;
+        }
+      });
     } else if (roll < 32) {
       this.undo(device).catch(error => (this.fault = error));
     } else if (roll < 66) {
@@ -190,8 +197,18 @@ class Run {
   }
 }
 
+interface Options {
+  idempotent?: boolean;
+  /** A folder for backups. With it come upheavals, which may rightly undo what users did. */
+  upheavalsIn?: string;
+}
+
 /** Runs one seed, and throws if the system broke a promise. */
-export async function simulate(seed: number, tally: Tally, idempotent = true) {
+export async function simulate(
+  seed: number,
+  tally: Tally,
+  { idempotent = true, upheavalsIn }: Options = {},
+) {
   const dice = diceFor(seed);
   const world = await World.create(idempotent);
   const { devices, network, withdrawn } = world;
@@ -205,14 +222,20 @@ export async function simulate(seed: number, tally: Tally, idempotent = true) {
     }
     await world.drain();
 
-    const run = new Run(world, dice, tally);
+    const run = new Run(world, dice, tally, !!upheavalsIn);
+    const upheavals = upheavalsIn
+      ? await Upheavals.prepare(world, upheavalsIn)
+      : undefined;
     for (let step = 0; step < STEPS; step += 1) {
+      await upheavals?.nowAndThen(dice);
       await run.step();
     }
     await run.heal();
 
-    const history = { deeds: run.deeds, network, withdrawn };
-    checkDeeds(history, await world.recordsOf(devices[0]?.user.email ?? ''));
+    if (!upheavals) {
+      const history = { deeds: run.deeds, network, withdrawn };
+      checkDeeds(history, await world.recordsOf(MANAGER));
+    }
 
     for (const device of devices) {
       assert(!device.signedOut, 'A device was signed out');

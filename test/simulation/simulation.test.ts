@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { newTally, simulate } from './simulate';
 
 const FIRST = Number(process.env.SIMULATION_FIRST ?? 1);
@@ -22,10 +25,26 @@ test(
   60_000 + SEEDS * 1000,
 );
 
+test(
+  'they converge through relinks and restores too, in a fifth as many runs',
+  async () => {
+    const upheavalsIn = await mkdtemp(join(tmpdir(), 'execdocs-'));
+    const failures: string[] = [];
+    for (let seed = FIRST; seed < FIRST + SEEDS / 5; seed += 1) {
+      await simulate(seed, newTally(), { upheavalsIn }).catch(error =>
+        failures.push(`Seed ${seed}: ${error}`),
+      );
+    }
+    await rm(upheavalsIn, { recursive: true });
+    expect(failures).toEqual([]);
+  },
+  60_000 + SEEDS * 1000,
+);
+
 test('with idempotency switched off, the simulation fails', async () => {
   const firstFailure = async () => {
     for (let seed = 1; seed <= 200; seed += 1) {
-      await simulate(seed, newTally(), false);
+      await simulate(seed, newTally(), { idempotent: false });
     }
   };
   await expect(firstFailure()).rejects.toThrow(/did not last/);
