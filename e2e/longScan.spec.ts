@@ -9,7 +9,8 @@ const PAGES = 50;
 
 /**
  * Laid out as scanners write: one list of pages, each stored beside its own heavy data. The list
- * only looks flat, since its second entry holds two pages and its third none.
+ * only looks flat, since its second entry holds two pages and its third none. The file's index
+ * has the wrong place for the last page but one.
  */
 async function longScan(): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
@@ -29,10 +30,15 @@ async function longScan(): Promise<Uint8Array> {
     return context.register(tree);
   };
   [branch([1, 2]), branch([])].forEach((ref, at) => kids.set(at + 1, ref));
-  return pdf.save({ useObjectStreams: false });
+  const { objectNumber } = pdf.getPage(PAGES - 2).ref;
+  const bytes = Buffer.from(await pdf.save({ useObjectStreams: false }));
+  const entry = (number: number) =>
+    String(bytes.indexOf(`\n${number} 0 obj`) + 1).padStart(10, '0');
+  bytes.write(entry(1), bytes.lastIndexOf(entry(objectNumber)));
+  return bytes;
 }
 
-test('a long scan opens without being read whole, and every page is in its place', async ({
+test('a long scan opens without being read whole, and every page is in its place, a misindexed one too', async ({
   office,
   device,
 }) => {
@@ -51,7 +57,7 @@ test('a long scan opens without being read whole, and every page is in its place
   await openFromInbox(page, 'Scanned deed');
   await expectDrawn(page);
   expect((await reads.jsonValue()).length).toBeLessThan(PAGES / 2);
-  for (const number of [3, PAGES]) {
+  for (const number of [3, PAGES - 1, PAGES]) {
     await goToPage(page, number);
     await expect(sheetOf(page, number)).toHaveText(`Sheet ${number}`);
   }

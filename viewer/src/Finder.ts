@@ -1,10 +1,10 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { unionOf } from '../../src/domain/marks/plane';
 import { runsOfScan, type ScannedPage } from '../../src/domain/text/scan';
 import { findPhrases, findWords } from '../../src/domain/text/spans';
 import type { Sought } from '../../src/domain/viewerMessages';
 import { svg } from './dom';
 import { tell } from './host';
+import type { Pages } from './openFile';
 import type { Painter } from './Painter';
 import { plainTextOf } from './readText';
 import type { Scroller } from './Scroller';
@@ -32,7 +32,7 @@ export class Finder {
 
   constructor(
     private readonly documentId: string,
-    private readonly pdf: PDFDocumentProxy,
+    private readonly pdf: Pages,
     private readonly scroller: Scroller,
     private readonly painter: Painter,
   ) {}

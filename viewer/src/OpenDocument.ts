@@ -6,11 +6,17 @@ import type {
 import { Column } from './Column';
 import { html } from './dom';
 import { tell } from './host';
-import { openFile } from './openFile';
+import { openFile, type Pages } from './openFile';
 import { Reader } from './Reader';
 import { sheetViewport } from './Sheet';
 
 const A4_HEIGHT = 849;
+
+/** What a file that is opened again for repair takes over from its first opening. */
+export interface Repair {
+  page?: number;
+  password?: string;
+}
 
 /** A file from the moment it is asked for: opening, waiting for a password, failed or readable. */
 export class OpenDocument {
@@ -21,9 +27,15 @@ export class OpenDocument {
   private settle = () => {};
   private reader?: Reader;
   private firstPage?: number;
+  private password?: string;
   private closed = false;
 
-  constructor(private readonly file: ShownFile) {
+  /** `onFaulty` is asked to replace this with a second opening, which is given the `repair`. */
+  constructor(
+    private readonly file: ShownFile,
+    private readonly onFaulty: (repair: Repair) => void,
+    private readonly repair?: Repair,
+  ) {
     Object.assign(this.element, {
       inert: true,
       tabIndex: 0,
@@ -34,6 +46,8 @@ export class OpenDocument {
     document.body.append(this.element);
     this.settled = new Promise(resolve => (this.settle = resolve));
     this.source = openFile(file, {
+      thorough: repair !== undefined,
+      password: repair?.password,
       onLocked: wrong => this.report(wrong ? 'wrongPassword' : 'locked'),
       onFail: () => this.report('failed'),
     });
@@ -63,6 +77,7 @@ export class OpenDocument {
 
   obey(order: DocumentOrder) {
     if (order.type === 'password') {
+      this.password = order.password;
       this.source.unlock(order.password);
     } else if (this.reader) {
       void this.reader.obey(order);
@@ -84,7 +99,7 @@ export class OpenDocument {
     }
     this.reader = new Reader({
       id: this.file.id,
-      pdf,
+      pdf: this.repair ? pdf : this.watched(pdf),
       element: this.element,
       column: new Column(pdf.numPages, height),
       onDrawn: () => this.report('drawn'),
@@ -92,6 +107,19 @@ export class OpenDocument {
     if (!this.element.inert) {
       this.reader.show(this.firstPage);
     }
+  }
+
+  /** A large file's page entries are not checked as it opens, so a page that fails may be repairable. */
+  private watched(pdf: Pages): Pages {
+    const getPage = (number: number) =>
+      pdf.getPage(number).catch(() => {
+        if (!this.closed) {
+          this.onFaulty({ page: this.reader?.page, password: this.password });
+        }
+        // The reader is closed by now, and has nothing more to report.
+        return new Promise<never>(() => {});
+      });
+    return { numPages: pdf.numPages, getPage };
   }
 
   private report(stage: Stage) {

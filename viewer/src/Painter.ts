@@ -1,10 +1,10 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
   type Box,
   clamp,
   mapBox,
   SHEET_WIDTH,
 } from '../../src/domain/marks/plane';
+import type { Pages } from './openFile';
 import type { Scroller } from './Scroller';
 import { Sheet } from './Sheet';
 
@@ -29,7 +29,7 @@ export class Painter {
   private stillTimer = 0;
 
   constructor(
-    private readonly pdf: PDFDocumentProxy,
+    private readonly pdf: Pages,
     private readonly scroller: Scroller,
     private readonly listeners: Listeners,
   ) {}

@@ -1,4 +1,3 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {
   centreOf,
   invert,
@@ -15,13 +14,14 @@ import { Finder } from './Finder';
 import { watchGestures } from './gestures';
 import { tell } from './host';
 import { Marks } from './Marks';
+import type { Pages } from './openFile';
 import { Painter } from './Painter';
 import { Scroller } from './Scroller';
 import type { Sheet } from './Sheet';
 
 interface Setup {
   id: string;
-  pdf: PDFDocumentProxy;
+  pdf: Pages;
   element: HTMLElement;
   column: Column;
   /** Runs once the first page in view is drawn, or found to be damaged. */
@@ -59,6 +59,10 @@ export class Reader {
     this.nudge = watchGestures(this.scroller, at => this.tap(at));
     this.resizes = new ResizeObserver(() => this.scroller.keepPlace());
     this.resizes.observe(element);
+  }
+
+  get page(): number {
+    return this.scroller.currentPage;
   }
 
   show(page?: number) {

@@ -1,6 +1,6 @@
 import type { ShownFile } from '../../src/domain/viewerMessages';
 import { listen, tell } from './host';
-import { OpenDocument } from './OpenDocument';
+import { OpenDocument, type Repair } from './OpenDocument';
 
 const documents = new Map<string, OpenDocument>();
 let shownId: string | undefined;
@@ -11,10 +11,25 @@ let upcoming: ShownFile | null = null;
 /** The next document waits, so as not to compete with the first moments of the one on show. */
 const UPCOMING_DELAY_MS = 100;
 
-function open(file: ShownFile): OpenDocument {
-  const opened = documents.get(file.id) ?? new OpenDocument(file);
+function open(file: ShownFile, repair?: Repair): OpenDocument {
+  const opened =
+    documents.get(file.id) ??
+    new OpenDocument(file, wanted => reopen(file, wanted), repair);
   documents.set(file.id, opened);
   return opened;
+}
+
+function close(id: string) {
+  documents.get(id)?.close();
+  documents.delete(id);
+}
+
+function reopen(file: ShownFile, repair: Repair) {
+  close(file.id);
+  const opened = open(file, repair);
+  if (file.id === shownId) {
+    opened.show(repair.page);
+  }
 }
 
 function show(
@@ -32,8 +47,7 @@ function show(
       other.hide();
     }
     if (![shownId, next?.id, previousId].includes(id)) {
-      other.close();
-      documents.delete(id);
+      close(id);
     }
   }
   const shown = current && open(current);

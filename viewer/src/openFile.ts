@@ -2,12 +2,15 @@ import {
   getDocument,
   PasswordResponses,
   PDFDataRangeTransport,
+  type PDFDocumentProxy,
   PDFWorker,
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { ShownFile } from '../../src/domain/viewerMessages';
 import { readBytes } from './host';
 import { takeWorker } from './workers';
+
+export type Pages = Pick<PDFDocumentProxy, 'numPages' | 'getPage'>;
 
 const CHUNK = 128 * 1024;
 /** pdf.js may ask for a whole damaged file at once; no single message should carry that. */
@@ -46,7 +49,10 @@ class AppAssets {
   }
 }
 
-interface Listeners {
+interface Options {
+  /** Reads the whole file, and checks every page's entry before it opens: pdf.js then repairs them. */
+  thorough: boolean;
+  password?: string;
   onLocked(wrongPassword: boolean): void;
   onFail(): void;
 }
@@ -55,7 +61,10 @@ interface Listeners {
  * Each file gets a worker of its own: one that hangs cannot hold up the next, and closing it
  * gives back all of its memory.
  */
-export function openFile(file: ShownFile, { onLocked, onFail }: Listeners) {
+export function openFile(
+  file: ShownFile,
+  { thorough, password, onLocked, onFail }: Options,
+) {
   const port = takeWorker();
   port.addEventListener('error', onFail);
   const verbosity = VerbosityLevel.ERRORS;
@@ -63,7 +72,8 @@ export function openFile(file: ShownFile, { onLocked, onFail }: Listeners) {
     worker: PDFWorker.create({ port, verbosity }),
     range: new Ranges(file, onFail),
     rangeChunkSize: CHUNK,
-    disableAutoFetch: true,
+    password,
+    disableAutoFetch: !thorough,
     disableStream: true,
     BinaryDataFactory: AppAssets,
     useWorkerFetch: false,
@@ -79,7 +89,7 @@ export function openFile(file: ShownFile, { onLocked, onFail }: Listeners) {
 
   return {
     opened: task.promise,
-    unlock: (password: string) => answer?.(password),
+    unlock: (typed: string) => answer?.(typed),
     close() {
       // An orderly end also takes the file's fonts out of the page, but a busy worker never answers.
       const patience = new Promise(resolve => setTimeout(resolve, 2000));
