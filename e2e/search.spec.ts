@@ -143,7 +143,7 @@ test('words in scans, drawings and long files are found offline', async ({
   const page = await device('manager');
   await button(page, 'Search').click();
   await type(page, 'IN-');
-  await expect(shown(page, '3 documents')).toBeVisible();
+  await expect(shown(page, /^3 documents$/)).toBeVisible();
   await expect(shown(page, 'cannot be searched yet')).toBeHidden({
     timeout: 120_000,
   });

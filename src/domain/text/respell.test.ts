@@ -1,5 +1,8 @@
 import { createListMatcher } from './listMatcher';
+import { parseQuery } from './query';
+import { respell } from './respell';
 import { findWords } from './spans';
+import { wordOf } from './tokens';
 
 const PAPERS = {
   lease: 'IN-0041 Warehouse lease, for 18,400 a month from 01.02.2027',
@@ -27,6 +30,9 @@ test.each([
   ['о ремонте кровли', 'roof'],
   ['firedrill', 'drill'],
   ['stock take', 'drill'],
+  ['warehuose leese', 'lease'],
+  ['warhouse 18,400 monht', 'lease'],
+  ['смтеа кровил', 'roof'],
 ])('%j finds only the %s', (text, name) => {
   expect(match(text).map(([found]) => found)).toEqual([name]);
 });
@@ -39,7 +45,20 @@ test.each([
   '2.1.2027',
   'about',
   'warehouse drill',
+  'warehuose drlil',
+  'warehuose leese monht',
+  'warehuose 18401',
 ])('%j finds nothing', text => expect(match(text)).toEqual([]));
+
+test('the text that is searched instead has both words mended in place', () => {
+  const keys = ['warehouse', 'for', 'lease'].map(word => wordOf(word).key);
+  const mended = respell(parseQuery('warhouse for leasse '), {
+    begins: start => keys.some(key => key.startsWith(start)),
+    has: key => keys.includes(key),
+    count: ({ terms }) => +terms.every(({ word }) => keys.includes(word.key)),
+  });
+  expect(mended?.text.trim()).toBe('warehouse for lease');
+});
 
 test('an amount is marked whole', () => {
   const text = 'Row 7 18,400.50 2,150';

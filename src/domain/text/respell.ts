@@ -12,17 +12,27 @@ export interface Haystack {
   count(query: Query): number;
 }
 
+interface Guess {
+  term: Term;
+  guess: string;
+  /** A word as some text has it (0) is likelier than a word's start (1), or one that only shares its stem (2). */
+  doubt: number;
+}
+
 /** A shorter guess must be a whole word: too many words begin with it. */
 const SHORTEST_OPEN_GUESS = 5;
 /** When every word is found on its own, the typo could be in any; only a short query is tried. */
 const MOST_SUSPECTS = 4;
 const SHORTEST_PART = 3;
+const MOST_TYPOS = 2;
+/** With two words to mend, only the likeliest guesses at each are tried together. */
+const MOST_PAIRED = 6;
 
 /** Whether it is neither a figure nor part of a reference. */
 const isPlainWord = ({ word, inNumber }: Term) =>
   !isFigure(word.key) && inNumber === word.key;
 
-function withGuess(query: Query, wrong: Term, guess: string): Query {
+function withGuess(query: Query, { term: wrong, guess }: Guess): Query {
   const term: Term = {
     ...wrong,
     word: wordOf(guess),
@@ -37,48 +47,76 @@ function withGuess(query: Query, wrong: Term, guess: string): Query {
   };
 }
 
-function suspects(query: Query, haystack: Haystack): Term[] {
+const onlyOf = (terms: Term[]): Query => ({ text: '', terms, number: '' });
+
+/** The words that find nothing even alone. It stops at one more than can be mended. */
+function unknownTerms({ terms }: Query, haystack: Haystack): Term[] {
   const unknown: Term[] = [];
-  for (const term of query.terms) {
+  for (const term of terms) {
     if (
-      haystack.count({ text: '', terms: [term], number: '' }) === 0 &&
-      unknown.push(term) > 1
+      haystack.count(onlyOf([term])) === 0 &&
+      unknown.push(term) > MOST_TYPOS
     ) {
-      return [];
+      break;
     }
   }
-  return (
-    unknown.length > 0 || query.terms.length > MOST_SUSPECTS
-      ? unknown
-      : query.terms
-  ).filter(isPlainWord);
+  return unknown;
 }
 
-function mendTypo(query: Query, haystack: Haystack): Query | undefined {
-  const guesses = suspects(query, haystack).flatMap(term =>
-    oneTypoAway(term.word.folded, haystack.begins).map(guess => ({
-      guess,
-      term,
-      key: wordOf(guess).key,
-    })),
+const guessesAt = (term: Term, { has, begins }: Haystack): Guess[] =>
+  oneTypoAway(term.word.folded, begins).map(guess => {
+    const { key } = wordOf(guess);
+    return { term, guess, doubt: has(key) ? 0 : begins(key) ? 1 : 2 };
+  });
+
+/** Each way to mend both words. The later word goes first, so that the earlier keeps its place. */
+function pairedGuesses(unknown: Term[], haystack: Haystack): Guess[][] {
+  const [first = [], second = []] = unknown.map(term =>
+    guessesAt(term, haystack)
+      .sort((a, b) => a.doubt - b.doubt)
+      .filter(one => haystack.count(withGuess(onlyOf([term]), one)) > 0)
+      .slice(0, MOST_PAIRED),
   );
-  // A word as some text has it makes a better guess than one that only shares its stem.
-  for (const isLikely of [haystack.has, haystack.begins, () => true]) {
-    let best: Query | undefined;
-    let most = 0;
-    for (const { term, guess, key } of guesses) {
-      const mended = isLikely(key) && withGuess(query, term, guess);
-      const count = mended ? haystack.count(mended) : 0;
-      if (mended && count > most) {
-        best = mended;
-        most = count;
-      }
+  return first.flatMap(one => second.map(other => [other, one]));
+}
+
+/** The corrections worth trying, each of one word or two. */
+function corrections(query: Query, haystack: Haystack): Guess[][] {
+  const unknown = unknownTerms(query, haystack);
+  if (unknown.length > 1) {
+    return unknown.length === MOST_TYPOS && unknown.every(isPlainWord)
+      ? pairedGuesses(unknown, haystack)
+      : [];
+  }
+  const suspects =
+    unknown.length > 0 || query.terms.length > MOST_SUSPECTS
+      ? unknown
+      : query.terms;
+  return suspects
+    .filter(isPlainWord)
+    .flatMap(term => guessesAt(term, haystack).map(one => [one]));
+}
+
+/** The least doubtful correction that finds something, and of those the one that finds most. */
+function mendTypos(query: Query, haystack: Haystack): Query | undefined {
+  const likeliestFirst = corrections(query, haystack)
+    .map(guesses => ({
+      guesses,
+      doubt: guesses.reduce((sum, { doubt }) => sum + doubt, 0),
+    }))
+    .sort((a, b) => a.doubt - b.doubt);
+  let best: { mended: Query; count: number; doubt: number } | undefined;
+  for (const { guesses, doubt } of likeliestFirst) {
+    if (best && doubt > best.doubt) {
+      break;
     }
-    if (best) {
-      return best;
+    const mended = guesses.reduce(withGuess, query);
+    const count = haystack.count(mended);
+    if (count > (best?.count ?? 0)) {
+      best = { mended, count, doubt };
     }
   }
-  return undefined;
+  return best?.mended;
 }
 
 /** The text with one space put in between two known words, or taken out to make one. */
@@ -107,7 +145,7 @@ function respaced({ text, terms }: Query, haystack: Haystack): string[] {
 
 /**
  * What to search instead of a query that matches nothing: the same keys in the other keyboard
- * layout, one typo mended, or else the same thing put another way. No figure changes its value.
+ * layout, a typo mended in one word or two, or else the same thing put another way. No figure changes its value.
  */
 export function respell(
   query: Query,
@@ -123,7 +161,7 @@ export function respell(
     );
   return (
     retyped ??
-    mendTypo(query, haystack) ??
+    mendTypos(query, haystack) ??
     [...rewordings(query.text), ...respaced(query, haystack)]
       .map(text => parse(text))
       .find(other => other.terms.length > 0 && haystack.count(other) > 0)
