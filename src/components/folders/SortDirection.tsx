@@ -1,31 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { naturalSort, type Sort } from '../../domain/folders/sorting';
+import {
+  isByWords,
+  naturalSort,
+  type Sort,
+} from '../../domain/folders/sorting';
+import type { SortField } from '../../domain/records/folder';
 import { Pill, PillRow } from '../ui';
 
 interface Props {
-  sort: Sort;
+  sortField: SortField;
+  current: Sort;
   onChange(sort: Sort): void;
 }
 
-/** The two directions, named by what they do for the chosen field. */
-export function SortDirection({ sort, onChange }: Props) {
+/** A field's two directions, named by what they do. */
+export function SortDirection({ sortField, current, onChange }: Props) {
   const { t } = useTranslation();
-  const { sortField } = sort;
   const directions =
     naturalSort(sortField).sortDir === 'asc'
       ? (['asc', 'desc'] as const)
       : (['desc', 'asc'] as const);
   return (
     <PillRow>
-      {directions.map(sortDir => (
-        <Pill
-          key={sortDir}
-          icon={sortDir === 'asc' ? 'arrow-up' : 'arrow-down'}
-          label={t(`folders.direction.${sortField}.${sortDir}`)}
-          selected={sort.sortDir === sortDir}
-          onPress={() => onChange({ sortField, sortDir })}
-        />
-      ))}
+      {directions.map(sortDir => {
+        const label = t(`folders.direction.${sortField}.${sortDir}`);
+        return (
+          <Pill
+            key={sortDir}
+            icon={sortDir === 'asc' ? 'arrow-up' : 'arrow-down'}
+            label={label}
+            // Titles and senders both go from A to Z.
+            aria-label={
+              isByWords(sortField)
+                ? `${t(`folders.field.${sortField}`)}, ${label}`
+                : label
+            }
+            selected={
+              current.sortField === sortField && current.sortDir === sortDir
+            }
+            onPress={() => onChange({ sortField, sortDir })}
+          />
+        );
+      })}
     </PillRow>
   );
 }

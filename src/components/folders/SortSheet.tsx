@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { naturalSort, type Sort } from '../../domain/folders/sorting';
+import type { Sort } from '../../domain/folders/sorting';
 import { sortFieldSchema } from '../../domain/records/folder';
 import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { holdTaps } from '../../store/tapGuard';
 import { changeFolder } from '../../usecases/folders/changeFolder';
-import { Button, Notice, Select, Sheet } from '../ui';
+import { Notice, Section, Sheet } from '../ui';
 import { SortDirection } from './SortDirection';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
   onClose(): void;
 }
 
-/** Changes a folder's order at once, so the list behind shows each choice. */
+/** Every order of a folder, each one tap away. */
 export function SortSheet({ folderId, onClose }: Props) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
@@ -24,32 +24,20 @@ export function SortSheet({ folderId, onClose }: Props) {
     return null;
   }
   const close = () => {
-    // Done lies over a card's action.
+    // The sheet lies over the cards' actions.
     holdTaps();
     onClose();
   };
-  const change = (sort: Sort) =>
-    changeFolder(workspace, folderId, sort).then(
-      () => setFailed(false),
-      () => setFailed(true),
-    );
+  const choose = (sort: Sort) =>
+    changeFolder(workspace, folderId, sort).then(close, () => setFailed(true));
   return (
-    <Sheet
-      title={t('folders.order')}
-      onClose={close}
-      footer={<Button label={t('common.done')} onPress={close} />}
-    >
-      <Select
-        label={t('folders.sortBy')}
-        value={folder.sortField}
-        options={sortFieldSchema.options.map(value => ({
-          value,
-          label: t(`folders.field.${value}`),
-        }))}
-        onChange={field => change(naturalSort(field))}
-      />
-      <SortDirection sort={folder} onChange={change} />
+    <Sheet title={t('folders.sortBy')} onClose={close}>
       {failed && <Notice tone="danger" message={t('common.saveFailed')} />}
+      {sortFieldSchema.options.map(field => (
+        <Section key={field} title={t(`folders.field.${field}`)}>
+          <SortDirection sortField={field} current={folder} onChange={choose} />
+        </Section>
+      ))}
     </Sheet>
   );
 }

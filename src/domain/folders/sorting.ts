@@ -10,10 +10,11 @@ export const naturalSort = (sortField: SortField): Sort => ({
   sortDir: sortField === 'receivedAt' ? 'desc' : 'asc',
 });
 
+export const isByWords = (field: SortField) =>
+  field === 'title' || field === 'sender';
+
 const keyOf = (document: Doc, field: SortField): string | null =>
-  field === 'title' || field === 'sender'
-    ? collationKey(document[field])
-    : document[field];
+  isByWords(field) ? collationKey(document[field]) : document[field];
 
 /** A document with what it is sorted by, which is costly to work out. */
 export interface Keyed {

@@ -29,7 +29,6 @@ export const folders = {
   hideEmpty: 'Hide empty folders',
   newFolder: 'New folder',
   editFolder: 'Edit folder',
-  order: 'Order of documents',
   sortBy: 'Sort by',
   field: {
     receivedAt: 'Received',

@@ -41,7 +41,6 @@ export const folders: Translation<typeof en> = {
   hideEmpty: 'Скрыть пустые папки',
   newFolder: 'Новая папка',
   editFolder: 'Изменить папку',
-  order: 'Порядок документов',
   sortBy: 'Сортировка',
   field: {
     receivedAt: 'Дата получения',

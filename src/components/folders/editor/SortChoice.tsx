@@ -25,7 +25,11 @@ export function SortChoice({ sort, onChange }: Props) {
           />
         ))}
       </PillRow>
-      <SortDirection sort={sort} onChange={onChange} />
+      <SortDirection
+        sortField={sort.sortField}
+        current={sort}
+        onChange={onChange}
+      />
     </Section>
   );
 }
