@@ -45,9 +45,7 @@ export function ViewerFooter({
   useHoldOnChange(actions?.draft?.updatedAt);
   const resolves = document.status !== 'done' && Boolean(actions?.resolves);
   // The lesser actions join the pills where a row of their own would cost too much of the page.
-  const asPills =
-    !roomy &&
-    ((low && largeText) || (resolves && (low || Boolean(actions?.draft))));
+  const asPills = !roomy && low && (largeText || resolves);
   const others = actions && !asPills && <OtherActions actions={actions} />;
   const pills = actions && (resolves || asPills) && (
     <QuickPills
