@@ -49,6 +49,9 @@ test('acceptance 11: a new assignment reaches the assistant, who carries it out'
   await button(manager, ACCOUNTS.assistant.name).click();
   await field(manager, 'Choose a date').fill('2099-03-16');
   await button(manager, 'Save').click();
+  await button(manager, 'Undo').click();
+  await expect(field(manager, 'Title')).toHaveValue('Book the hotel');
+  await button(manager, 'Save').click();
 
   await button(assistant, 'Assignments').click();
   await expect(assistant.getByRole('tab', { name: 'To me' })).toHaveAttribute(
@@ -103,6 +106,11 @@ test('overdue assignments come first, and a cancelled one stays cancelled', asyn
     /Undated/,
   ]);
   await button(manager, /Late/).click();
+  const due = field(manager, 'Choose a date');
+  await due.fill('2099-03-16');
+  await expect(shown(manager, /^Overdue/)).toHaveCount(0);
+  await button(manager, 'Undo').click();
+  await expect(due).toHaveValue('2020-01-10');
   await button(manager, 'Close as done').click();
   await button(manager, 'Back').click();
   await button(manager, /Undated/).click();
@@ -114,6 +122,10 @@ test('overdue assignments come first, and a cancelled one stays cancelled', asyn
   await expect
     .poll(statuses)
     .toEqual(['Late done null', 'Undated cancelled null']);
+
+  expect((await office.records()).assignments).toContainEqual(
+    expect.objectContaining({ title: 'Late', dueAt: '2020-01-10' }),
+  );
 
   await field(assistant, 'Comment').fill('Started');
   await button(assistant, 'In progress').click();

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../domain/limits';
 import type { AttachedFile } from '../../domain/records/assignment';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { pickImages } from '../../services/gallery';
 import { attachImages } from '../../usecases/assignments/attachImages';
+import { holdAttachments } from '../../usecases/assignments/holdAttachments';
 import { Button, IconButton, ListRow, Section, Txt } from '../ui';
 import { MediaPicture } from './MediaPicture';
 
@@ -19,11 +20,17 @@ export function AttachmentField({ value, onChange }: Props) {
   const [problems, setProblems] = useState<string[]>([]);
 
   // Once the form has gone, whatever its item does not name need not be kept.
-  const saved = useRef(new Set<string>()).current;
-  useEffect(
-    () => () => saved.forEach(key => workspace.files.releaseMedia(key)),
-    [saved, workspace],
-  );
+  const [given] = useState(value);
+  const [saved] = useState(() => new Set(given.map(file => file.mediaKey)));
+  useEffect(() => {
+    // A form that Undo brought back starts with pictures that were let go.
+    const held = holdAttachments(workspace, given).catch(() => {});
+    return () => {
+      void held.then(() =>
+        saved.forEach(key => workspace.files.releaseMedia(key)),
+      );
+    };
+  }, [given, saved, workspace]);
 
   async function attach() {
     try {

@@ -4,6 +4,7 @@ import type { Doc } from '../../domain/records/document';
 import { ACTION_ICONS } from './looks';
 import { RemarkSheet } from './RemarkSheet';
 import { useDecide } from './useDecide';
+import type { Outcomes } from './useUndoable';
 
 interface Props {
   document: Doc;
@@ -18,8 +19,8 @@ export function CommentSheet({ document, actions }: Props) {
     label: t(`documents.action.${action}`),
     icon: ACTION_ICONS[action],
     variant: index === 0 ? ('primary' as const) : ('outline' as const),
-    save: (comment: string, onFailure: (why: string) => void) =>
-      decide(document, action, comment, onFailure),
+    save: (comment: string, outcomes: Outcomes) =>
+      decide(document, action, comment, outcomes),
   }));
   return (
     <RemarkSheet

@@ -28,6 +28,7 @@ export function DocumentActionsHost({ children }: { children: ReactNode }) {
         setShown(undefined);
       },
       latestUndo: {},
+      undoneRemarks: new Map(),
     }),
     [],
   );

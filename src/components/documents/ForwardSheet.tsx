@@ -27,8 +27,8 @@ export function ForwardSheet({ documents, onDone }: Props) {
         {
           label: t('documents.action.forward'),
           icon: ACTION_ICONS.forward,
-          async save(note, onFailure) {
-            if (await forward(documents, note, onFailure)) {
+          async save(note, outcomes) {
+            if (await forward(documents, note, outcomes)) {
               onDone?.();
             }
           },

@@ -5,18 +5,19 @@ import { changeNote } from '../../usecases/documents/changeNote';
 import { RemarkSheet } from './RemarkSheet';
 import { sayDone } from './sayDone';
 import { useBatch } from './useBatch';
+import type { Outcomes } from './useUndoable';
 
 /** The assistant's note on a document that has been forwarded. */
 export function NoteSheet({ document }: { document: Doc }) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const batch = useBatch();
-  const save = (note: string, onFailure: (why: string) => void) =>
+  const save = (note: string, outcomes: Outcomes) =>
     batch(
       () => changeNote(workspace, document, note),
       done =>
         sayDone(t(`documents.remark.${note ? 'saved' : 'removed'}`), done, t),
-      onFailure,
+      outcomes,
     );
   return (
     <RemarkSheet

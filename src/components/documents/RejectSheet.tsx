@@ -32,8 +32,8 @@ export function RejectSheet({ document }: { document: Doc }) {
           label: t('documents.action.reject'),
           icon: ACTION_ICONS.reject,
           variant: 'danger',
-          async save(reason, onFailure) {
-            if (await decide(document, 'reject', reason, onFailure)) {
+          async save(reason, outcomes) {
+            if (await decide(document, 'reject', reason, outcomes)) {
               await rememberReason(workspace, reason);
             }
           },

@@ -15,12 +15,13 @@ import {
 } from '../ui';
 import type { ButtonProps } from '../ui/Button';
 import { useActionsHost } from './actionsHost';
+import type { Outcomes } from './useUndoable';
 
 export interface RemarkChoice extends Pick<
   ButtonProps,
   'label' | 'icon' | 'variant'
 > {
-  save(text: string, onFailure: (why: string) => void): void;
+  save(text: string, outcomes: Outcomes): void;
 }
 
 interface Props {
@@ -47,8 +48,9 @@ export function RemarkSheet({
   choices,
 }: Props) {
   const { t } = useTranslation();
-  const { dismiss } = useActionsHost();
-  const [text, setText] = useState(initial);
+  const { dismiss, undoneRemarks } = useActionsHost();
+  const key = [title, subject, label].join('\n');
+  const [text, setText] = useState(undoneRemarks.get(key) ?? initial);
   const [error, setError] = useState<string>();
   const [typed, setTyped] = useState(false);
   const [leaving, setLeaving] = useState(false);
@@ -70,7 +72,11 @@ export function RemarkSheet({
     } else if (!fitsIn(words, LIMITS.comment)) {
       setError(t('documents.remark.tooLong', { max: LIMITS.comment }));
     } else {
-      choice.save(words, setError);
+      undoneRemarks.delete(key);
+      choice.save(words, {
+        onFailure: setError,
+        onUndone: () => undoneRemarks.set(key, words),
+      });
     }
   };
 

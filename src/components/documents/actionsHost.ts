@@ -6,12 +6,15 @@ export interface ActionsHost {
   dismiss(): void;
   /** What the toast's Undo would do, for its keyboard shortcut. */
   latestUndo: { current?: () => void };
+  /** The words of actions that were undone, which their sheets open with. */
+  undoneRemarks: Map<string, string>;
 }
 
 export const ActionsHostContext = createContext<ActionsHost>({
   present: () => {},
   dismiss: () => {},
   latestUndo: {},
+  undoneRemarks: new Map(),
 });
 
 export const useActionsHost = () => useContext(ActionsHostContext);

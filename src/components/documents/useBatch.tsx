@@ -3,7 +3,7 @@ import type { Doc } from '../../domain/records/document';
 import type { BatchReport } from '../../usecases/documents/batch';
 import { useActionsHost } from './actionsHost';
 import { ReportSheet } from './ReportSheet';
-import { useUndoable } from './useUndoable';
+import { useUndoable, type Outcomes } from './useUndoable';
 
 /**
  * As `useUndoable`, for an action on several documents: one Undo for them all, and a report in
@@ -16,7 +16,7 @@ export function useBatch() {
     (
       work: () => Promise<BatchReport>,
       say: (done: readonly Doc[]) => string,
-      onFailure?: (why: string) => void,
+      outcomes?: Outcomes,
     ): Promise<boolean> => {
       let message = '';
       const reported = async () => {
@@ -29,7 +29,7 @@ export function useBatch() {
         dismiss();
         return report.itemIds;
       };
-      return undoable(reported, () => message, onFailure);
+      return undoable(reported, () => message, outcomes);
     },
     [dismiss, present, undoable],
   );

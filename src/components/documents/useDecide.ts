@@ -9,7 +9,7 @@ import {
 } from '../../usecases/documents/decideDocument';
 import { useActionsHost } from './actionsHost';
 import { sayDone } from './sayDone';
-import { useUndoable } from './useUndoable';
+import { useUndoable, type Outcomes } from './useUndoable';
 
 /** Decides one document, with Undo. A sheet that called it closes once it is saved. */
 export function useDecide() {
@@ -22,7 +22,7 @@ export function useDecide() {
       document: Doc,
       action: PlainAction,
       comment?: string,
-      onFailure?: (why: string) => void,
+      outcomes?: Outcomes,
     ) =>
       undoable(
         () =>
@@ -31,7 +31,7 @@ export function useDecide() {
             return ids;
           }),
         sayDone(t(`documents.result.${DECISION_OF[action]}`), [document], t),
-        onFailure,
+        outcomes,
       ),
     [dismiss, t, undoable, workspace],
   );

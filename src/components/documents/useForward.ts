@@ -5,21 +5,18 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { forwardDocuments } from '../../usecases/documents/forwardDocuments';
 import { sayDone } from './sayDone';
 import { useBatch } from './useBatch';
+import type { Outcomes } from './useUndoable';
 
 export function useForward() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const batch = useBatch();
   return useCallback(
-    (
-      documents: readonly Doc[],
-      note?: string,
-      onFailure?: (why: string) => void,
-    ) =>
+    (documents: readonly Doc[], note?: string, outcomes?: Outcomes) =>
       batch(
         () => forwardDocuments(workspace, documents, note),
         done => sayDone(t('documents.result.forwarded'), done, t),
-        onFailure,
+        outcomes,
       ),
     [batch, t, workspace],
   );

@@ -8,7 +8,7 @@ import { useToast } from '../ui';
 import { useActionsHost } from './actionsHost';
 import { describeFailure } from './describeFailure';
 
-/** Takes back held items, and says so if they have already left. */
+/** Takes back held items, and says so if they have already left. Resolves to whether it did. */
 export function useUndo() {
   const { t } = useTranslation();
   const { outbox } = useWorkspace();
@@ -16,17 +16,31 @@ export function useUndo() {
   return useCallback(
     (itemIds: readonly string[]) =>
       holdTapsDuring(() => outbox.undo(itemIds)).then(
-        undone => undone || toast(t('documents.tooLate')),
-        error => toast(describeFailure(error, t)),
+        undone => {
+          if (!undone) {
+            toast(t('documents.tooLate'));
+          }
+          return undone;
+        },
+        error => {
+          toast(describeFailure(error, t));
+          return false;
+        },
       ),
     [outbox, t, toast],
   );
 }
 
+export interface Outcomes {
+  /** Is told why the work failed, in place of a toast, which a sheet would cover. */
+  onFailure?(why: string): void;
+  /** Runs after Undo, to give back what was typed. */
+  onUndone?(): void;
+}
+
 /**
  * Runs a use case that resolves to the ids of held items, and shows `message` with Undo for as
  * long as they are held. It guards against a double tap, so call it straight from `onPress`.
- * A failure is shown in a toast, or handed to `onFailure` by a sheet, which would cover one.
  * Resolves to whether the work was saved.
  */
 export function useUndoable() {
@@ -40,7 +54,7 @@ export function useUndoable() {
     async (
       work: () => Promise<readonly string[]>,
       message: string | (() => string),
-      onFailure: (why: string) => void = toast,
+      { onFailure = toast, onUndone }: Outcomes = {},
     ): Promise<boolean> => {
       if (saving.current) {
         return false;
@@ -52,7 +66,7 @@ export function useUndoable() {
           const onPress = () => {
             latestUndo.current = undefined;
             hide();
-            void undo(itemIds);
+            void undo(itemIds).then(undone => undone && onUndone?.());
           };
           const hide = toast({
             message: typeof message === 'string' ? message : message(),

@@ -4,7 +4,7 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { returnDraft } from '../../usecases/resolutions/drafts';
 import { useActionsHost } from '../documents/actionsHost';
 import { RemarkSheet } from '../documents/RemarkSheet';
-import { useUndoable } from '../documents/useUndoable';
+import { useUndoable, type Outcomes } from '../documents/useUndoable';
 import { useGist } from './useGist';
 
 export function ReturnDraftSheet({ draft }: { draft: ResolutionDraft }) {
@@ -14,9 +14,9 @@ export function ReturnDraftSheet({ draft }: { draft: ResolutionDraft }) {
   const { dismiss } = useActionsHost();
   const gist = useGist();
 
-  async function save(remark: string, onFailure: (why: string) => void) {
+  async function save(remark: string, outcomes: Outcomes) {
     const work = () => returnDraft(workspace, draft.id, remark);
-    if (await undoable(work, t('resolutions.draft.givenBack'), onFailure)) {
+    if (await undoable(work, t('resolutions.draft.givenBack'), outcomes)) {
       dismiss();
     }
   }

@@ -17,7 +17,7 @@ import {
 } from '../../components/ui';
 import { faultyFields } from '../../domain/assignmentForm';
 import { LIMITS } from '../../domain/limits';
-import type { AttachedFile } from '../../domain/records/assignment';
+import type { Point } from '../../domain/records/resolution';
 import { EMPTY_POINT } from '../../domain/templates/applyTemplate';
 import { useNames } from '../../hooks/useContacts';
 import { useRecord } from '../../hooks/useRecords';
@@ -35,10 +35,11 @@ export function NewAssignmentScreen({
   const undoable = useUndoable();
   const names = useNames();
   const document = useRecord('document', route.params?.documentId);
-  const [typedTitle, setTitle] = useState<string>();
-  const [point, setPoint] = useState(EMPTY_POINT);
+  const undone = route.params?.undone;
+  const [typedTitle, setTitle] = useState(undone?.title);
+  const [point, setPoint] = useState<Point>(undone ?? EMPTY_POINT);
   const [usedIds, setUsedIds] = useState<readonly string[]>([]);
-  const [attachments, setAttachments] = useState<AttachedFile[]>([]);
+  const [attachments, setAttachments] = useState(undone?.attachments ?? []);
   const [tried, setTried] = useState(false);
   const leaving = useRef(false);
   const titleInput = useRef<TextInput>(null);
@@ -79,7 +80,10 @@ export function NewAssignmentScreen({
       const message = t('assignments.issuedTo', {
         names: names(point.executorIds),
       });
-      if (await undoable(() => issueAssignment(workspace, form), message)) {
+      const onUndone = () =>
+        navigation.push('NewAssignment', { ...route.params, undone: form });
+      const issue = () => issueAssignment(workspace, form);
+      if (await undoable(issue, message, { onUndone })) {
         leaving.current = true;
         navigation.goBack();
       }

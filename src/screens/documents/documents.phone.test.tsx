@@ -134,7 +134,7 @@ test('a screen or a list that comes from under a tap ignores the next one', asyn
   const { manager } = await openInbox({});
   const decisions = () => manager.workspace.records.all('decision');
   await press('Sort');
-  await press('Done');
+  await press('Sender, A to Z');
   await tap('Approve N-1');
   await press('Document 1');
   await press('Back');
@@ -176,4 +176,19 @@ test('a draft that arrives under the finger is not issued unread', async () => {
   expect(manager.workspace.records.all('resolution')).toEqual([]);
   await press('Issue draft');
   expect(manager.workspace.records.all('resolution')).toHaveLength(1);
+});
+
+test('a comment whose action was undone is there when its sheet opens again', async () => {
+  const { manager } = await openInbox({}, {});
+  await press('Document 1');
+  await press('Add a comment');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'From March only');
+  await press('Approve');
+  await press('Undo');
+  expect(manager.workspace.records.all('decision')).toEqual([]);
+  await press('Add a comment');
+  expect(screen.getByLabelText('Comment').props.value).toBe('From March only');
+  await press('Endorse');
+  await press('Add a comment');
+  expect(screen.getByLabelText('Comment').props.value).toBe('');
 });
