@@ -24,7 +24,9 @@ export function SessionGate({ session, children }: Props) {
 
   useEffect(() => {
     const stop = runSession(session);
-    return () => void stop();
+    return () => {
+      void stop();
+    };
   }, [session]);
 
   useEffect(() => {
