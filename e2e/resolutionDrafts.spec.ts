@@ -51,6 +51,7 @@ test("an assistant's draft is returned, mended and issued in one tap, and its sl
     shown(page, /Assistant’s draft: Подготовить ответ/),
   ).toBeVisible();
   await button(page, 'Об аренде склада').click();
+  await expect(button(page, 'Endorse')).toBeInViewport({ ratio: 1 });
   await button(page, 'Edit draft').click();
   await field(page, 'Text').fill('Отказать');
   await button(page, 'Close').click();

@@ -14,6 +14,8 @@ import { LARGE_TEXT } from './looks';
 
 const KB = 1024;
 const MB = KB * KB;
+/** Holds the longest name in either language, at the usual size of text. */
+const NAME_WIDTH = 96;
 
 export function DetailsSheet({ opened }: { opened: Doc }) {
   const { t } = useTranslation();
@@ -34,7 +36,8 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
           })),
   ];
   // Large names would break inside a word in a narrow column.
-  const stacked = useTextScale() > LARGE_TEXT;
+  const scale = useTextScale();
+  const stacked = scale > LARGE_TEXT;
   const facts = [
     ['number', document.number],
     ['sender', document.sender],
@@ -58,7 +61,11 @@ export function DetailsSheet({ opened }: { opened: Doc }) {
         {facts.map(([name, value]) =>
           value ? (
             <Row key={name} style={stacked ? styles.stacked : styles.fact}>
-              <Txt size="small" tone="faint" style={!stacked && styles.name}>
+              <Txt
+                size="small"
+                tone="faint"
+                style={!stacked && { width: NAME_WIDTH * scale }}
+              >
                 {t(`documents.details.${name}`)}
               </Txt>
               <Txt selectable size="small" style={!stacked && styles.value}>
@@ -84,6 +91,5 @@ const useStyles = makeStyles(({ space }) => ({
   group: { gap: space.sm },
   fact: { alignItems: 'flex-start' },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
-  name: { flex: 1 },
-  value: { flex: 2.4 },
+  value: { flex: 1 },
 }));

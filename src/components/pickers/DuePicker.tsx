@@ -19,7 +19,7 @@ const MOST_CHIPS = 3;
 /** With its gap, at the usual size of text. */
 const CHIP_WIDTH = 90;
 
-/** One line: as many chips as fit, and the calendar. Pressing the chosen date again clears it. */
+/** As many chips as fit one line, and the calendar. Pressing the chosen date again clears it. */
 export function DuePicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -42,6 +42,7 @@ export function DuePicker({ value, onChange }: Props) {
 
   return (
     <Row
+      wrap
       role="group"
       aria-label={t('pickers.dueDate')}
       // A hidden screen reports no width.
@@ -69,5 +70,5 @@ export function DuePicker({ value, onChange }: Props) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  chip: { flexShrink: 1, paddingHorizontal: space.gap - 2 },
+  chip: { paddingHorizontal: space.gap - 2 },
 }));

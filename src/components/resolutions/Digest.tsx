@@ -10,11 +10,13 @@ interface Props {
   kind: string;
   what: string;
   who: string;
+  /** How many lines `what` may take. */
+  lines?: number;
   chevron?: boolean;
   onPress(): void;
 }
 
-/** Two lines about a resolution or a draft, which open the whole of it. */
+/** A few lines about a resolution or a draft, which open the whole of it. */
 export function Digest({
   icon,
   tone = 'faint',
@@ -22,6 +24,7 @@ export function Digest({
   kind,
   what,
   who,
+  lines = 1,
   chevron,
   onPress,
 }: Props) {
@@ -36,7 +39,7 @@ export function Digest({
     >
       <Icon name={icon} size={20} tone={tone} />
       <View style={styles.words}>
-        <Txt size="small" numberOfLines={1}>
+        <Txt size="small" numberOfLines={lines}>
           {what}
         </Txt>
         <Txt size="caption" tone="secondary" numberOfLines={1}>

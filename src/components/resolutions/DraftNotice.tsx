@@ -7,7 +7,7 @@ import { makeStyles } from '../../theme';
 import { withdrawDraft } from '../../usecases/resolutions/drafts';
 import { useActionsHost } from '../documents/actionsHost';
 import { useUndoable } from '../documents/useUndoable';
-import { Button, IconButton, Notice, Row, Sheet } from '../ui';
+import { Button, IconButton, Notice, Row, Sheet, useLow } from '../ui';
 import { Digest } from './Digest';
 import { InstructionView } from './InstructionView';
 import { ReturnDraftSheet } from './ReturnDraftSheet';
@@ -39,6 +39,7 @@ function Draft({ document, onEdit }: Props) {
   const workspace = useWorkspace();
   const undoable = useUndoable();
   const { present } = useActionsHost();
+  const low = useLow();
   const gist = useGist();
   const { draft, issue } = useDraft(document);
   const [reading, setReading] = useState(false);
@@ -84,6 +85,8 @@ function Draft({ document, onEdit }: Props) {
         kind={t(`resolutions.draft.${returned ? 'returnedShort' : 'short'}`)}
         {...gist(draft)}
         {...(returned && draft.remark ? { what: draft.remark, who: '' } : {})}
+        // One tap issues it, so the manager must be able to read it here.
+        lines={!issue ? 1 : low ? 2 : 3}
         onPress={() => setReading(true)}
       />
       {width >= ROOM.width && height >= ROOM.height && (

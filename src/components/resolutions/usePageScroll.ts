@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { PEN_GRACE_MS } from '../../domain/ink/PalmRules';
 
-/** A browser's scroll bar would otherwise come and go, and resize the paper under the pen. */
+/** A browser's scroll bar would come and go, and resize the paper under the pen. */
 const STEADY_WIDTH = Platform.select({
-  web: { scrollbarGutter: 'stable' } as ViewStyle,
+  web: { scrollbarWidth: 'none' } as ViewStyle,
 });
 
 /** Ties a scrolling page to the pad on it: the page holds still for the pen, and follows a finger on the pad. */
