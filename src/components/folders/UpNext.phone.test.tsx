@@ -1,18 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderAsync, screen } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActionScreens, Stack } from '../../../test/phone/ActionScreens';
 import { press } from '../../../test/phone/screenSteps';
 import { openDesk } from '../../../test/support/desk';
-import type { Routes } from '../../config/routes';
-import { WorkspaceContext } from '../../hooks/useWorkspace';
-import { LanguageProvider } from '../../i18n';
 import type { ScreenProps } from '../../screens/screenSet';
-import { DocumentActionsHost } from '../documents/DocumentActionsHost';
-import { ToastHost, Txt } from '../ui';
+import { Txt } from '../ui';
 import { UpNext } from './UpNext';
-
-const Stack = createNativeStackNavigator<Routes>();
 
 const Editor = ({ route }: ScreenProps<'ResolutionEditor'>) => (
   <Txt>{route.params.documentId}</Txt>
@@ -27,22 +19,10 @@ test('a card on home acts on its document, with Undo, and the next takes its pla
   );
   await desk.settle();
   await renderAsync(
-    <WorkspaceContext value={workspace}>
-      <GestureHandlerRootView>
-        <LanguageProvider language="en">
-          <ToastHost>
-            <NavigationContainer>
-              <DocumentActionsHost>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="Folders" component={UpNext} />
-                  <Stack.Screen name="ResolutionEditor" component={Editor} />
-                </Stack.Navigator>
-              </DocumentActionsHost>
-            </NavigationContainer>
-          </ToastHost>
-        </LanguageProvider>
-      </GestureHandlerRootView>
-    </WorkspaceContext>,
+    <ActionScreens workspace={workspace}>
+      <Stack.Screen name="Folders" component={UpNext} />
+      <Stack.Screen name="ResolutionEditor" component={Editor} />
+    </ActionScreens>,
   );
   const kinds = () => workspace.records.all('decision').map(({ kind }) => kind);
   expect(screen.queryByText('Document 3')).toBeNull();

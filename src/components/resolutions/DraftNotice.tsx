@@ -22,6 +22,8 @@ interface Props {
 
 /** In a smaller window the draft's buttons are only in its sheet. */
 const ROOM = { width: 360, height: 500 };
+/** In a lower window the page cannot spare a second line for the draft. */
+const LINES_FROM = 600;
 
 /** What is under way on a document: the user's own unfinished work, and the assistant's draft. */
 export const DraftNotice = (props: Props) => (
@@ -86,7 +88,7 @@ function Draft({ document, onEdit }: Props) {
         {...gist(draft)}
         {...(returned && draft.remark ? { what: draft.remark, who: '' } : {})}
         // One tap issues it, so the manager must be able to read it here.
-        lines={!issue ? 1 : low ? 2 : 3}
+        lines={!issue || height < LINES_FROM ? 1 : low ? 2 : 3}
         onPress={() => setReading(true)}
       />
       {width >= ROOM.width && height >= ROOM.height && (

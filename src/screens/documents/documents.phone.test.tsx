@@ -1,47 +1,23 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActionScreens, Stack } from '../../../test/phone/ActionScreens';
 import { openDesk, type DocumentOptions } from '../../../test/support/desk';
-import { DocumentActionsHost } from '../../components/documents/DocumentActionsHost';
-import { ToastHost } from '../../components/ui';
-import type { Routes } from '../../config/routes';
 import { inboxIdOf } from '../../domain/desk';
-import { WorkspaceContext } from '../../hooks/useWorkspace';
-import { LanguageProvider } from '../../i18n';
 import { SETTLE_MS } from '../../store/tapGuard';
 import type { Workspace } from '../../usecases/Workspace';
 import { DocumentListScreen } from './DocumentListScreen';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
 
-const Stack = createNativeStackNavigator<Routes>();
-
 const showInbox = (workspace: Workspace) =>
   render(
-    <WorkspaceContext value={workspace}>
-      <GestureHandlerRootView>
-        <LanguageProvider language="en">
-          <ToastHost>
-            <NavigationContainer>
-              <DocumentActionsHost>
-                <Stack.Navigator screenOptions={{ headerShown: false }}>
-                  <Stack.Screen
-                    name="DocumentList"
-                    component={DocumentListScreen}
-                    initialParams={{ folderId: inboxIdOf(workspace.me().id) }}
-                  />
-                  <Stack.Screen
-                    name="DocumentViewer"
-                    component={DocumentViewerScreen}
-                  />
-                </Stack.Navigator>
-              </DocumentActionsHost>
-            </NavigationContainer>
-          </ToastHost>
-        </LanguageProvider>
-      </GestureHandlerRootView>
-    </WorkspaceContext>,
+    <ActionScreens workspace={workspace}>
+      <Stack.Screen
+        name="DocumentList"
+        component={DocumentListScreen}
+        initialParams={{ folderId: inboxIdOf(workspace.me().id) }}
+      />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+    </ActionScreens>,
   );
 
 const settled = () => act(async () => jest.advanceTimersByTime(SETTLE_MS));
