@@ -9,19 +9,13 @@ import {
   test,
   unlock,
 } from './support';
-import { decisionsAt, openFolder, papers } from './support/pile';
+import { decisionsAt, goHome, openFolder, papers } from './support/pile';
 
 const PROCESSED = 'Already processed on another device';
 
 const pages = ['One', 'Two'];
 
 const badge = (page: Page) => button(page, /^Sync status/);
-
-async function goHome(page: Page) {
-  while (!(await badge(page).isVisible())) {
-    await button(page, 'Back').last().click();
-  }
-}
 
 test('acceptance 6: a loaded document appears for manager and assistant', async ({
   office,

@@ -67,3 +67,13 @@ export async function swipe(card: Locator, distance: number) {
   await mouse.move(x + distance, y, { steps: 8 });
   await mouse.up();
 }
+
+export const sheet = (page: Page) => page.getByRole('dialog').last();
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+export async function goHome(page: Page) {
+  while (!(await button(page, 'Settings').isVisible())) {
+    await button(page, 'Back').last().click();
+  }
+}
