@@ -1,14 +1,12 @@
 import { useRef, useState } from 'react';
 import { isPin } from '../domain/credentials';
-import type { SensorPrompt } from '../services/DeviceServices';
-import {
-  confirmFace,
-  confirmPin,
-  type Proof,
-} from '../usecases/session/confirmOwner';
+import { SensorChanged, type SensorPrompt } from '../services/DeviceServices';
+import { confirmFace, confirmPin } from '../usecases/session/confirmOwner';
+import type { Proof } from '../usecases/session/Session';
 import { useSession } from './useSession';
 
-type Problem = 'pinLength' | 'wrongPin' | 'faceFailed' | 'checkFailed';
+type Problem =
+  'pinLength' | 'wrongPin' | 'faceFailed' | 'sensorChanged' | 'checkFailed';
 
 /** Checks a PIN or a face, one at a time, so that a double tap cannot use two attempts. */
 export function useOwnerCheck(onConfirmed: (proof: Proof) => unknown) {
@@ -33,8 +31,10 @@ export function useOwnerCheck(onConfirmed: (proof: Proof) => unknown) {
       } else {
         setProblem(no);
       }
-    } catch {
-      setProblem('checkFailed');
+    } catch (error) {
+      setProblem(
+        error instanceof SensorChanged ? 'sensorChanged' : 'checkFailed',
+      );
     } finally {
       running.current = false;
       setBusy(false);

@@ -16,12 +16,15 @@ export interface SensorPrompt {
   cancel: string;
 }
 
+/** The device's fingers or faces are no longer those that the key was kept for. */
+export class SensorChanged extends Error {}
+
 /** Holds one key, and gives it back only to the device's owner. */
 export interface Biometrics {
   sensor(): Promise<SensorKind | undefined>;
   /** Resolves to whether the owner confirmed and the key is kept. */
   keep(key: Uint8Array, prompt: SensorPrompt): Promise<boolean>;
-  /** Resolves to `undefined` when the check fails or is cancelled. */
+  /** Resolves to `undefined` when the check fails or is cancelled. May reject with `SensorChanged`. */
   release(prompt: SensorPrompt): Promise<Uint8Array | undefined>;
   forget(): Promise<void>;
 }

@@ -10,7 +10,14 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import { fromBase64, toBase64 } from './base64';
-import type { Biometrics, SensorPrompt } from './DeviceServices';
+import {
+  type Biometrics,
+  SensorChanged,
+  type SensorPrompt,
+} from './DeviceServices';
+import { enrolment } from './enrolment';
+
+const ANDROID = Platform.OS === 'android';
 
 const ITEM = {
   service: 'execdocs.biometric',
@@ -18,13 +25,16 @@ const ITEM = {
 };
 
 /** A cancel resolves, and every other failure rejects. */
-const askSensor = ({ title, cancel }: SensorPrompt) =>
-  new Sensor()
-    .simplePrompt({ promptMessage: title, cancelButtonText: cancel })
-    .then(
-      ({ success }) => success,
-      () => false,
-    );
+async function confirmOwner(prompt: SensorPrompt) {
+  if (ANDROID) {
+    await enrolment.pin();
+    return enrolment.ask(prompt);
+  }
+  const { success } = await new Sensor().simplePrompt({
+    promptMessage: prompt.title,
+  });
+  return success;
+}
 
 export const biometrics: Biometrics = {
   async sensor() {
@@ -36,7 +46,7 @@ export const biometrics: Biometrics = {
   },
 
   async keep(key, prompt) {
-    if (!(await askSensor(prompt))) {
+    if (!(await confirmOwner(prompt).catch(() => false))) {
       return false;
     }
     const saved = await setGenericPassword('1', toBase64(key), {
@@ -52,17 +62,24 @@ export const biometrics: Biometrics = {
   async release(prompt) {
     // Android opens the item unasked for five seconds after any unlock, even by the device's
     // passcode. So the sensor is asked first, and its match is what opens the item.
-    if (Platform.OS === 'android' && !(await askSensor(prompt))) {
+    if (ANDROID && !(await enrolment.ask(prompt))) {
       return undefined;
     }
     const item = await getGenericPassword({
       ...ITEM,
       authenticationPrompt: prompt,
-    }).catch(() => false as const);
-    return item ? fromBase64(item.password) : undefined;
+    }).catch(() => undefined);
+    // iOS finds no item once Face ID or Touch ID has changed.
+    if (item === false) {
+      throw new SensorChanged();
+    }
+    return item && fromBase64(item.password);
   },
 
   async forget() {
     await resetGenericPassword({ service: ITEM.service });
+    if (ANDROID) {
+      await enrolment.forget();
+    }
   },
 };

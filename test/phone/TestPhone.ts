@@ -52,6 +52,7 @@ export function openOffice(clock = new ManualClock()) {
 /** All that the phone holds but the theme, language and address, and MMKV's list of store ids. */
 export const leftovers = () => [
   ...handset.keychain.keys(),
+  ...(handset.sensorKey ? ['the sensor’s key'] : []),
   ...[...handset.files.keys()].filter(
     path => !/\/(preferences-1|mmkvIdStore)$/i.test(path),
   ),

@@ -6,7 +6,7 @@ import { useSensor } from '../../hooks/useSensor';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { useSignal } from '../../hooks/useSignal';
 import { makeStyles } from '../../theme';
-import type { Proof } from '../../usecases/session/confirmOwner';
+import type { Proof } from '../../usecases/session/Session';
 import { Button, LockedContext, Txt } from '../ui';
 import { LastAttemptNotice } from './LastAttemptNotice';
 import { PinField } from './PinField';

@@ -11,7 +11,7 @@ import {
   signDocuments,
   signingObjection,
 } from '../../usecases/documents/signDocuments';
-import type { Proof } from '../../usecases/session/confirmOwner';
+import type { Proof } from '../../usecases/session/Session';
 import { openSigner } from '../../usecases/session/openSigner';
 import { PinConfirm } from '../auth/PinConfirm';
 import {

@@ -42,6 +42,8 @@ export const auth = {
   unlockHint: 'Enter your PIN to open your documents',
   wrongPin: 'Wrong PIN.',
   faceFailed: 'Not recognised. Enter your PIN instead.',
+  sensorChanged:
+    'This device’s faces or fingerprints have changed. Enter your PIN. You can turn their use on again in Settings.',
   checkFailed: 'Something went wrong. Try again.',
   attemptsLeft_one: '{{count}} attempt left',
   attemptsLeft_other: '{{count}} attempts left',

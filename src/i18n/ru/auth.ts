@@ -47,6 +47,8 @@ export const auth: Translation<typeof en> = {
   unlockHint: 'Введите ПИН-код, чтобы открыть документы',
   wrongPin: 'Неверный ПИН-код.',
   faceFailed: 'Не распознано. Введите ПИН-код.',
+  sensorChanged:
+    'На устройстве изменились лица или отпечатки. Введите ПИН-код. Вход по ним можно снова включить в настройках.',
   checkFailed: 'Что-то пошло не так. Повторите.',
   attemptsLeft_one: 'Осталась {{count}} попытка',
   attemptsLeft_few: 'Осталось {{count}} попытки',

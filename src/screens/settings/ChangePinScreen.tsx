@@ -4,7 +4,7 @@ import { NewPinForm } from '../../components/auth/NewPinForm';
 import { PinConfirm } from '../../components/auth/PinConfirm';
 import { Screen, useToast } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
-import type { Proof } from '../../usecases/session/confirmOwner';
+import type { Proof } from '../../usecases/session/Session';
 import { changePin } from '../../usecases/session/setPin';
 import type { ScreenProps } from '../screenSet';
 

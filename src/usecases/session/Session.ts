@@ -45,6 +45,11 @@ export interface SessionState {
   language: LanguageChoice;
 }
 
+/** The key that a right PIN or a face has just released. */
+export interface Proof {
+  dataKey: Uint8Array;
+}
+
 export interface SignedIn {
   account: Account;
   signing: SigningSecret;

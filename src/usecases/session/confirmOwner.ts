@@ -1,14 +1,13 @@
 import { isPin } from '../../domain/credentials';
 import { PIN_ATTEMPTS } from '../../domain/records/people';
-import type { SensorPrompt } from '../../services/DeviceServices';
+import {
+  SensorChanged,
+  type SensorPrompt,
+} from '../../services/DeviceServices';
+import { turnFaceUnlockOff } from './faceUnlock';
 import { sendUnsent } from './sendUnsent';
-import type { Session } from './Session';
+import type { Proof, Session } from './Session';
 import { wipe } from './wipe';
-
-/** The key that a right PIN or a face has just released. */
-export interface Proof {
-  dataKey: Uint8Array;
-}
 
 /** Every PIN prompt comes here, so all of them count towards the Wipe. */
 export const confirmPin = (session: Session, pin: string) =>
@@ -34,14 +33,20 @@ export const confirmPin = (session: Session, pin: string) =>
     return key && { dataKey: key };
   });
 
-/** A face that fails is not counted. */
+/** A face that fails is not counted. `SensorChanged` turns face unlock off, and is thrown on. */
 export async function confirmFace(
   session: Session,
   prompt: SensorPrompt,
 ): Promise<Proof | undefined> {
   const { device, state, vault } = session;
   // Outside the turn: a prompt that is left open must not hold up the PIN or a Wipe.
-  const dataKey = await device.biometrics.release(prompt);
+  const dataKey = await device.biometrics.release(prompt).catch(async error => {
+    // A Wipe under the prompt has turned it off already.
+    if (error instanceof SensorChanged && state.getState().faceUnlock) {
+      await turnFaceUnlockOff(session);
+    }
+    throw error;
+  });
   return session.inTurn(async () => {
     if (!dataKey || !state.getState().faceUnlock) {
       return undefined;

@@ -1,6 +1,5 @@
 import type { SensorPrompt } from '../../services/DeviceServices';
-import type { Proof } from './confirmOwner';
-import type { Session } from './Session';
+import type { Proof, Session } from './Session';
 
 export async function keepForFace(
   { device, vault, state }: Session,

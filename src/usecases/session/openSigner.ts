@@ -1,8 +1,7 @@
 import type { Certificate } from '../../domain/wire';
 import { openAccountSecrets } from '../../repositories/accountSecrets';
 import type { Signing } from '../../services/DeviceServices';
-import type { Proof } from './confirmOwner';
-import type { Session } from './Session';
+import type { Proof, Session } from './Session';
 
 export interface Signer {
   certificate: Certificate;

@@ -2,10 +2,9 @@ import { isPin } from '../../domain/credentials';
 import { KEY_BYTES } from '../../services/crypto/deriveKey';
 import { randomBytes } from '../../services/crypto/webCrypto';
 import type { SensorPrompt } from '../../services/DeviceServices';
-import type { Proof } from './confirmOwner';
 import { keepForFace } from './faceUnlock';
 import { openAccount, saveSignIn } from './openAccount';
-import type { Session } from './Session';
+import type { Proof, Session } from './Session';
 
 function checked(pin: string) {
   if (!isPin(pin)) {

@@ -1,6 +1,5 @@
-import type { Proof } from './confirmOwner';
 import { openAccount } from './openAccount';
-import type { Session } from './Session';
+import type { Proof, Session } from './Session';
 
 export const unlock = (session: Session, { dataKey }: Proof) =>
   session.inTurn(async () => {

@@ -13,4 +13,31 @@ export default class Sensor {
   });
 
   simplePrompt = async () => ({ success: passesSensor() });
+
+  createKeys = async () => {
+    handset.beforeChange();
+    handset.sensorKey = 'valid';
+    return { publicKey: '' };
+  };
+
+  deleteKeys = async () => {
+    handset.beforeChange();
+    const keysDeleted = handset.sensorKey !== undefined;
+    handset.sensorKey = undefined;
+    return { keysDeleted };
+  };
+
+  biometricKeysExist = async () => ({
+    keysExist: handset.sensorKey !== undefined,
+  });
+
+  createSignature = async () => {
+    if (handset.sensorKey !== 'valid') {
+      const cause = handset.sensorKey
+        ? 'Key permanently invalidated'
+        : 'Key must not be null';
+      throw new Error(`Error generating signature: ${cause}`);
+    }
+    return { success: passesSensor() };
+  };
 }

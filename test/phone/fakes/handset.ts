@@ -1,4 +1,5 @@
 import type { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
 
 export interface KeychainItem {
   username: string;
@@ -18,6 +19,8 @@ const factoryNew = () => ({
   /** What react-native-biometrics would report, or `undefined` with no sensor. */
   sensor: undefined as 'FaceID' | 'TouchID' | 'Biometrics' | undefined,
   ownerPresent: true,
+  /** react-native-biometrics' own key, on Android. */
+  sensorKey: undefined as 'valid' | 'invalidated' | undefined,
   /** Whether the device's passcode or sensor was passed in the last five seconds. */
   justUnlocked: false,
   /** How many times the sensor has been asked. */
@@ -39,6 +42,16 @@ export function passesSensor() {
   handset.prompts++;
   handset.justUnlocked ||= Boolean(handset.sensor) && handset.ownerPresent;
   return Boolean(handset.sensor) && handset.ownerPresent;
+}
+
+/** Somebody adds a finger or a face. Android's keychain items stay as they are. */
+export function enrolAnother() {
+  handset.sensorKey &&= 'invalidated';
+  for (const [service, { accessControl }] of handset.keychain) {
+    if (Platform.OS === 'ios' && accessControl === 'BiometryCurrentSet') {
+      handset.keychain.delete(service);
+    }
+  }
 }
 
 /** Every byte that the phone holds, in files and in the keychain, as Latin-1 text. */
