@@ -8,6 +8,7 @@ import {
   shown,
   test,
 } from './support';
+import { inOneProcess } from './support/browser';
 import {
   expectDrawn,
   expectNear,
@@ -21,6 +22,9 @@ import {
 import { isBlue } from './support/pixels';
 
 const TITLE = 'Annual report';
+
+// There, a frame that another screen covers loses its size and its scroll.
+test.use(inOneProcess);
 
 async function pinch(
   page: Page,

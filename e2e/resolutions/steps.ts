@@ -3,21 +3,15 @@ import { sheetFromBytes } from '../../src/domain/ink/sheet';
 import { mediaReplySchema } from '../../src/domain/wire';
 import { sharedFile } from '../../test/support/shared';
 import { button, expect } from '../support';
-import { launchOptions } from '../support/browser';
+import { launchedWith } from '../support/browser';
 import type { Office } from '../support/Office';
 
 /** Real speech for the microphone. Where it is absent, Chromium's own beeps stand in. */
 const SPEECH = sharedFile('corpus/speech/ru-demo-congrats.wav');
 
-export const withSpeech = {
-  launchOptions: {
-    ...launchOptions,
-    args: [
-      ...launchOptions.args,
-      ...(SPEECH ? [`--use-file-for-fake-audio-capture=${SPEECH}`] : []),
-    ],
-  },
-};
+export const withSpeech = launchedWith(
+  ...(SPEECH ? [`--use-file-for-fake-audio-capture=${SPEECH}`] : []),
+);
 
 export const TITLE = 'On the warehouse lease';
 export const LETTER = { title: TITLE, purpose: 'review' } as const;

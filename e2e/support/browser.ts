@@ -13,10 +13,32 @@ const onPath = (process.env.PATH ?? '')
   )
   .find(existsSync);
 
+/** A second list replaces Playwright's own, so this one has what the tests need of that. */
+const DISABLED = [
+  // Every window would load two pages of its own for the address bar.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These call home.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These upset automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
+const disabling = (...more: string[]) =>
+  `--disable-features=${[...DISABLED, ...more].join()}`;
+
 /** The Chromium named by `CHROMIUM`, or the one on the path, or else Playwright's own. */
 export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? onPath,
   args: [
+    disabling(),
     '--disable-quic',
     // With no GPU, compositing in plain software is much cheaper than through SwiftShader.
     '--disable-gpu-compositing',
@@ -24,3 +46,10 @@ export const launchOptions = {
     '--enable-unsafe-swiftshader',
   ],
 };
+
+export const launchedWith = (...args: string[]) => ({
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, ...args] },
+});
+
+/** Runs the PDF frame in the app's own process, where a desktop Chromium gives it another. */
+export const inOneProcess = launchedWith(disabling('IsolateSandboxedIframes'));

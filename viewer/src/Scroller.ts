@@ -15,6 +15,14 @@ const WIDEST_FIT = 1100;
 /** Browsers cannot lay out a taller element on a dense screen. */
 const TALLEST_CONTENT = 8e6;
 
+/** The view's corner, in sheet units from the top of a page. */
+interface Place {
+  page: number;
+  down: number;
+  across: number;
+  isSought: boolean;
+}
+
 /** The browser's own scrolling over a column of pages, with a zoom of ours. */
 export class Scroller {
   readonly content = html('div', 'content');
@@ -26,6 +34,14 @@ export class Scroller {
   private stretch: { zoom: number; x: number; y: number } | null = null;
   /** The page last jumped to, which stays current until the view moves. */
   private sought: { page: number; scrollTop: number } | null = null;
+  /** A frame that another screen covers has no size and forgets its scroll, so that is kept here. */
+  private lastPlace: Place = {
+    page: 1,
+    down: -GAP,
+    across: 0,
+    isSought: false,
+  };
+  private covered = false;
 
   constructor(
     readonly element: HTMLElement,
@@ -33,7 +49,7 @@ export class Scroller {
     private readonly onChange: () => void,
   ) {
     element.append(this.content);
-    element.addEventListener('scroll', onChange, { passive: true });
+    element.addEventListener('scroll', () => this.moved(), { passive: true });
     this.layOut();
   }
 
@@ -81,9 +97,8 @@ export class Scroller {
 
   goTo(wanted: number) {
     const page = clamp(Math.round(wanted), 1, this.column.pages);
-    this.element.scrollTop = (this.column.topOf(page) - GAP) * this.scale;
-    this.sought = { page, scrollTop: this.element.scrollTop };
-    this.onChange();
+    const across = this.element.scrollLeft / this.scale;
+    this.showPlace({ page, down: -GAP, across, isSought: true });
   }
 
   /** Scrolls a part of a page into view, unless it is there already. */
@@ -100,24 +115,18 @@ export class Scroller {
       offset((box.y - top) * scale, box.height * scale, height),
     );
     this.sought = { page, scrollTop: this.element.scrollTop };
-    this.onChange();
+    this.moved();
   }
 
   /** Lays out again after `change`, with the same line of the same page at the top. */
   keepPlace(change: () => void = () => {}) {
-    const { scrollTop, scrollLeft } = this.element;
-    const sought = this.sought?.scrollTop === scrollTop ? this.sought : null;
-    const page = sought?.page ?? this.pageAt(0);
-    const within = scrollTop / this.scale - this.column.topOf(page);
-    const across = scrollLeft / this.scale;
+    const place = this.isCovered() ? this.lastPlace : this.place;
     change();
-    this.layOut();
-    this.element.scrollTo(
-      across * this.scale,
-      (this.column.topOf(page) + within) * this.scale,
-    );
-    this.sought = sought && { page, scrollTop: this.element.scrollTop };
-    this.onChange();
+    if (this.element.clientWidth > 0) {
+      this.covered = false;
+      this.layOut();
+    }
+    this.showPlace(place);
   }
 
   nudge({ dx, dy, zoom, x, y }: Nudge) {
@@ -156,7 +165,44 @@ export class Scroller {
     this.zoom *= stretch.zoom;
     this.layOut();
     this.element.scrollTo(corner.x + this.left, corner.y);
-    this.onChange();
+    this.moved();
+  }
+
+  private get place(): Place {
+    const { scrollTop, scrollLeft } = this.element;
+    const sought = this.sought?.scrollTop === scrollTop ? this.sought : null;
+    const page = sought?.page ?? this.pageAt(0);
+    return {
+      page,
+      down: scrollTop / this.scale - this.column.topOf(page),
+      across: scrollLeft / this.scale,
+      isSought: sought !== null,
+    };
+  }
+
+  private showPlace(place: Place) {
+    const { page, down, across, isSought } = place;
+    this.lastPlace = place;
+    this.element.scrollTo(
+      across * this.scale,
+      (this.column.topOf(page) + down) * this.scale,
+    );
+    this.sought = isSought ? { page, scrollTop: this.element.scrollTop } : null;
+    this.moved();
+  }
+
+  /** Stays true until the place has been put back. */
+  private isCovered(): boolean {
+    return (this.covered ||= this.element.clientWidth === 0);
+  }
+
+  private moved() {
+    if (!this.isCovered()) {
+      this.lastPlace = this.place;
+      this.onChange();
+    } else if (this.element.clientWidth > 0) {
+      this.keepPlace();
+    }
   }
 
   private get fit(): number {
