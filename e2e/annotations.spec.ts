@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { recordFor } from './resolutions/steps';
 import {
   button,
   expect,
@@ -126,7 +127,7 @@ test('all six tools work offline, and the marks reach the assistant with their a
     await button(page, 'Move mark').click();
     await tap(200, 500);
     await button(page, 'Audio note').click();
-    await expect(shown(page, '0:01')).toBeVisible();
+    await recordFor(page, 1);
     await button(page, 'Stop recording').click();
     await expect(button(page, /^Play/)).toBeVisible();
     await expect(marks).toHaveCount(6);

@@ -1,4 +1,5 @@
 import { handOn } from '../resolutions/hand';
+import { recordFor } from '../resolutions/steps';
 import type { Walk } from './Walk';
 
 export async function settings(walk: Walk) {
@@ -79,6 +80,7 @@ export async function searchAndResolve(walk: Walk) {
   await walk.peek('resolutions.ink.fullScreen');
   await walk.press('resolutions.voice.record');
   await walk.check('resolutions.voice.stop');
+  await recordFor(page, 1);
   await walk.press('resolutions.voice.stop');
   await walk.check('resolutions.voice.play');
   await walk.press('common.save');
