@@ -1,4 +1,4 @@
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { root, run } from './run.mjs';
 
@@ -23,14 +23,13 @@ for (const platform of ['ios', 'android']) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
-    '--max-workers=2',
+    '--max-workers=1',
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${script}`,
     `--assets-dest=${folder}`,
   ]);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
-  console.log(
-    `${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`,
-  );
+  // This only checks that Hermes takes the code. Optimising it takes six times as long.
+  run(hermesc, ['-O0', '-w', '-emit-binary', '-out', bytecode, script]);
+  console.log(`The ${platform} bundle compiles with Hermes`);
 }

@@ -9,14 +9,18 @@ const PATH = [join(root, 'node_modules/.bin'), process.env.PATH].join(
   delimiter,
 );
 
+export const inRoot = {
+  cwd: root,
+  stdio: 'inherit',
+  env: { ...process.env, PATH },
+};
+
 /** Runs a command in the project's root, and exits as it does if it fails. Returns what it printed to a pipe. */
 export function run(command, args = [], options = {}) {
   const { status, error, stdout } = spawnSync(command, args, {
-    cwd: root,
-    stdio: 'inherit',
+    ...inRoot,
     encoding: 'utf8',
     maxBuffer: Infinity,
-    env: { ...process.env, PATH },
     ...options,
   });
   if (status !== 0) {
