@@ -89,3 +89,20 @@ test('a file that fails three times is given up, and storage that is down is not
   expect(read).toHaveBeenCalledTimes(3);
   expect(await textOf(document)).toEqual({ pages: [] });
 });
+
+test('a long scan is not given up while each attempt reads more of it', async () => {
+  const document = await office.load();
+  const queue = queueWith(async (_path, _signal, recognised = {}) => {
+    const next = Object.keys(recognised).length;
+    if (next < 5) {
+      recognised[next] = { text: 'Page' };
+      throw new Error('Crashed');
+    }
+    return TEXT;
+  });
+  for (let round = 0; round < 6; round++) {
+    await queue.wake();
+    now += LEASE_MS;
+  }
+  expect(await textOf(document)).toEqual(TEXT);
+});

@@ -73,8 +73,14 @@ export class TextQueue {
     const { key, attempts, leaseEnd } = job;
     const { signal } = this.stopping;
     const recognised: Recognised = JSON.parse(job.recognised ?? '{}');
+    const pagesBefore = Object.keys(recognised).length;
     const keep = (fields: Partial<Job>) =>
-      this.update(key, { ...fields, recognised: JSON.stringify(recognised) });
+      this.update(key, {
+        ...fields,
+        // Only attempts that get no further count, or a long scan would be lost to other crashes.
+        ...(Object.keys(recognised).length > pagesBefore && { attempts: 0 }),
+        recognised: JSON.stringify(recognised),
+      });
     const renewal = setInterval(
       () => keep({ leaseEnd: this.org.now() + LEASE_MS }).catch(this.onError),
       TICK_MS,
