@@ -4,8 +4,11 @@ import { constants, setPriority } from 'node:os';
 import { inRoot, installAndBuild, run } from './run.mjs';
 
 /** Starts a command that runs beside this script, and no longer than it. */
-function start(command, args) {
-  const child = spawn(command, args, inRoot);
+function start(command, args, env) {
+  const child = spawn(command, args, {
+    ...inRoot,
+    env: { ...inRoot.env, ...env },
+  });
   process.on('exit', () => child.kill());
   return { pid: child.pid, status: once(child, 'exit').then(([code]) => code) };
 }
@@ -16,7 +19,10 @@ const jest = (...projects) =>
 installAndBuild();
 
 // These checks have no time-outs, so they run beside the tests on whatever CPU those leave idle.
-const checks = start('node', ['scripts/checks.mjs']);
+const checks = start('node', ['scripts/checks.mjs'], {
+  // Compilers spend less time collecting garbage in a larger nursery.
+  NODE_OPTIONS: '--max-semi-space-size=128',
+});
 setPriority(checks.pid, constants.priority.PRIORITY_LOW);
 
 // One process takes both phones, or each would compile React Native for itself.
