@@ -24,8 +24,8 @@ const ITEM = {
   accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
 };
 
-/** A cancel resolves, and every other failure rejects. */
-async function confirmOwner(prompt: SensorPrompt) {
+/** Asks the sensor as the toggle goes on. A failure may resolve to false, or reject. */
+async function askToTurnOn(prompt: SensorPrompt) {
   if (ANDROID) {
     await enrolment.pin();
     return enrolment.ask(prompt);
@@ -46,7 +46,7 @@ export const biometrics: Biometrics = {
   },
 
   async keep(key, prompt) {
-    if (!(await confirmOwner(prompt).catch(() => false))) {
+    if (!(await askToTurnOn(prompt).catch(() => false))) {
       return false;
     }
     const saved = await setGenericPassword('1', toBase64(key), {
